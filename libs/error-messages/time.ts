@@ -1,0 +1,1 @@
+export const timeErrorMessages: Record<string, string> = {};

@@ -1,0 +1,94 @@
+import { colord } from "colord";
+
+import { blendColor, ensureContrast } from "./contrast";
+
+export const DEFAULT_THEME_COLOR = "#2F4FD8";
+
+export type ColorScheme = "light" | "dark";
+
+const WHITE = "#FFFFFF";
+const BLACK = "#000000";
+/** HSL lightness of the primary color in dark mode: deep colors turn pastel. */
+const DARK_PRIMARY_LIGHTNESS = 76;
+
+const FIXED_COLORS = {
+  light: {
+    page: "#F2F2F7",
+    card: WHITE,
+    fill: "#EBEBF0",
+    text: "#111114",
+    secondaryText: "#66666D",
+    muted: "#8E8E96",
+    separator: "#E2E2E8",
+    success: "#1B7334",
+    successTint: "#E2F4E6",
+    warning: "#9A4A00",
+    warningTint: "#FFF0DC",
+    danger: "#C4111F",
+    dangerTint: "#FFE6E6",
+    onAccent: WHITE,
+  },
+  dark: {
+    page: BLACK,
+    card: "#1C1C1E",
+    fill: "#2C2C2E",
+    text: WHITE,
+    secondaryText: "#A6A6AD",
+    muted: "#8E8E96",
+    separator: "#333336",
+    success: "#4CD673",
+    successTint: "#12301B",
+    warning: "#FFB04A",
+    warningTint: "#3A2508",
+    danger: "#FF7A73",
+    dangerTint: "#421414",
+    onAccent: WHITE,
+  },
+};
+
+export type Colors = (typeof FIXED_COLORS)["light"] & {
+  primary: string;
+  primaryTint: string;
+  onPrimary: string;
+  headline: string;
+  onHeadline: string;
+  onHeadlineSecondary: string;
+};
+
+export type ColorName = keyof Colors;
+
+export type Tone = "neutral" | "primary" | "success" | "warning" | "danger";
+
+export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {
+  neutral: { foreground: "secondaryText", background: "fill" },
+  primary: { foreground: "primary", background: "primaryTint" },
+  success: { foreground: "success", background: "successTint" },
+  warning: { foreground: "warning", background: "warningTint" },
+  danger: { foreground: "danger", background: "dangerTint" },
+};
+
+function toPastel(color: string): string {
+  const { h, s, l } = colord(color).toHsl();
+  return colord({ h, s: Math.min(s * 1.4, 100), l: Math.max(l, DARK_PRIMARY_LIGHTNESS) }).toHex();
+}
+
+/** Derives the palette from `themeColor` so that every text color keeps a contrast of 4.5. */
+export function buildColors(scheme: ColorScheme, themeColor: string): Colors {
+  const fixed = FIXED_COLORS[scheme];
+  const isDark = scheme === "dark";
+  const deepColor = ensureContrast(themeColor, [FIXED_COLORS.light.fill]);
+  const primaryTint = isDark
+    ? blendColor(deepColor, "#141418", 0.28)
+    : blendColor(deepColor, WHITE, 0.11);
+  const surfaces = [fixed.page, fixed.card, fixed.fill, primaryTint];
+
+  return {
+    ...fixed,
+    primary: ensureContrast(isDark ? toPastel(themeColor) : deepColor, surfaces),
+    primaryTint,
+    onPrimary: isDark ? blendColor(deepColor, BLACK, 0.2) : WHITE,
+    headline: deepColor,
+    onHeadline: WHITE,
+    onHeadlineSecondary: ensureContrast(blendColor(WHITE, deepColor, 0.84), [deepColor]),
+  };
+}
