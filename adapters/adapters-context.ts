@@ -1,4 +1,4 @@
-import { createContext, use, type ComponentType } from "react";
+import { createContext, use, type ComponentType, type PropsWithChildren } from "react";
 
 import type {
   CameraPreviewProps,
@@ -49,6 +49,8 @@ export interface Adapters {
   DatePicker: ComponentType<DatePickerProps>;
   HtmlView: ComponentType<HtmlViewProps>;
   Menu: ComponentType<MenuProps>;
+  /** Surrounds the content of every form sheet. */
+  SheetFrame: ComponentType<PropsWithChildren>;
   TabBar: ComponentType<TabBarProps>;
 }
 

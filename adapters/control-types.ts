@@ -1,4 +1,4 @@
-import type { NativeTabsTriggerIconProps } from "expo-router/unstable-native-tabs";
+import type { MaterialIcon, SFSymbolIcon } from "expo-router/unstable-native-tabs";
 import type { ReactNode, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
@@ -8,7 +8,7 @@ export interface TabDefinition {
   routeName: string;
   label: string;
   featherIcon: "home" | "clock" | "credit-card" | "briefcase" | "menu";
-  systemIcon: NativeTabsTriggerIconProps;
+  systemIcon: SFSymbolIcon & MaterialIcon;
   isHidden: boolean;
 }
 
@@ -29,9 +29,8 @@ export interface MenuProps {
   /** The accessible name of the trigger. */
   label: string;
   items: MenuItem[];
-  /** With "press" (the default), `children` must not handle presses itself. */
-  trigger?: "press" | "longPress";
   style?: StyleProp<ViewStyle>;
+  /** The trigger. It takes the size of its content and must not handle presses itself. */
   children: ReactNode;
 }
 
