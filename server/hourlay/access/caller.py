@@ -1,0 +1,61 @@
+import datetime as dt
+from dataclasses import dataclass
+from uuid import UUID
+
+from hourlay.errors import ForbiddenError, InvalidFieldError
+from hourlay.users.permissions import Action, Entity
+
+
+@dataclass(frozen=True, slots=True)
+class Caller:
+    """A user with their effective permissions and branches."""
+
+    user_id: UUID
+    organization_id: UUID
+    # None when a background job acts for the user.
+    device_id: UUID | None
+    display_name: str
+    is_administrator: bool
+    # Pairs of an `Entity` value and an `Action` value.
+    permissions: frozenset[tuple[str, str]]
+    # An Administrator sees every branch, whatever this holds.
+    branch_ids: frozenset[UUID]
+    # The organization's lock date, which every write of an entry checks.
+    lock_date: dt.date | None
+
+    def has_permission(self, entity: Entity, action: Action) -> bool:
+        return (entity, action) in self.permissions
+
+    def can_access_branch(self, branch_id: UUID) -> bool:
+        return self.is_administrator or branch_id in self.branch_ids
+
+    def can_view_team_entries(self, entity: Entity) -> bool:
+        """Whether other people's non-draft entries of `entity` (time or expense) are visible."""
+        return self.has_permission(entity, Action.APPROVE) or self.has_permission(
+            Entity.REPORT, Action.VIEW
+        )
+
+    def is_date_locked(self, date: dt.date) -> bool:
+        return self.lock_date is not None and date <= self.lock_date
+
+
+def require_permission(caller: Caller, entity: Entity, action: Action) -> None:
+    if not caller.has_permission(entity, action):
+        raise ForbiddenError("permission_denied", f"The caller lacks {action} on {entity}.")
+
+
+def require_administrator(caller: Caller) -> None:
+    if not caller.is_administrator:
+        raise ForbiddenError("permission_denied", "The caller is not an Administrator.")
+
+
+def require_branch_access(caller: Caller, branch_id: UUID) -> None:
+    if not caller.can_access_branch(branch_id):
+        raise ForbiddenError("branch_denied", f"The caller is not in branch {branch_id}.")
+
+
+def require_unlocked_date(caller: Caller, date: dt.date) -> None:
+    if caller.is_date_locked(date):
+        raise InvalidFieldError(
+            "date", "period_locked", f"date {date} is on or before lock date {caller.lock_date}."
+        )

@@ -1,0 +1,40 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from hourlay.access.caller import Caller, require_administrator
+from hourlay.access.resolver import resolve_caller
+from hourlay.access.tokens import TokenKind, decode_token
+from hourlay.dependencies import SessionDep
+from hourlay.errors import UnauthenticatedError
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_auth_session_id(
+    request: Request,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> UUID:
+    if credentials is None:
+        raise UnauthenticatedError("invalid_token", "The Authorization header is missing.")
+    return decode_token(request.app.state.settings, TokenKind.ACCESS, credentials.credentials)
+
+
+AuthSessionIdDep = Annotated[UUID, Depends(get_auth_session_id)]
+
+
+def get_caller(auth_session_id: AuthSessionIdDep, session: SessionDep) -> Caller:
+    return resolve_caller(session, auth_session_id)
+
+
+CallerDep = Annotated[Caller, Depends(get_caller)]
+
+
+async def get_administrator(caller: CallerDep) -> Caller:
+    require_administrator(caller)
+    return caller
+
+
+AdministratorDep = Annotated[Caller, Depends(get_administrator)]

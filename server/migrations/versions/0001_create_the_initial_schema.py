@@ -1,0 +1,392 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("base_currency", sa.String(length=3), nullable=False),
+        sa.Column("theme_color", sa.String(length=7), nullable=False),
+        sa.Column("logo_key", sa.BINARY(length=16), nullable=True),
+        sa.Column(
+            "sign_in_image",
+            sa.Enum("logo", "photo", name="signinimage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("mileage_rate", sa.Numeric(precision=12, scale=4), nullable=False),
+        sa.Column(
+            "distance_unit",
+            sa.Enum("km", "mi", name="distanceunit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("time_zone", sa.String(length=64), nullable=False),
+        sa.Column("week_start_day", sa.SmallInteger(), nullable=False),
+        sa.Column("receipt_threshold", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("lock_date", sa.Date(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.BINARY(length=32), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", "expires_at"),
+    )
+    op.create_table(
+        "access_lists",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_ids", sa.JSON(), nullable=False),
+        sa.Column("role_ids", sa.JSON(), nullable=False),
+        sa.Column("branch_ids", sa.JSON(), nullable=False),
+        sa.Column("grants", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_access_lists_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id", "name_key", name=op.f("uq_access_lists_organization_id_name_key")
+        ),
+    )
+    op.create_table(
+        "branches",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "store", "location", "department", name="branchkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_branches_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id", "name_key", name=op.f("uq_branches_organization_id_name_key")
+        ),
+    )
+    op.create_table(
+        "custom_attributes",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "entity",
+            sa.Enum(
+                "task",
+                "project",
+                "expense",
+                "time",
+                name="attributeentity",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "text",
+                "number",
+                "date",
+                "choice",
+                name="attributetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("choices", sa.JSON(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_custom_attributes_organization_id"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id",
+            "entity",
+            "name_key",
+            name=op.f("uq_custom_attributes_organization_id_entity_name_key"),
+        ),
+    )
+    op.create_table(
+        "lookups",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "expenseType",
+                "paymentType",
+                "merchant",
+                "currency",
+                "location",
+                name="lookupkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("icon", sa.String(length=40), nullable=True),
+        sa.Column("account_code", sa.String(length=40), nullable=True),
+        sa.Column("limit_amount", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("employee_paid", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_lookups_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id",
+            "kind",
+            "name_key",
+            name=op.f("uq_lookups_organization_id_kind_name_key"),
+        ),
+    )
+    op.create_table(
+        "roles",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "predefined_role",
+            sa.Enum(
+                "administrator",
+                "manager",
+                "member",
+                "viewer",
+                name="predefinedrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("grants", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_roles_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id", "name_key", name=op.f("uq_roles_organization_id_name_key")
+        ),
+    )
+    op.create_table(
+        "task_statuses",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("closed", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_task_statuses_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id", "name_key", name=op.f("uq_task_statuses_organization_id_name_key")
+        ),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("display_name", sa.String(length=200), nullable=False),
+        sa.Column("photo_key", sa.BINARY(length=16), nullable=True),
+        sa.Column("role_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("branch_ids", sa.JSON(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.String(length=255), nullable=False),
+        sa.Column("recovery_code_hash", sa.BINARY(length=32), nullable=True),
+        sa.Column("hourly_rate", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("daily_digest_enabled", sa.Boolean(), nullable=False),
+        sa.Column("weekly_reminder_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_users_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["role_id"], ["roles.id"], name=op.f("fk_users_role_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("device_key_hash", sa.BINARY(length=32), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("key_hash", sa.BINARY(length=32), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("platform", sa.String(length=32), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "authorized", "revoked", name="devicestate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("requested_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_seen_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_by", sa.BINARY(length=16), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["decided_by"], ["users.id"], name=op.f("fk_devices_decided_by")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_devices_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_devices_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "key_hash", name=op.f("uq_devices_user_id_key_hash")),
+    )
+    op.create_table(
+        "stored_files",
+        sa.Column("key", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("uploader_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("content_type", sa.String(length=40), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("attached_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_stored_files_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_stored_files_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("key"),
+    )
+    op.create_index(
+        op.f("ix_stored_files_attached_at"), "stored_files", ["attached_at"], unique=False
+    )
+    op.create_table(
+        "transitions",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("item_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("actor_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "submitted",
+                "withdrawn",
+                "approved",
+                "denied",
+                "reopened",
+                name="transitionaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.String(length=500), nullable=True),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_transitions_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_transitions_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_transitions_item_id"), "transitions", ["item_id"], unique=False)
+    op.create_table(
+        "access_events",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("device_id", sa.BINARY(length=16), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signed_in",
+                "sign_in_failed",
+                "signed_out",
+                "password_changed",
+                "device_requested",
+                "device_authorized",
+                "device_revoked",
+                "device_recovered",
+                "user_invited",
+                "user_deactivated",
+                "user_reactivated",
+                "permissions_changed",
+                "data_exported",
+                "data_imported",
+                "history_imported",
+                "report_sent",
+                "lock_date_changed",
+                name="accessaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("detail", sa.String(length=500), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_access_events_device_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_access_events_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_access_events_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_access_events_organization_id_action_at"),
+        "access_events",
+        ["organization_id", "action", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_access_events_organization_id_at"),
+        "access_events",
+        ["organization_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_access_events_user_id_at"), "access_events", ["user_id", "at"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("access_events")
+    op.drop_table("transitions")
+    op.drop_table("stored_files")
+    op.drop_table("devices")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("task_statuses")
+    op.drop_table("roles")
+    op.drop_table("lookups")
+    op.drop_table("custom_attributes")
+    op.drop_table("branches")
+    op.drop_table("access_lists")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("organizations")
