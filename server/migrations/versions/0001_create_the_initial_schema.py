@@ -128,6 +128,21 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "customers",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_customers_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id", "name_key", name=op.f("uq_customers_organization_id_name_key")
+        ),
+    )
+    op.create_table(
         "lookups",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -209,6 +224,43 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "projects",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("branch_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("name_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("customer", "internal", name="projecttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("customer_id", sa.BINARY(length=16), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("active", "archived", name="projectstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("budget", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("budget_includes_time", sa.Boolean(), nullable=False),
+        sa.Column("budget_minutes", sa.Integer(), nullable=True),
+        sa.Column("attributes", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_projects_branch_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_projects_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_projects_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_projects_organization_id_name_key"),
+        "projects",
+        ["organization_id", "name_key"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -265,6 +317,20 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_devices_user_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("user_id", "key_hash", name=op.f("uq_devices_user_id_key_hash")),
+    )
+    op.create_table(
+        "project_rates",
+        sa.Column("project_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("hourly_rate", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_project_rates_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_project_rates_user_id")),
+        sa.PrimaryKeyConstraint("project_id", "user_id"),
     )
     op.create_table(
         "stored_files",
@@ -379,12 +445,15 @@ def downgrade() -> None:
     op.drop_table("access_events")
     op.drop_table("transitions")
     op.drop_table("stored_files")
+    op.drop_table("project_rates")
     op.drop_table("devices")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("projects")
     op.drop_table("task_statuses")
     op.drop_table("roles")
     op.drop_table("lookups")
+    op.drop_table("customers")
     op.drop_table("custom_attributes")
     op.drop_table("branches")
     op.drop_table("access_lists")
