@@ -179,6 +179,46 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "outbox_emails",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "deduplication_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=True
+        ),
+        sa.Column("sender_name", sa.String(length=200), nullable=False),
+        sa.Column("recipient", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("reply_to", sa.String(length=254, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("subject", sa.String(length=300), nullable=False),
+        sa.Column("text_body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("html_body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("logo_key", sa.BINARY(length=16), nullable=True),
+        sa.Column("attachment_key", sa.BINARY(length=16), nullable=True),
+        sa.Column("attachment_name", sa.String(length=200), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "sent", "failed", name="emailstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_outbox_emails_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id",
+            "deduplication_key",
+            name=op.f("uq_outbox_emails_organization_id_deduplication_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_outbox_emails_state_next_attempt_at"),
+        "outbox_emails",
+        ["state", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "roles",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -452,6 +492,7 @@ def downgrade() -> None:
     op.drop_table("projects")
     op.drop_table("task_statuses")
     op.drop_table("roles")
+    op.drop_table("outbox_emails")
     op.drop_table("lookups")
     op.drop_table("customers")
     op.drop_table("custom_attributes")

@@ -1,0 +1,160 @@
+"""The production mailer against a real SMTP server on loopback."""
+
+import datetime as dt
+import socket
+from email import message_from_bytes, policy
+from uuid import uuid4
+
+import pytest
+import time_machine
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+
+from hourlay.mail.content import EmailContent, PdfAttachment
+from hourlay.mail.smtp import SmtpMailer, SmtpSettings
+
+LOOPBACK_ADDRESS = "127.0.0.1"
+
+
+class Inbox:
+    def __init__(self, recipient_reply):
+        self.recipient_reply = recipient_reply
+        self.messages = []
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        if self.recipient_reply.startswith("250"):
+            envelope.rcpt_tos.append(address)
+        return self.recipient_reply
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_port():
+    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
+        return listener.getsockname()[1]
+
+
+@pytest.fixture
+def start_smtp_server(smtp_port):
+    controllers = []
+
+    def start(recipient_reply="250 OK", **options):
+        inbox = Inbox(recipient_reply)
+        controller = Controller(inbox, hostname=LOOPBACK_ADDRESS, port=smtp_port, **options)
+        controller.start()
+        controllers.append(controller)
+        return inbox
+
+    yield start
+    for controller in controllers:
+        controller.stop()
+
+
+@pytest.fixture
+def create_mailer(smtp_port):
+    def create(**overrides):
+        defaults = {
+            "smtp_host": LOOPBACK_ADDRESS,
+            "smtp_port": smtp_port,
+            "smtp_security": "none",
+            "smtp_sender_address": "hourlay@example.com",
+        }
+        return SmtpMailer(SmtpSettings(_env_file=None, **defaults | overrides))
+
+    return create
+
+
+def check_login(server, session, envelope, mechanism, credentials):
+    is_valid = (credentials.login, credentials.password) == (b"hourlay", b"secret")
+    return AuthResult(success=is_valid, handled=False)
+
+
+def test_server_receives_text_html_and_attachment(
+    send_outbox, start_smtp_server, create_mailer, create_email, media_storage
+):
+    inbox = start_smtp_server()
+    file_key = uuid4()
+    media_storage.write_file(str(file_key), b"%PDF-1.7 report")
+    content = EmailContent(subject="東京出張", heading="Café Müller")
+    create_email(content=content, attachment=PdfAttachment(file_key, "東京.pdf"))
+
+    send_outbox(create_mailer())
+
+    [message] = inbox.messages
+    [attachment] = message.iter_attachments()
+    assert message["Subject"] == "東京出張"
+    assert message.get_body(("plain",)).get_content().startswith("Café Müller")
+    assert "Café Müller</h1>" in message.get_body(("html",)).get_content()
+    assert (attachment.get_filename(), attachment.get_content()) == ("東京.pdf", b"%PDF-1.7 report")
+
+
+def test_emails_wait_while_the_server_is_down_and_then_all_arrive(
+    send_outbox, start_smtp_server, create_mailer, create_email
+):
+    recipients = ["ana@example.com", "ben@example.com", "cy@example.com"]
+    for recipient in recipients:
+        create_email(recipient)
+        send_outbox(create_mailer())
+    inbox = start_smtp_server()
+
+    with time_machine.travel(dt.timedelta(minutes=1)):
+        send_outbox(create_mailer())
+
+    assert [message["To"] for message in inbox.messages] == recipients
+
+
+@pytest.mark.parametrize(
+    ("recipient_reply", "expected_state"),
+    [
+        ("550 No such mailbox", "failed"),
+        ("451 Try again later", "pending"),
+        ("530 Authentication required", "pending"),
+    ],
+)
+def test_only_a_permanent_refusal_ends_the_retries(
+    send_outbox,
+    start_smtp_server,
+    create_mailer,
+    create_email,
+    read_outbox,
+    recipient_reply,
+    expected_state,
+):
+    start_smtp_server(recipient_reply)
+    create_email()
+
+    send_outbox(create_mailer())
+
+    assert [email.state for email in read_outbox()] == [expected_state]
+
+
+@pytest.mark.parametrize(("password", "expected_state"), [("secret", "sent"), ("typo", "pending")])
+def test_email_waits_for_a_correct_login(
+    send_outbox,
+    start_smtp_server,
+    create_mailer,
+    create_email,
+    read_outbox,
+    password,
+    expected_state,
+):
+    start_smtp_server(authenticator=check_login, auth_require_tls=False)
+    create_email()
+
+    send_outbox(create_mailer(smtp_username="hourlay", smtp_password=password))
+
+    assert [email.state for email in read_outbox()] == [expected_state]
+
+
+def test_starttls_setting_sends_nothing_unencrypted(
+    send_outbox, start_smtp_server, create_mailer, create_email
+):
+    inbox = start_smtp_server()
+    create_email()
+
+    send_outbox(create_mailer(smtp_security="starttls"))
+
+    assert inbox.messages == []
