@@ -143,6 +143,37 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "fx_rates",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("base", sa.String(length=3), nullable=False),
+        sa.Column("quote", sa.String(length=3), nullable=False),
+        sa.Column("rate", sa.Numeric(precision=20, scale=10), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("auto", "manual", name="fxratesource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_fx_rates_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "organization_id",
+            "base",
+            "quote",
+            "date",
+            name=op.f("uq_fx_rates_organization_id_base_quote_date"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_fx_rates_organization_id_date"),
+        "fx_rates",
+        ["organization_id", "date"],
+        unique=False,
+    )
+    op.create_table(
         "lookups",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -359,6 +390,153 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "key_hash", name=op.f("uq_devices_user_id_key_hash")),
     )
     op.create_table(
+        "expenses",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("project_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("type_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("merchant_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("payment_type_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("location_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("note", sa.String(length=2000), nullable=False),
+        sa.Column("attributes", sa.JSON(), nullable=False),
+        sa.Column("billable", sa.Boolean(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("tax_amount", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("fx_rate", sa.Numeric(precision=20, scale=10), nullable=True),
+        sa.Column("base_amount", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("fx_rate_date", sa.Date(), nullable=True),
+        sa.Column("fx_rate_typed", sa.Boolean(), nullable=False),
+        sa.Column("is_mileage", sa.Boolean(), nullable=False),
+        sa.Column("distance", sa.Numeric(precision=9, scale=2), nullable=True),
+        sa.Column(
+            "distance_unit",
+            sa.Enum("km", "mi", name="distanceunit", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("rate", sa.Numeric(precision=12, scale=4), nullable=True),
+        sa.Column("rate_changed", sa.Boolean(), nullable=False),
+        sa.Column("imported", sa.Boolean(), nullable=False),
+        sa.Column("import_fingerprint", sa.BINARY(length=16), nullable=True),
+        sa.Column("invoiced_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reimbursement_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "denied",
+                name="approvalstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.String(length=500), nullable=True),
+        sa.Column("approver_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["approver_id"], ["users.id"], name=op.f("fk_expenses_approver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"], ["lookups.id"], name=op.f("fk_expenses_location_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"], ["lookups.id"], name=op.f("fk_expenses_merchant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_expenses_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_type_id"], ["lookups.id"], name=op.f("fk_expenses_payment_type_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_expenses_project_id")
+        ),
+        sa.ForeignKeyConstraint(["type_id"], ["lookups.id"], name=op.f("fk_expenses_type_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_expenses_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_expenses_organization_id_amount_date"),
+        "expenses",
+        ["organization_id", "amount", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_organization_id_date"),
+        "expenses",
+        ["organization_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_organization_id_reimbursement_id_state_user_id"),
+        "expenses",
+        ["organization_id", "reimbursement_id", "state", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_organization_id_state_submitted_at"),
+        "expenses",
+        ["organization_id", "state", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_project_id_date"), "expenses", ["project_id", "date"], unique=False
+    )
+    op.create_index(
+        "ix_expenses_totals",
+        "expenses",
+        ["project_id", "state", "date", "user_id", "type_id", "base_amount"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_expenses_user_id_date"), "expenses", ["user_id", "date"], unique=False)
+    op.create_index(
+        op.f("ix_expenses_user_id_import_fingerprint"),
+        "expenses",
+        ["user_id", "import_fingerprint"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_user_id_state_date"),
+        "expenses",
+        ["user_id", "state", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "favorites",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("project_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "expense", "mileage", "time", name="favoritekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("preset", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_favorites_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_favorites_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorites_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "project_rates",
         sa.Column("project_id", sa.BINARY(length=16), nullable=False),
         sa.Column("user_id", sa.BINARY(length=16), nullable=False),
@@ -479,13 +657,35 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_access_events_user_id_at"), "access_events", ["user_id", "at"], unique=False
     )
+    op.create_table(
+        "expense_receipts",
+        sa.Column("expense_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("receipt_key", sa.BINARY(length=16), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["expense_id"],
+            ["expenses.id"],
+            name=op.f("fk_expense_receipts_expense_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["receipt_key"], ["stored_files.key"], name=op.f("fk_expense_receipts_receipt_key")
+        ),
+        sa.PrimaryKeyConstraint("expense_id", "receipt_key"),
+    )
+    op.create_index(
+        op.f("ix_expense_receipts_receipt_key"), "expense_receipts", ["receipt_key"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("expense_receipts")
     op.drop_table("access_events")
     op.drop_table("transitions")
     op.drop_table("stored_files")
     op.drop_table("project_rates")
+    op.drop_table("favorites")
+    op.drop_table("expenses")
     op.drop_table("devices")
     op.drop_table("auth_sessions")
     op.drop_table("users")
@@ -494,6 +694,7 @@ def downgrade() -> None:
     op.drop_table("roles")
     op.drop_table("outbox_emails")
     op.drop_table("lookups")
+    op.drop_table("fx_rates")
     op.drop_table("customers")
     op.drop_table("custom_attributes")
     op.drop_table("branches")

@@ -1,0 +1,32 @@
+"""Records that belong to one user."""
+
+from typing import Protocol, TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Mapped, Session
+
+from hourlay.access.caller import Caller
+from hourlay.errors import ConflictError
+from hourlay.users.models import User
+
+
+class OwnedRecord(Protocol):
+    user_id: Mapped[UUID]
+
+
+RecordT = TypeVar("RecordT", bound=OwnedRecord)
+
+
+def find_own_repeated_create(
+    session: Session, caller: Caller, model: type[RecordT], record_id: UUID | None
+) -> RecordT | None:
+    """Return the record that the caller's earlier create call with the same id stored."""
+    if record_id is None:
+        return None
+    # The lock makes the second of two concurrent repeats wait for the first one's commit.
+    session.execute(select(User.id).where(User.id == caller.user_id).with_for_update())
+    record = session.get(model, record_id)
+    if record is not None and record.user_id != caller.user_id:
+        raise ConflictError("id_conflict", f"id {record_id} belongs to another user's record.")
+    return record
