@@ -571,6 +571,98 @@ def upgrade() -> None:
         op.f("ix_stored_files_attached_at"), "stored_files", ["attached_at"], unique=False
     )
     op.create_table(
+        "tasks",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("project_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("title_key", sa.String(length=200, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("assignee_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("status_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("status_changed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("billable", sa.Boolean(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "sort_date",
+            sa.Date(),
+            sa.Computed("coalesce(due_date, DATE '9999-12-31')", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("attributes", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_tasks_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["status_id"], ["task_statuses.id"], name=op.f("fk_tasks_status_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_status_id"), "tasks", ["assignee_id", "status_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_project_id_status_id_sort_date"),
+        "tasks",
+        ["project_id", "status_id", "sort_date"],
+        unique=False,
+    )
+    op.create_table(
+        "timesheets",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("is_follow_up", sa.Boolean(), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "denied",
+                name="approvalstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.String(length=500), nullable=True),
+        sa.Column("approver_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["approver_id"], ["users.id"], name=op.f("fk_timesheets_approver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_timesheets_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_timesheets_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_timesheets_organization_id_state_submitted_at"),
+        "timesheets",
+        ["organization_id", "state", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timesheets_organization_id_week_start"),
+        "timesheets",
+        ["organization_id", "week_start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timesheets_user_id_week_start"),
+        "timesheets",
+        ["user_id", "week_start"],
+        unique=False,
+    )
+    op.create_table(
         "transitions",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -599,6 +691,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_transitions_item_id"), "transitions", ["item_id"], unique=False)
+    op.create_table(
+        "week_reminders",
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_week_reminders_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "week_start"),
+    )
     op.create_table(
         "access_events",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
@@ -676,12 +776,111 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_expense_receipts_receipt_key"), "expense_receipts", ["receipt_key"], unique=False
     )
+    op.create_table(
+        "time_entries",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("project_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("task_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("minutes", sa.SmallInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("business", "personal", name="timekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("billable", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.String(length=2000), nullable=False),
+        sa.Column("attributes", sa.JSON(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "denied",
+                name="approvalstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("timesheet_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("hourly_rate", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("billable_amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("imported", sa.Boolean(), nullable=False),
+        sa.Column("import_fingerprint", sa.BINARY(length=16), nullable=True),
+        sa.Column("invoiced_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_time_entries_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_time_entries_project_id")
+        ),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_time_entries_task_id")),
+        sa.ForeignKeyConstraint(
+            ["timesheet_id"], ["timesheets.id"], name=op.f("fk_time_entries_timesheet_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_time_entries_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_time_entries_import_fingerprint"),
+        "time_entries",
+        ["import_fingerprint"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_time_entries_organization_id_date"),
+        "time_entries",
+        ["organization_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_time_entries_project_totals",
+        "time_entries",
+        [
+            "project_id",
+            "date",
+            "id",
+            "state",
+            "kind",
+            "billable",
+            "minutes",
+            "billable_amount",
+            "user_id",
+        ],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_time_entries_state_user_id_date"),
+        "time_entries",
+        ["state", "user_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_time_entries_task_totals",
+        "time_entries",
+        ["task_id", "kind", "state", "user_id", "minutes"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_time_entries_timesheet_id"), "time_entries", ["timesheet_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_time_entries_user_id_date"), "time_entries", ["user_id", "date"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("time_entries")
     op.drop_table("expense_receipts")
     op.drop_table("access_events")
+    op.drop_table("week_reminders")
     op.drop_table("transitions")
+    op.drop_table("timesheets")
+    op.drop_table("tasks")
     op.drop_table("stored_files")
     op.drop_table("project_rates")
     op.drop_table("favorites")
