@@ -28,7 +28,8 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** `weekStartDay` is 0 for Sunday to 6 for Saturday. */
 export function getWeekStart(date: string, weekStartDay: number): string {
-  const dayIndex = (parseCalendarDate(date).getDay() - weekStartDay + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const dayIndex =
+    (parseCalendarDate(date).getDay() - weekStartDay + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addCalendarDays(date, -dayIndex);
 }
 

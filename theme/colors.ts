@@ -4,6 +4,19 @@ import { blendColor, ensureContrast } from "./contrast";
 
 export const DEFAULT_THEME_COLOR = "#2F4FD8";
 
+export const THEME_COLOR_PRESETS = [
+  { name: "Cobalt", color: DEFAULT_THEME_COLOR },
+  { name: "Ocean", color: "#0A6CB5" },
+  { name: "Teal", color: "#0B756A" },
+  { name: "Forest", color: "#2B7336" },
+  { name: "Bronze", color: "#8A6116" },
+  { name: "Rust", color: "#B4470E" },
+  { name: "Crimson", color: "#BE1E3C" },
+  { name: "Magenta", color: "#B0257F" },
+  { name: "Violet", color: "#6D3FD6" },
+  { name: "Slate", color: "#475569" },
+];
+
 export type ColorScheme = "light" | "dark";
 
 const WHITE = "#FFFFFF";
@@ -51,6 +64,7 @@ export type Colors = (typeof FIXED_COLORS)["light"] & {
   primaryTint: string;
   onPrimary: string;
   headline: string;
+  headlineShadow: string;
   onHeadline: string;
   onHeadlineSecondary: string;
 };
@@ -88,6 +102,7 @@ export function buildColors(scheme: ColorScheme, themeColor: string): Colors {
     primaryTint,
     onPrimary: isDark ? blendColor(deepColor, BLACK, 0.2) : WHITE,
     headline: deepColor,
+    headlineShadow: colord(deepColor).alpha(0.24).toHex(),
     onHeadline: WHITE,
     onHeadlineSecondary: ensureContrast(blendColor(WHITE, deepColor, 0.84), [deepColor]),
   };

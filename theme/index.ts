@@ -1,5 +1,11 @@
 export { getAccent, type Accent } from "./accents";
-export { DEFAULT_THEME_COLOR, TONE_COLORS, type ColorName, type Tone } from "./colors";
+export {
+  DEFAULT_THEME_COLOR,
+  THEME_COLOR_PRESETS,
+  TONE_COLORS,
+  type ColorName,
+  type Tone,
+} from "./colors";
 export { radius, spacing, TOUCH_TARGET } from "./metrics";
 export { ThemeProvider, useTheme, type Appearance } from "./theme-provider";
 export { fontAssets, typography, type TextVariant } from "./typography";

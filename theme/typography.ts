@@ -20,6 +20,7 @@ export const typography = {
   label: { fontFamily: REGULAR, fontSize: 16, lineHeight: 20 },
   body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 20 },
+  notice: { fontFamily: REGULAR, fontSize: 14, lineHeight: 19 },
   control: { fontFamily: SEMIBOLD, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: REGULAR, fontSize: 13, lineHeight: 17 },
   captionStrong: { fontFamily: SEMIBOLD, fontSize: 13, lineHeight: 17 },

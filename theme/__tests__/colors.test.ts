@@ -19,7 +19,9 @@ const TEXT_ON_BACKGROUND: [ColorName, ColorName][] = [
 ];
 
 const channel = fc.integer({ min: 0, max: 255 });
-const anyColor = fc.record({ r: channel, g: channel, b: channel }).map((rgb) => colord(rgb).toHex());
+const anyColor = fc
+  .record({ r: channel, g: channel, b: channel })
+  .map((rgb) => colord(rgb).toHex());
 const EXTREME_COLORS: [string][] = [["#ffffff"], ["#000000"], ["#ffff00"], ["#808080"]];
 
 describe.each(["light", "dark"] as const)("in %s mode", (scheme) => {

@@ -1,0 +1,7 @@
+import type { Control, FieldPath, FieldValues } from "react-hook-form";
+
+export type FieldProps<Values extends FieldValues> = {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+  label: string;
+};

@@ -1,0 +1,22 @@
+export { AmountField } from "./amount-field";
+export { ChipsField, SegmentedField, SwitchField } from "./choice-fields";
+export { ColorField } from "./color-field";
+export { DateField, DateRow } from "./date-field";
+export { FieldLabel, FieldMessage } from "./field-message";
+export type { FieldProps } from "./field-props";
+export { FormError } from "./form-error";
+export { FormModal, FormSheet } from "./form-sheet";
+export { InlineTextField } from "./inline-text-field";
+export { MultiPickerField, PickerField, PickerRow } from "./picker-fields";
+export {
+  amountTextSchema,
+  decimalTextSchema,
+  hexColorSchema,
+  optionalDecimalTextSchema,
+  requiredChoiceSchema,
+  requiredTextSchema,
+} from "./schemas";
+export { TextBox } from "./text-box";
+export { DecimalField, NoteField, PasswordField, TextField } from "./text-fields";
+export { useFormSubmit } from "./use-form-submit";
+export { useZodForm } from "./use-zod-form";

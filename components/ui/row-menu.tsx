@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAdapters } from "@/adapters/adapters-context";
+import { TOUCH_TARGET } from "@/theme";
+
+import { Icon } from "./icon";
+
+export type MenuAction = { label: string; destructive?: boolean; onPress: () => void };
+
+type RowMenuProps = {
+  label: string;
+  /** Falsy entries are skipped, so that a caller can write `canEdit && { ... }`. */
+  actions: (MenuAction | false | null | undefined)[];
+  /** Draws the trigger in the primary color, for a screen's header. */
+  prominent?: boolean;
+};
+
+export function RowMenu({ label, actions, prominent = false }: RowMenuProps): ReactNode {
+  const { Menu } = useAdapters();
+  const items = actions.flatMap((action) =>
+    action
+      ? [{ title: action.label, isDestructive: action.destructive, onSelect: action.onPress }]
+      : [],
+  );
+  if (items.length === 0) return null;
+
+  return (
+    <Menu label={label} items={items}>
+      <View style={styles.trigger}>
+        <Icon name="more-horizontal" size={22} color={prominent ? "primary" : "secondaryText"} />
+      </View>
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  trigger: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

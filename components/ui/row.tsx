@@ -1,0 +1,149 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/theme";
+
+import { CheckMark } from "./check-mark";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+type RowContentProps = {
+  title: string;
+  /** Text, which may hold nested `Text` elements. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  /** An amount or a duration at the end of the row. */
+  figure?: ReactNode;
+  badge?: ReactNode;
+  chevron?: boolean;
+  /** A regular-weight title, for menus and settings. */
+  plain?: boolean;
+  destructive?: boolean;
+  /** Makes the row a checkbox. */
+  selected?: boolean;
+};
+
+type RowProps = RowContentProps & {
+  /** Controls of their own, outside the row's press target. */
+  leadingControl?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+};
+
+function RowContent(props: RowContentProps): ReactNode {
+  const { title, subtitle, leading, value, figure, badge, chevron, plain, destructive, selected } =
+    props;
+  return (
+    <>
+      {selected !== undefined && <CheckMark checked={selected} />}
+      {leading}
+      <View style={value ? styles.textBesideValue : styles.text}>
+        <Text
+          variant={plain ? "label" : "rowTitle"}
+          color={destructive ? "danger" : "text"}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="label" color="secondaryText" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {figure || badge ? (
+        <View style={styles.figures}>
+          {figure ? (
+            <Text variant="rowTitle" align="right" tabular>
+              {figure}
+            </Text>
+          ) : null}
+          {badge}
+        </View>
+      ) : null}
+      {chevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={18} color="muted" />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function Row({
+  leadingControl,
+  trailing,
+  onPress,
+  onLongPress,
+  disabled,
+  accessibilityLabel,
+  ...content
+}: RowProps): ReactNode {
+  const bodyStyle = [
+    styles.body,
+    Boolean(leadingControl) && styles.afterControl,
+    Boolean(trailing) && styles.beforeControl,
+  ];
+  return (
+    <View style={styles.row}>
+      {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
+      {onPress || onLongPress ? (
+        <Touchable
+          role={content.selected === undefined ? "button" : "checkbox"}
+          aria-checked={content.selected}
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          disabled={disabled}
+          style={bodyStyle}
+        >
+          <RowContent {...content} />
+        </Touchable>
+      ) : (
+        <View style={bodyStyle}>
+          <RowContent {...content} />
+        </View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+type DetailRowProps = { label: string; value: string; onPress?: () => void };
+
+export function DetailRow({ label, value, onPress }: DetailRowProps): ReactNode {
+  return <Row plain title={label} value={value} onPress={onPress} chevron={Boolean(onPress)} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 48,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  afterControl: { paddingLeft: 0 },
+  beforeControl: { paddingRight: spacing.xs },
+  leadingControl: { paddingLeft: 5 },
+  trailing: { flexDirection: "row", alignItems: "center", paddingRight: 11 },
+  text: { flex: 1, gap: 2 },
+  textBesideValue: { flexGrow: 1, maxWidth: "60%", gap: 2 },
+  value: { flexShrink: 1 },
+  figures: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
+  chevron: { marginLeft: -2, marginRight: -2 },
+});
