@@ -9,6 +9,7 @@ from hourlay.mail.mailer import Mailer
 from hourlay.mail.sending import send_due_emails
 from hourlay.mail.smtp import SmtpMailer, SmtpSettings
 from hourlay.media.storage import MediaStorage
+from hourlay.organizations.models import Organization  # noqa: F401
 from hourlay.request_logs import configure_json_logs
 
 OUTBOX_INTERVAL_SECONDS = 3
