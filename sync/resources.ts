@@ -35,18 +35,26 @@ declare module "@tanstack/react-query" {
   }
 }
 
-export function dependsOnResources(query: Query, resources: readonly Resource[]): boolean {
+function dependsOnResources(query: Query, resources: readonly Resource[]): boolean {
   return resources.some(
     (resource) => query.queryKey[0] === resource || query.meta?.dependsOn?.includes(resource),
   );
 }
 
 /** Resolves when the mounted queries that depend on `resources` have been refetched. */
-export function invalidateResources(
+export async function invalidateResources(
   queryClient: QueryClient,
   resources: readonly Resource[],
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: (query) => dependsOnResources(query, resources),
+  const predicate = (query: Query): boolean => dependsOnResources(query, resources);
+  // Invalidation alone lets a first load finish, although it may have started before the change.
+  await queryClient.cancelQueries({ predicate, type: "active" });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+/** Discards running refetches, whose results may or may not contain a change that was just made. */
+export function cancelRefetches(queryClient: QueryClient, resource: Resource): Promise<void> {
+  return queryClient.cancelQueries({
+    predicate: (query) => query.state.data !== undefined && dependsOnResources(query, [resource]),
   });
 }

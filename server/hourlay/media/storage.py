@@ -1,5 +1,10 @@
+import os
 from pathlib import Path
-from tempfile import NamedTemporaryFile
+from uuid import UUID, uuid4
+
+
+def get_thumbnail_name(key: UUID) -> str:
+    return f"{key}.thumbnail"
 
 
 class MediaStorage:
@@ -12,7 +17,17 @@ class MediaStorage:
         return self.directory / name
 
     def write_file(self, name: str, content: bytes) -> None:
-        """Write atomically, so that a reader never sees a partial file."""
-        with NamedTemporaryFile(dir=self.directory, delete=False) as temporary_file:
-            temporary_file.write(content)
-        Path(temporary_file.name).replace(self.get_path(name))
+        """Write atomically and durably: a phone deletes its copy once the upload is attached."""
+        partial_path = self.get_path(f"{uuid4()}.partial")
+        partial_file = partial_path.open("wb")
+        try:
+            with partial_file:
+                partial_file.write(content)
+                partial_file.flush()
+                os.fsync(partial_file.fileno())
+            partial_path.replace(self.get_path(name))
+        finally:
+            partial_path.unlink(missing_ok=True)
+
+    def delete_file(self, name: str) -> None:
+        self.get_path(name).unlink(missing_ok=True)

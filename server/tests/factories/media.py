@@ -1,0 +1,34 @@
+"""Images, PDFs and uploads."""
+
+from io import BytesIO
+
+import pytest
+from PIL import Image
+
+PDF_CONTENT = b"%PDF-1.7\n1 0 obj <<>> endobj\n%%EOF\n"
+
+
+def build_image(size=(60, 40), image_format="JPEG", mode="RGB", **save_options):
+    buffer = BytesIO()
+    Image.new(mode, size).save(buffer, image_format, **save_options)
+    return buffer.getvalue()
+
+
+def post_file(user_client, content, key=None):
+    return user_client.post(
+        "/receipts",
+        files={"file": ("receipt.jpg", content, "image/jpeg")},
+        data={} if key is None else {"key": str(key)},
+    )
+
+
+@pytest.fixture
+def upload_file():
+    """`upload_file(user_client)` uploads a small JPEG, or `content`, and returns its key."""
+
+    def upload(user_client, content=None):
+        response = post_file(user_client, content or build_image())
+        assert response.status_code == 201, response.text
+        return response.json()["key"]
+
+    return upload

@@ -1,0 +1,14 @@
+import type { FilesAdapter, StorageAdapter } from "@/adapters/device-types";
+import type { ApiClient } from "@/api/client";
+import type { Store } from "@/state/store";
+
+/** What the queues of one signed-in user work with. */
+export interface QueueContext {
+  userId: string;
+  api: ApiClient;
+  storage: StorageAdapter;
+  files: FilesAdapter;
+  store: Store;
+  /** Aborted when the session ends. The atoms then belong to the next user. */
+  signal: AbortSignal;
+}
