@@ -8,13 +8,13 @@ from typing import Any, Generic, TypeVar
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Row, Select, and_, or_
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from hourlay.errors import InvalidFieldError
 from hourlay.schemas import ApiModel
 
 ItemT = TypeVar("ItemT")
-SortColumns = Sequence[InstrumentedAttribute[Any]]
+SortColumns = Sequence[Any]  # Model attributes or labelled expressions.
 
 
 class PageQuery(ApiModel):
@@ -52,7 +52,11 @@ def fetch_page(
         return rows, None
     last_row = rows[query.limit - 1]
     last_sort_key = [getattr(last_row, column.key) for column in sort_columns]
-    return rows[: query.limit], urlsafe_b64encode(to_json(last_sort_key)).decode()
+    return rows[: query.limit], encode_cursor(last_sort_key)
+
+
+def encode_cursor(sort_key: Sequence[Any]) -> str:
+    return urlsafe_b64encode(to_json(sort_key)).decode()
 
 
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:

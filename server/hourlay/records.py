@@ -18,6 +18,7 @@ class OrganizationRecord(Protocol):
 
 RecordT = TypeVar("RecordT", bound=OrganizationRecord)
 
+
 DUPLICATE_ENTRY_ERROR_NUMBER = 1062
 
 

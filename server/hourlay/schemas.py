@@ -63,6 +63,7 @@ Name = Annotated[
 ]
 Note = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2000)]
 SearchText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
+TypedCode = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=64)]
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$")]

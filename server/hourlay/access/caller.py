@@ -29,6 +29,10 @@ class Caller:
     def can_access_branch(self, branch_id: UUID) -> bool:
         return self.is_administrator or branch_id in self.branch_ids
 
+    def get_branch_limit(self) -> frozenset[UUID] | None:
+        """Return the ids of the visible branches, or None when all are visible."""
+        return None if self.is_administrator else self.branch_ids
+
     def can_view_team_entries(self, entity: Entity) -> bool:
         """Whether other people's non-draft entries of `entity` (time or expense) are visible."""
         return self.has_permission(entity, Action.APPROVE) or self.has_permission(

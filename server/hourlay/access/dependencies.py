@@ -4,7 +4,9 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from hourlay.access.auth_sessions import get_auth_session
 from hourlay.access.caller import Caller, require_administrator
+from hourlay.access.models import AuthSession
 from hourlay.access.resolver import resolve_caller
 from hourlay.access.tokens import TokenKind, decode_token
 from hourlay.dependencies import SessionDep
@@ -23,6 +25,14 @@ async def get_auth_session_id(
 
 
 AuthSessionIdDep = Annotated[UUID, Depends(get_auth_session_id)]
+
+
+def load_auth_session(auth_session_id: AuthSessionIdDep, session: SessionDep) -> AuthSession:
+    return get_auth_session(session, auth_session_id)
+
+
+# For the few routes that a pending or revoked device may call.
+AuthSessionDep = Annotated[AuthSession, Depends(load_auth_session)]
 
 
 def get_caller(auth_session_id: AuthSessionIdDep, session: SessionDep) -> Caller:

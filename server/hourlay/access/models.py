@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hourlay.columns import (
     Base,
@@ -14,6 +14,7 @@ from hourlay.columns import (
     OrganizationIdColumn,
     SecretHashColumn,
 )
+from hourlay.users.models import User
 from hourlay.users.permissions import Grants
 
 MAX_EVENT_DETAIL_LENGTH = 500
@@ -80,6 +81,8 @@ class AuthSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     device_key_hash: Mapped[SecretHashColumn]
     expires_at: Mapped[dt.datetime]
+
+    user: Mapped[User] = relationship()
 
 
 class RateLimitCounter(Base):

@@ -16,6 +16,7 @@ from hourlay.errors import ApiError, RateLimitedError
 from hourlay.secret_codes import hash_secret
 
 MAX_EMAILS_PER_USER_PER_HOUR = 100
+MAX_WRONG_CODES_PER_ADDRESS_PER_HOUR = 100
 
 
 @dataclass(frozen=True)
@@ -29,6 +30,11 @@ class RateLimit:
         window_seconds = self.window.total_seconds()
         window_index = get_current_instant().timestamp() // window_seconds
         return dt.datetime.fromtimestamp((window_index + 1) * window_seconds, dt.UTC)
+
+
+def build_code_limit(client_address: str) -> RateLimit:
+    """Limits wrong invite and reset codes."""
+    return RateLimit(f"code:{client_address}", MAX_WRONG_CODES_PER_ADDRESS_PER_HOUR)
 
 
 def consume_attempt(session: Session, limit: RateLimit) -> None:

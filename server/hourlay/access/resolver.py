@@ -1,6 +1,6 @@
 """Resolves a user's effective permissions, and the caller of a request."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -13,7 +13,7 @@ from hourlay.devices.models import Device, DeviceState
 from hourlay.errors import ForbiddenError, UnauthenticatedError
 from hourlay.organizations.models import Organization
 from hourlay.users.models import Role, User
-from hourlay.users.permissions import Grants, PredefinedRole
+from hourlay.users.permissions import PredefinedRole, merge_grants
 
 GrantRow = Row[*tuple[Any, ...]]
 
@@ -94,7 +94,7 @@ def build_caller(rows: Sequence[GrantRow], device_id: UUID | None) -> Caller:
         device_id=device_id,
         display_name=user.display_name,
         is_administrator=user.predefined_role == PredefinedRole.ADMINISTRATOR,
-        permissions=merge_grants([user.grants, *list_grants]),
+        permissions=merge_grants(user.grants, *list_grants),
         branch_ids=frozenset(user.branch_ids),
         lock_date=user.lock_date,
     )
@@ -108,13 +108,4 @@ def is_list_member(
         user.id in user_ids
         or user.role_id in role_ids
         or not set(branch_ids).isdisjoint(user.branch_ids)
-    )
-
-
-def merge_grants(all_grants: Iterable[Grants]) -> frozenset[tuple[str, str]]:
-    return frozenset(
-        (entity, action)
-        for grants in all_grants
-        for entity, actions in grants.items()
-        for action in actions
     )

@@ -56,3 +56,13 @@ PREDEFINED_GRANTS: dict[PredefinedRole, Grants] = {
     },
     PredefinedRole.VIEWER: {entity: [Action.VIEW] for entity in Entity},
 }
+
+
+def merge_grants(*all_grants: Grants) -> frozenset[tuple[str, str]]:
+    """Return every (entity, action) pair that any of `all_grants` holds."""
+    return frozenset(
+        (entity, action)
+        for grants in all_grants
+        for entity, actions in grants.items()
+        for action in actions
+    )

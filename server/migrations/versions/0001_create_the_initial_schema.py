@@ -295,6 +295,26 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("display_name", sa.String(length=200), nullable=False),
+        sa.Column("role_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("branch_ids", sa.JSON(), nullable=False),
+        sa.Column("code_hash", sa.BINARY(length=32), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_invites_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["role_id"], ["roles.id"], name=op.f("fk_invites_role_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+        sa.UniqueConstraint(
+            "organization_id", "email", name=op.f("uq_invites_organization_id_email")
+        ),
+    )
+    op.create_table(
         "projects",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -535,6 +555,15 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorites_user_id")),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("code_hash", sa.BINARY(length=32), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id")),
+        sa.PrimaryKeyConstraint("user_id"),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_password_resets_code_hash")),
     )
     op.create_table(
         "project_rates",
@@ -883,12 +912,14 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_table("stored_files")
     op.drop_table("project_rates")
+    op.drop_table("password_resets")
     op.drop_table("favorites")
     op.drop_table("expenses")
     op.drop_table("devices")
     op.drop_table("auth_sessions")
     op.drop_table("users")
     op.drop_table("projects")
+    op.drop_table("invites")
     op.drop_table("task_statuses")
     op.drop_table("roles")
     op.drop_table("outbox_emails")
