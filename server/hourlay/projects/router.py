@@ -4,7 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from hourlay.access.dependencies import CallerDep
+from hourlay.budgets.alerts import review_budgets
 from hourlay.dependencies import SessionDep
+from hourlay.insights.project_usage import count_project_usage
+from hourlay.pagination import PageQuery
 from hourlay.projects import queries, rates, schemas, service
 from hourlay.projects.models import ProjectStatus
 
@@ -25,6 +28,14 @@ def create_project(
     return queries.describe_project(session, service.create_project(session, caller, values))
 
 
+@router.get("/options")
+def list_project_options(
+    session: SessionDep, caller: CallerDep, query: Annotated[PageQuery, Query()]
+) -> schemas.ProjectOptionPage:
+    usage_counts = count_project_usage(session, caller)
+    return queries.list_project_options(session, caller, query, usage_counts)
+
+
 @router.get("/{project_id}")
 def get_project(session: SessionDep, caller: CallerDep, project_id: UUID) -> schemas.Project:
     return queries.get_project(session, caller, project_id)
@@ -35,6 +46,7 @@ def update_project(
     session: SessionDep, caller: CallerDep, project_id: UUID, values: schemas.ProjectInput
 ) -> schemas.Project:
     project = service.update_project(session, caller, project_id, values)
+    review_budgets(session, caller, [project_id])
     return queries.describe_project(session, project)
 
 

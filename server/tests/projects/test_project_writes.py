@@ -151,3 +151,23 @@ def test_repeated_delete_succeeds(manager_client, project):
     manager_client.delete(f"/projects/{project.id}")
 
     assert manager_client.delete(f"/projects/{project.id}").status_code == 204
+
+
+def test_delete_removes_the_projects_tasks(manager_client, project, create_task):
+    create_task()
+
+    manager_client.delete(f"/projects/{project.id}")
+
+    assert manager_client.get("/tasks").json()["items"] == []
+
+
+def test_delete_refuses_a_project_with_an_expense(manager_client, project, create_expense):
+    create_expense()
+
+    assert manager_client.delete(f"/projects/{project.id}").json()["code"] == "project_in_use"
+
+
+def test_delete_refuses_a_project_with_a_time_entry(manager_client, project, create_time_entry):
+    create_time_entry(manager_client.user)
+
+    assert manager_client.delete(f"/projects/{project.id}").json()["code"] == "project_in_use"
