@@ -92,7 +92,7 @@ def test_submit_reports_budget_warning(
     response = submit_expense(member_client, create_expense(project=project, amount=amount))
 
     warnings = response.json()["budgetWarnings"]
-    assert [warning["budgetStatus"] for warning in warnings] == expected_statuses
+    assert [warning["status"] for warning in warnings] == expected_statuses
 
 
 def test_submit_reports_that_only_the_owner_could_approve(admin_client, create_expense):
