@@ -46,6 +46,8 @@ def reopen_expense(
         raise ForbiddenError(
             "already_paid", f"Reimbursement {expense.reimbursement_id} paid this expense."
         )
+    if expense.invoiced_at is not None:
+        raise ForbiddenError("already_invoiced", f"The expense was invoiced {expense.invoiced_at}.")
     if reopen_item(session, caller, expense, reopening):
         require_unlocked_date(caller, expense.date)
         mark_changed(session, caller.organization_id, Resource.EXPENSES)

@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from hourlay.clock import get_current_instant
+
 
 @pytest.fixture
 def submitted_expense(create_expense):
@@ -102,3 +104,9 @@ def test_paid_expense_cannot_be_reopened(admin_client, create_expense):
     expense = create_expense(state="approved", reimbursement_id=uuid4())
 
     assert reopen_expense(admin_client, expense).json()["code"] == "already_paid"
+
+
+def test_invoiced_expense_cannot_be_reopened(admin_client, create_expense):
+    expense = create_expense(state="approved", invoiced_at=get_current_instant())
+
+    assert reopen_expense(admin_client, expense).json()["code"] == "already_invoiced"
