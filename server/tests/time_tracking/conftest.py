@@ -1,0 +1,35 @@
+import datetime as dt
+
+import pytest
+
+from tests.factories.time_tracking import MONDAY
+
+
+@pytest.fixture
+def entry_body(project):
+    return {"projectId": str(project.id), "date": MONDAY, "minutes": 60, "kind": "business"}
+
+
+@pytest.fixture
+def submit_week():
+    def submit(client, week_start=MONDAY, **fields):
+        return client.post("/timesheets/submit", json={"weekStart": week_start, **fields})
+
+    return submit
+
+
+@pytest.fixture
+def lock_through(save, organization):
+    def lock(date):
+        organization.lock_date = dt.date.fromisoformat(date)
+        save(organization)
+
+    return lock
+
+
+@pytest.fixture
+def list_week_states():
+    """Returns the states of the client's entries in the week of `MONDAY`, newest first."""
+    return lambda client: [
+        entry["state"] for entry in client.get(f"/weeks/{MONDAY}").json()["entries"]
+    ]
