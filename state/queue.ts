@@ -67,3 +67,12 @@ export const rejectedWritesAtom = atom((get) =>
 export const waitingWritesAtom = atom((get) =>
   get(latestWritesAtom).filter((write) => write.rejectionCode === null),
 );
+
+/** Forgets the queues of the user whose session ends. Their stored data stays. */
+export const resetQueuesAtom = atom(null, (_get, set) => {
+  set(queuedWritesAtom, []);
+  set(syncedWritesAtom, []);
+  set(localReceiptsAtom, new Map());
+  set(completedWriteCountAtom, 0);
+  set(isReplayDelayedAtom, false);
+});
