@@ -1,7 +1,7 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Request, Response, UploadFile
+from fastapi import APIRouter, Form, Response, UploadFile
 from fastapi.responses import FileResponse
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
@@ -12,26 +12,18 @@ from hourlay.dependencies import SessionDep
 from hourlay.errors import NotFoundError, UnavailableError
 from hourlay.expenses.models import Expense, ExpenseReceipt
 from hourlay.expenses.scope import build_expense_scope
+from hourlay.media.dependencies import MediaStorageDep
 from hourlay.media.models import StoredFile
 from hourlay.media.processing import PDF_CONTENT_TYPE
 from hourlay.media.schemas import Upload
 from hourlay.media.storage import MediaStorage, get_thumbnail_name
 from hourlay.media.uploads import store_upload
-from hourlay.users.permissions import Action, Entity
 
 # No cache may keep a receipt after its reader has signed out or lost access.
 FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
 IMAGE_CONTENT: dict[str, Any] = {"image/jpeg": {}, "image/png": {}}
 
 router = APIRouter(prefix="/receipts", tags=["receipts"])
-
-
-async def get_media_storage(request: Request) -> MediaStorage:
-    storage: MediaStorage = request.app.state.media_storage
-    return storage
-
-
-MediaStorageDep = Annotated[MediaStorage, Depends(get_media_storage)]
 
 
 @router.post("", status_code=201)
@@ -90,10 +82,8 @@ def can_view_file(session: Session, caller: Caller, stored_file: StoredFile) -> 
     if expense_id is not None:
         is_in_scope = exists().where(Expense.id == expense_id, build_expense_scope(caller))
         return bool(session.scalar(select(is_in_scope)))
-    # What remains is an emailed report, a logo or a profile photo.
-    if stored_file.content_type == PDF_CONTENT_TYPE:
-        return caller.has_permission(Entity.REPORT, Action.VIEW)
-    return True
+    # What remains is a logo or a profile photo, or the PDF of an emailed report.
+    return stored_file.content_type != PDF_CONTENT_TYPE or stored_file.uploader_id == caller.user_id
 
 
 def build_file_response(storage: MediaStorage, name: str, content_type: str) -> FileResponse:

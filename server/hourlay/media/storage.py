@@ -16,6 +16,9 @@ class MediaStorage:
     def get_path(self, name: str) -> Path:
         return self.directory / name
 
+    def read_file(self, key: UUID) -> bytes:
+        return self.get_path(str(key)).read_bytes()
+
     def write_file(self, name: str, content: bytes) -> None:
         """Write atomically and durably: a phone deletes its copy once the upload is attached."""
         partial_path = self.get_path(f"{uuid4()}.partial")
