@@ -70,7 +70,9 @@ def add_workday(
         (main_project, main_minutes),
     ):
         project_tasks = [task for task in tasks if task.project_id == projects[project_key].id]
-        entry = build_task_entry(firm, person, date, choose_task(firm, project_tasks, date), minutes)
+        entry = build_task_entry(
+            firm, person, date, choose_task(firm, project_tasks, date), minutes
+        )
         entry.note = firm.random.choice(NOTES)
         session.add(entry)
 

@@ -52,7 +52,7 @@ def update_task(
 def change_task_status(
     session: SessionDep, caller: CallerDep, task_id: UUID, change: schemas.TaskStatusChange
 ) -> schemas.Task:
-    service.change_task_status(session, caller, task_id, change.status_id)
+    service.change_task_status(session, caller, task_id, change)
     return describe_task(session, caller, task_id)
 
 

@@ -25,7 +25,10 @@ class TaskCreate(TaskUpdate):
 
 
 class TaskStatusChange(ApiModel):
-    status_id: UUID
+    status_id: UUID | None = None
+    closed: bool = Field(
+        default=True, description="Without statusId, selects the first closed or open status."
+    )
 
 
 class TaskSummary(ApiModel):

@@ -26,7 +26,7 @@ def create_task(session: Session, caller: Caller, values: schemas.TaskCreate) ->
         return task
     project = get_open_project(session, caller, values.project_id)
     task = Task(id=values.id, organization_id=caller.organization_id)
-    status_id = values.status_id or get_first_open_status_id(session, caller)
+    status_id = values.status_id or get_first_status_id(session, caller, closed=False)
     apply_status(session, task, status_id)
     apply_values(session, task, project, values)
     session.add(task)
@@ -53,12 +53,15 @@ def update_task(
     return task
 
 
-def change_task_status(session: Session, caller: Caller, task_id: UUID, status_id: UUID) -> None:
+def change_task_status(
+    session: Session, caller: Caller, task_id: UUID, change: schemas.TaskStatusChange
+) -> None:
     """The assignee may change the status without the update permission."""
     task = get_record(session, Task, caller.organization_id, task_id)
     is_assignee = task.assignee_id == caller.user_id
     require_permission(caller, Entity.TASK, Action.VIEW if is_assignee else Action.UPDATE)
     get_writable_project(session, caller, task.project_id)
+    status_id = change.status_id or get_first_status_id(session, caller, closed=change.closed)
     apply_status(session, task, status_id)
     mark_changed(session, caller.organization_id, Resource.TASKS)
 
@@ -106,13 +109,13 @@ def apply_status(session: Session, task: Task, status_id: UUID) -> None:
     task.status_changed_at = get_current_instant()
 
 
-def get_first_open_status_id(session: Session, caller: Caller) -> UUID:
+def get_first_status_id(session: Session, caller: Caller, *, closed: bool) -> UUID:
     return session.scalars(
         select(TaskStatus.id)
         .where(
             TaskStatus.organization_id == caller.organization_id,
             TaskStatus.active,
-            ~TaskStatus.closed,
+            TaskStatus.closed == closed,
         )
         .order_by(TaskStatus.order)
         .limit(1)

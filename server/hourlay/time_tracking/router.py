@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from hourlay.access.dependencies import CallerDep
+from hourlay.budgets.alerts import review_budgets
 from hourlay.dependencies import SessionDep
 from hourlay.schemas import CalendarDate
 from hourlay.time_tracking import (
@@ -77,6 +78,7 @@ def submit_timesheet(
         **dict(schemas.Timesheet.model_validate(result.timesheet)),
         skipped_locked_count=result.skipped_locked_count,
         has_approver=submission.has_approver(session, result.timesheet),
+        budget_warnings=review_budgets(session, caller, result.project_ids),
     )
 
 

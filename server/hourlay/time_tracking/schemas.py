@@ -7,6 +7,7 @@ from pydantic import Field
 
 from hourlay.custom_attributes.schemas import AttributeFilters, AttributeValues
 from hourlay.pagination import Page, PageQuery
+from hourlay.projects.schemas import BudgetUsage
 from hourlay.schemas import ApiModel, CalendarDate, DecimalString, Note
 from hourlay.time_tracking.models import TimeKind
 from hourlay.time_tracking.rules import MAX_MINUTES_PER_DAY
@@ -137,6 +138,7 @@ class TimesheetDetail(TimesheetSummary):
 class TimesheetSubmission(Timesheet):
     skipped_locked_count: int = Field(description="Drafts left out because of the lock date.")
     has_approver: bool = Field(description="Whether anyone other than the owner can decide it.")
+    budget_warnings: list[BudgetUsage]
 
 
 class TimesheetPage(Page[TimesheetSummary]):

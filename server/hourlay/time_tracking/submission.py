@@ -35,8 +35,13 @@ class Submission:
     skipped_locked_count: int
 
 
+def require_time_submitter(caller: Caller) -> None:
+    if not caller.has_permission(Entity.TIME, Action.ADD):
+        require_permission(caller, Entity.TIME, Action.UPDATE)
+
+
 def submit_week(session: Session, caller: Caller, selection: schemas.WeekSelection) -> Submission:
-    require_permission(caller, Entity.TIME, Action.ADD)
+    require_time_submitter(caller)
     owner_id = lock_week_owner(session, caller, selection)
     week_timesheets = lock_week_timesheets(session, owner_id, selection.week_start)
     drafts = list_week_drafts(session, caller, owner_id, selection.week_start)

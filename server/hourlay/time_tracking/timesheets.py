@@ -11,6 +11,7 @@ from hourlay.errors import ForbiddenError, NotFoundError
 from hourlay.time_tracking.models import TimeEntry, Timesheet
 from hourlay.time_tracking.owner_lock import lock_owners
 from hourlay.time_tracking.scope import build_branch_coverage_condition
+from hourlay.time_tracking.submission import require_time_submitter
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import EDITABLE_STATES
 from hourlay.workflow.schemas import Approval, Denial, Reopening
@@ -36,7 +37,7 @@ def deny_timesheet(
 
 
 def withdraw_timesheet(session: Session, caller: Caller, timesheet_id: UUID) -> Timesheet:
-    require_permission(caller, Entity.TIME, Action.ADD)
+    require_time_submitter(caller)
     # Submission locks the owner before the timesheet. The same order here prevents a deadlock.
     lock_owners(session, [caller.user_id])
     timesheet = get_timesheet_for_update(session, caller, timesheet_id)
@@ -89,7 +90,7 @@ def require_changeable_entries(session: Session, caller: Caller, timesheet: Time
     require_unlocked_date(caller, first_date)
     if invoiced_count:
         raise ForbiddenError(
-            "timesheet_invoiced", f"Timesheet {timesheet.id} has {invoiced_count} invoiced entries."
+            "already_invoiced", f"Timesheet {timesheet.id} has {invoiced_count} invoiced entries."
         )
 
 

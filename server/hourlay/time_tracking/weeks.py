@@ -33,15 +33,21 @@ def require_week_start(session: Session, caller: Caller, week_start: dt.date) ->
         )
 
 
-def get_week(session: Session, caller: Caller, week_start: dt.date) -> schemas.Week:
-    """Return the caller's entries of the seven days from `week_start`, and their timesheets."""
-    require_permission(caller, Entity.TIME, Action.VIEW)
-    entries = find_entries(
+def list_week_entries(
+    session: Session, caller: Caller, week_start: dt.date
+) -> list[schemas.TimeEntry]:
+    return find_entries(
         session,
         caller,
         TimeEntry.user_id == caller.user_id,
         TimeEntry.date.between(week_start, get_week_end(week_start)),
     )
+
+
+def get_week(session: Session, caller: Caller, week_start: dt.date) -> schemas.Week:
+    """Return the caller's entries of the seven days from `week_start`, and their timesheets."""
+    require_permission(caller, Entity.TIME, Action.VIEW)
+    entries = list_week_entries(session, caller, week_start)
     # A timesheet from before a change of the week start day is found through its entries.
     timesheets = session.scalars(
         select(Timesheet)

@@ -129,6 +129,12 @@ def test_assignee_changes_status(member_client, create_task, get_task_status):
     assert member_client.put(f"/tasks/{task.id}/status", json=body).json()["closed"] is True
 
 
+def test_closing_selects_first_closed_status(manager_client, create_task):
+    response = manager_client.put(f"/tasks/{create_task().id}/status", json={"closed": True})
+
+    assert response.json()["statusName"] == "Done"
+
+
 def test_other_member_cannot_change_status(member_client, create_task, get_task_status):
     body = {"statusId": str(get_task_status("Done").id)}
 

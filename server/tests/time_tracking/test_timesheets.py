@@ -122,7 +122,7 @@ def test_invoiced_timesheet_cannot_be_reopened(admin_client, create_user, create
 
     response = post_action(admin_client, timesheet, "reopen", reason="Wrong")
 
-    assert response.json()["code"] == "timesheet_invoiced"
+    assert response.json()["code"] == "already_invoiced"
 
 
 def test_breakdown_by_project_leaves_out_personal_time(
