@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo_logins import read_demo_logins
+from dev.seed.budgets import seed_budgets
 from dev.seed.expenses import seed_expenses
 from dev.seed.favorites import seed_favorites
 from dev.seed.firm import create_firm
@@ -23,6 +24,7 @@ SEED_STEPS = [
     seed_fx_rates,
     seed_expenses,
     seed_time_tracking,
+    seed_budgets,
     seed_reimbursements,
     seed_reports,
     seed_favorites,

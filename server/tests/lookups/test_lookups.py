@@ -83,3 +83,12 @@ def test_lone_surrogate_is_a_field_error(manager_client):
     )
 
     assert response.json()["fields"][0]["field"] == "name"
+
+
+def test_lookup_in_use_is_deactivated(manager_client, create_expense):
+    type_id = str(create_expense().type_id)
+
+    manager_client.delete(f"/lookups/{type_id}")
+
+    lookups = manager_client.get("/lookups", params={"kind": "expenseType"}).json()["items"]
+    assert [lookup["id"] for lookup in lookups if not lookup["active"]] == [type_id]
