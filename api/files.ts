@@ -1,11 +1,10 @@
-import { z } from "zod";
-
 import type { FilesAdapter, LocalFile } from "@/adapters/device-types";
 import { encodeBase64 } from "@/libs/base64";
 
 import type { ApiClient, DownloadedFile } from "./client";
+import { uploadSchema } from "./generated/zod.gen";
 
-const uploadSchema = z.object({ key: z.string() });
+export const PDF_MIME_TYPE = "application/pdf";
 
 interface UploadOptions {
   /** Chosen by the client, so that a repeated upload stores one file. */
@@ -39,6 +38,10 @@ export async function fetchFileDataUri(api: ApiClient, key: string): Promise<str
 export async function fetchThumbnailDataUri(api: ApiClient, key: string): Promise<string | null> {
   const thumbnail = await api.getFile(`/receipts/${key}/thumbnail`);
   return thumbnail.bytes.length === 0 ? null : buildDataUri(thumbnail);
+}
+
+export function buildFileName(baseName: string, mimeType: string): string {
+  return `${baseName}.${mimeType === "image/jpeg" ? "jpg" : mimeType.split("/")[1]}`;
 }
 
 function buildDataUri({ bytes, mimeType }: DownloadedFile): string {

@@ -29,6 +29,7 @@ export interface DraftQueue {
   /** Resolves once the change is persisted on the device. */
   save(resource: DraftResource, change: DraftChange): Promise<void>;
   remove(resource: DraftResource, record: DraftRecord): Promise<void>;
+  /** A later `save` waits for it, so a form may name `key` at once. */
   addReceipt(key: string, file: LocalFile): Promise<void>;
   retryRejected(write: QueuedWrite): Promise<void>;
   discardRejected(write: QueuedWrite): Promise<void>;

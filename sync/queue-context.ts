@@ -1,4 +1,4 @@
-import type { FilesAdapter, StorageAdapter } from "@/adapters/device-types";
+import type { FilesAdapter, ImagesAdapter, StorageAdapter } from "@/adapters/device-types";
 import type { ApiClient } from "@/api/client";
 import type { Store } from "@/state/store";
 
@@ -8,6 +8,7 @@ export interface QueueContext {
   api: ApiClient;
   storage: StorageAdapter;
   files: FilesAdapter;
+  images: ImagesAdapter;
   store: Store;
   /** Aborted when the session ends. The atoms then belong to the next user. */
   signal: AbortSignal;

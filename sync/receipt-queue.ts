@@ -1,14 +1,16 @@
 import type { LocalFile } from "@/adapters/device-types";
-import { uploadFile } from "@/api/files";
+import { ApiError } from "@/api/errors";
+import { buildFileName, PDF_MIME_TYPE, uploadFile } from "@/api/files";
 import { localReceiptsAtom, type LocalReceipt } from "@/state/queue";
 
 import { isRejection } from "./failure-policy";
 import type { QueueContext } from "./queue-context";
 import { createQueueRunner, type QueueJob, type QueueRunner } from "./queue-runner";
+import { prepareReceipt } from "./receipt-preparation";
 import { createStoredCollection } from "./stored-data";
 
 export interface ReceiptQueue extends QueueRunner {
-  /** Copies `file` to durable storage and starts its upload. */
+  /** Compresses `file`, copies it to durable storage and starts its upload. */
   add(key: string, file: LocalFile): Promise<void>;
   get(key: string): LocalReceipt | undefined;
   getKeys(): string[];
@@ -23,7 +25,7 @@ export function isUploadPending(receipt: LocalReceipt | undefined): boolean {
 
 /** `onUploadSettled` is called when the server has stored or refused a receipt. */
 export async function openReceiptQueue(
-  { userId, api, storage, files, store, signal }: QueueContext,
+  { userId, api, storage, files, images, store, signal }: QueueContext,
   onUploadSettled: () => void,
 ): Promise<ReceiptQueue> {
   const collection = createStoredCollection<LocalReceipt>(storage, `receipts/${userId}/`);
@@ -67,6 +69,21 @@ export async function openReceiptQueue(
     }
   }
 
+  /** A file that cannot be used becomes a rejected receipt, like one that the server refuses. */
+  async function createReceipt(key: string, file: LocalFile): Promise<LocalReceipt> {
+    const mimeType = file.mimeType === PDF_MIME_TYPE ? PDF_MIME_TYPE : "image/jpeg";
+    const receipt = { key, mimeType, fileName: buildFileName(key, mimeType), isUploaded: false };
+    try {
+      const preparedFile = await prepareReceipt({ files, images }, file);
+      await files.persistFile(preparedFile.uri, receipt.fileName);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      return { ...receipt, uri: null, rejectionCode: error.code };
+    }
+    const uri = await files.getPersistedFileUri(receipt.fileName);
+    return { ...receipt, uri, rejectionCode: null };
+  }
+
   for (const receipt of await collection.loadAll()) {
     receipts.set(receipt.key, {
       ...receipt,
@@ -79,11 +96,8 @@ export async function openReceiptQueue(
     run: runner.run,
     get: (key) => receipts.get(key),
     getKeys: () => [...receipts.keys()],
-    async add(key, { uri: sourceUri, mimeType }) {
-      const fileName = `${key}.${mimeType === "application/pdf" ? "pdf" : "jpg"}`;
-      await files.persistFile(sourceUri, fileName);
-      const uri = await files.getPersistedFileUri(fileName);
-      await saveReceipt({ key, fileName, mimeType, uri, isUploaded: false, rejectionCode: null });
+    async add(key, file) {
+      await saveReceipt(await createReceipt(key, file));
       void runner.run();
     },
     async uploadAgain(keys) {

@@ -17,7 +17,7 @@ import { loadSignInBranding } from "./sign-in-branding";
 import { startUserSync } from "./user-sync";
 
 export interface SessionManagerOptions {
-  adapters: Pick<Adapters, "device" | "files" | "secureStore" | "storage">;
+  adapters: Pick<Adapters, "device" | "files" | "images" | "secureStore" | "storage">;
   apiUrl: string;
   store: Store;
   queryClient: QueryClient;
@@ -92,7 +92,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     syncController = new AbortController();
     const { signal } = syncController;
     const { userId } = session;
-    const syncOptions = { ...options, userId, api, storage, files, signal, getAccessToken };
+    const syncOptions = { ...options, ...adapters, userId, api, signal, getAccessToken };
     const [userQueue] = await Promise.all([
       startUserSync(syncOptions),
       updateSession({ currentUser }),
