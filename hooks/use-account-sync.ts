@@ -44,6 +44,7 @@ function useSignInBrandingSync(): void {
       email: user.email,
       displayName: user.displayName,
       imageUri,
+      imageKind: organization.signInImage,
     };
     setBranding(branding);
     void saveSignInBranding(storage, branding);

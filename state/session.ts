@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import type { CurrentUser } from "@/api/generated/types.gen";
+import type { CurrentUser, SignInImage } from "@/api/generated/types.gen";
 
 export type SignOutReason = "revoked" | "expired";
 
@@ -18,6 +18,7 @@ export interface SignInBranding {
   displayName: string;
   /** The logo or the user's photo as a data URI, since the server serves neither without a token. */
   imageUri: string | null;
+  imageKind: SignInImage;
 }
 
 export const sessionAtom = atom<SessionState>({ status: "loading" });
