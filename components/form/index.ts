@@ -6,12 +6,13 @@ export { FieldLabel, FieldMessage } from "./field-message";
 export type { FieldProps } from "./field-props";
 export { FormError } from "./form-error";
 export { FormModal, FormSheet } from "./form-sheet";
-export { InlineTextField } from "./inline-text-field";
+export { InlineTextField, InlineTextRow } from "./inline-text-field";
 export { MultiPickerField, PickerField, PickerRow } from "./picker-fields";
 export {
   amountTextSchema,
   decimalTextSchema,
   hexColorSchema,
+  nameSchema,
   optionalDecimalTextSchema,
   requiredChoiceSchema,
   requiredTextSchema,

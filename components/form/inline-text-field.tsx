@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { StyleSheet, View, type TextInputProps } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { BareInput, Text } from "@/components/ui";
+import { BareInput, Text, type BareInputProps } from "@/components/ui";
 import { spacing } from "@/theme";
 
 import { bindDecimalInput } from "./decimal-binding";
@@ -10,25 +10,30 @@ import { FieldMessage } from "./field-message";
 import type { FieldProps } from "./field-props";
 import { Affix } from "./text-box";
 
-type InlineTextFieldProps<Values extends FieldValues> = FieldProps<Values> &
-  Omit<TextInputProps, "value" | "onChangeText"> & {
-    decimal?: boolean;
-    suffix?: string;
-    hint?: string;
-  };
+type InlineTextOptions = Omit<BareInputProps, "value" | "onChangeText"> & {
+  decimal?: boolean;
+  suffix?: string;
+  hint?: string;
+};
+
+type InlineTextRowProps = InlineTextOptions & {
+  label: string;
+  value: string | null | undefined;
+  onChangeText: (text: string) => void;
+  error?: string;
+};
 
 /** A text input as a row of a `RowGroup`, with its label at the start. */
-export function InlineTextField<Values extends FieldValues>({
-  control,
-  name,
+export function InlineTextRow({
   label,
+  value,
+  onChangeText,
   decimal = false,
   suffix,
   hint,
+  error,
   ...inputProps
-}: InlineTextFieldProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange, onBlur } = field;
+}: InlineTextRowProps): ReactNode {
   return (
     <View>
       <View style={styles.row}>
@@ -36,19 +41,36 @@ export function InlineTextField<Values extends FieldValues>({
           {label}
         </Text>
         <BareInput
-          ref={ref}
           aria-label={label}
           value={value ?? ""}
-          onChangeText={onChange}
-          onBlur={onBlur}
+          onChangeText={onChangeText}
           style={styles.input}
-          {...(decimal && bindDecimalInput(value, onChange))}
+          {...(decimal && bindDecimalInput(value, onChangeText))}
           {...inputProps}
         />
         <Affix text={suffix} />
       </View>
-      <FieldMessage inRow error={fieldState.error?.message} hint={hint} />
+      <FieldMessage inRow error={error} hint={hint} />
     </View>
+  );
+}
+
+export function InlineTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...rowProps
+}: FieldProps<Values> & InlineTextOptions): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <InlineTextRow
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...rowProps}
+    />
   );
 }
 

@@ -1,6 +1,8 @@
 import Big from "big.js";
 import { z } from "zod";
 
+import { lookupCreateSchema } from "@/api/generated/zod.gen";
+
 const MAXIMUM_DECIMAL = "999999999999.99";
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 
@@ -44,6 +46,9 @@ export const amountTextSchema = decimalTextSchema({ maxDecimals: 2 });
 export function requiredTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1).max(maxLength);
 }
+
+/** The server gives every name the same limits. */
+export const nameSchema = z.string().trim().pipe(lookupCreateSchema.shape.name);
 
 /** A picker holds null or "" until the user chooses. */
 export const requiredChoiceSchema = z

@@ -34,6 +34,7 @@ export { Text } from "./text";
 export { TextButton, type Action } from "./text-button";
 export { ActionTile, StatTile } from "./tiles";
 export { Touchable } from "./touchable";
-export { useConfirm } from "./use-confirm";
+export { useConfirm, useConfirmedAction } from "./use-confirm";
 export { useDebouncedValue } from "./use-debounced-value";
+export { useEditor } from "./use-editor";
 export { useOutcome } from "./use-outcome";

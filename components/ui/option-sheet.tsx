@@ -3,10 +3,11 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { searchItems } from "@/libs/search";
 import { spacing } from "@/theme";
 
 import { Button } from "./button";
-import { searchOptions, type PickerOption } from "./picker-options";
+import { sortByUsage, type PickerOption } from "./picker-options";
 import { GroupCell, RowGroup } from "./row-group";
 import { SearchField } from "./search-field";
 import { ModalSheet } from "./sheet";
@@ -36,7 +37,7 @@ export function OptionSheet<Value extends string>({
 }: OptionSheetProps<Value>): ReactNode {
   const [searchText, setSearchText] = useState("");
   const name = searchText.trim();
-  const matches = searchOptions(options, name);
+  const matches = searchItems(sortByUsage(options), ["label", "detail"], name);
   const isSearchable = Boolean(onCreate) || options.length >= SEARCHABLE_OPTION_COUNT;
   const isNewName = name !== "" && !options.some(({ label }) => isSameName(label, name));
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { accountErrorMessages } from "./accounts";
+import { adminErrorMessages } from "./admin";
 import { commonErrorMessages } from "./common";
 import { csvErrorMessages } from "./csv";
 import { expenseErrorMessages } from "./expenses";
@@ -14,6 +15,7 @@ const UNKNOWN_ERROR_MESSAGE = "Something went wrong. Please try again.";
 const MESSAGES_BY_CODE: Record<string, string> = {
   ...commonErrorMessages,
   ...accountErrorMessages,
+  ...adminErrorMessages,
   ...syncErrorMessages,
   ...expenseErrorMessages,
   ...timeErrorMessages,

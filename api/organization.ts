@@ -1,0 +1,10 @@
+import type { ApiClient } from "./client";
+import type { Organization, OrganizationUpdate } from "./generated/types.gen";
+import { organizationSchema } from "./generated/zod.gen";
+
+export function updateOrganization(
+  api: ApiClient,
+  input: OrganizationUpdate,
+): Promise<Organization> {
+  return api.put("/organization", organizationSchema, input);
+}

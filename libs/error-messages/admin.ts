@@ -1,0 +1,18 @@
+export const adminErrorMessages: Record<string, string> = {
+  base_currency_fixed: "The base currency can't be changed once there are expenses.",
+  base_currency_required: "The base currency must stay turned on.",
+  branch_in_use: "This branch has projects. Move them to another branch first.",
+  choices_required: "Enter at least one choice.",
+  current_device: "You can't revoke the device you're using. Sign out instead.",
+  duplicate_choice: "Each choice can appear only once.",
+  invalid_choice: "That isn't one of the choices.",
+  invalid_date: "That isn't a valid date.",
+  invalid_number: "That isn't a valid number.",
+  last_administrator: "There must be one active administrator. Make someone else one first.",
+  last_branch: "An organization needs at least one branch.",
+  last_status: "Keep at least one open status and one that counts as done.",
+  name_taken: "That name is already in use.",
+  predefined_role: "Predefined roles can't be changed.",
+  role_in_use: "People or invites have this role. Give them another one first.",
+  unknown_time_zone: "Enter a time zone like Europe/Berlin or America/New_York.",
+};
