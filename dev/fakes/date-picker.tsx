@@ -1,0 +1,27 @@
+import type { DatePickerProps } from "@/adapters/control-types";
+import { radius, spacing, typography, useTheme } from "@/theme";
+
+export function DatePicker({ label, value, minimumDate, maximumDate, onChange }: DatePickerProps) {
+  const { colors, scheme } = useTheme();
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      value={value}
+      min={minimumDate}
+      max={maximumDate}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      style={{
+        margin: spacing.md,
+        padding: spacing.md,
+        border: "none",
+        borderRadius: radius.field,
+        background: colors.fill,
+        color: colors.text,
+        colorScheme: scheme,
+        fontFamily: typography.label.fontFamily,
+        fontSize: typography.label.fontSize,
+      }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import Feather from "@expo/vector-icons/Feather";
+import { Tabs } from "expo-router/js-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ConsumedInset } from "@/adapters/consumed-inset";
+import type { TabBarProps } from "@/adapters/control-types";
+import { typography } from "@/theme";
+
+const BAR_HEIGHT = 52;
+
+export function TabBar({ tabs, colors }: TabBarProps) {
+  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  return (
+    <Tabs
+      // The browser keeps inactive tabs in the page, where a test would find their content too.
+      screenLayout={({ children, navigation }) => (
+        <div style={{ display: navigation.isFocused() ? "contents" : "none" }}>
+          <ConsumedInset edge="bottom">{children}</ConsumedInset>
+        </div>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.active,
+        tabBarInactiveTintColor: colors.inactive,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: { fontFamily: typography.small.fontFamily, fontSize: 11, lineHeight: 14 },
+        tabBarStyle: { height, backgroundColor: colors.background },
+      }}
+    >
+      {tabs.map((tab) => (
+        <Tabs.Protected key={tab.routeName} guard={!tab.isHidden}>
+          <Tabs.Screen
+            name={tab.routeName}
+            options={{
+              title: tab.label,
+              tabBarAccessibilityLabel: tab.label,
+              tabBarIcon: ({ color }) => <Feather name={tab.featherIcon} size={22} color={color} />,
+            }}
+          />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}
