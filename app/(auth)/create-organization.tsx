@@ -1,0 +1,68 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { SignUpSession } from "@/api/generated/types.gen";
+import { AppMark } from "@/components/auth/app-mark";
+import { AuthScreen } from "@/components/auth/auth-screen";
+import { RecoveryCodeStep } from "@/components/auth/recovery-code-step";
+import { SignUpForm } from "@/components/auth/sign-up-form";
+import { Banner, Button, Stack } from "@/components/ui";
+import { useSignUpStatus } from "@/hooks/use-account";
+
+const openSignIn = (): void => router.push("/sign-in");
+const openJoin = (): void => router.push("/join");
+
+export default function CreateOrganizationScreen(): ReactNode {
+  const queryClient = useQueryClient();
+  const statusQuery = useSignUpStatus();
+  const isSignUpClosed = statusQuery.data?.isOpen === false;
+  const isUnreachable = statusQuery.isError || statusQuery.isPaused;
+  const [createdSession, setCreatedSession] = useState<SignUpSession>();
+  const [isFirstScreen] = useState(() => !router.canGoBack());
+
+  if (createdSession) return <RecoveryCodeStep session={createdSession} />;
+
+  return (
+    <AuthScreen
+      mark={<AppMark />}
+      title={isFirstScreen ? "Welcome to Hourlay" : "Create an organization"}
+      subtitle={
+        isSignUpClosed
+          ? "Your organization is already set up here. Sign in, or join with the code from your invite."
+          : "Tasks, time and expenses, within budget."
+      }
+      onBack={isFirstScreen ? undefined : router.back}
+    >
+      {(isFirstScreen || isSignUpClosed) && (
+        <Stack direction="row" gap={10} wrap>
+          <Button
+            compact
+            variant="tinted"
+            label="Sign in"
+            onPress={openSignIn}
+            style={styles.choice}
+          />
+          <Button
+            compact
+            variant="tinted"
+            label="Join with a code"
+            onPress={openJoin}
+            style={styles.choice}
+          />
+        </Stack>
+      )}
+      {isUnreachable && (
+        <Banner
+          icon="cloud-off"
+          message="Hourlay can't reach its server. Check your connection."
+          action={{ label: "Retry", onPress: () => queryClient.refetchQueries() }}
+        />
+      )}
+      {!isSignUpClosed && <SignUpForm onCreated={setCreatedSession} />}
+    </AuthScreen>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1 } });

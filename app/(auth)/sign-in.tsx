@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { AuthScreen } from "@/components/auth/auth-screen";
+import { BiometricUnlockButton } from "@/components/auth/biometric-unlock-button";
+import { BrandMark } from "@/components/auth/brand-mark";
+import { SignInForm } from "@/components/auth/sign-in-form";
+import { Banner, Button } from "@/components/ui";
+import { useSignUpStatus } from "@/hooks/use-account";
+import { useIsLocked } from "@/hooks/use-lock";
+import { useSession, useSignInBranding, useSignOut } from "@/hooks/use-session";
+import type { SignOutReason } from "@/state/session";
+
+const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
+  revoked: "An administrator removed this device's access. Sign in to ask for it again.",
+  expired: "You were signed out. Any unsent drafts will sync when you sign in again.",
+};
+
+function NewAccountLinks(): ReactNode {
+  const isSignUpClosed = useSignUpStatus().data?.isOpen === false;
+  return (
+    <>
+      <Button
+        variant="plain"
+        label="Join with an invite code"
+        onPress={() => router.push("/join")}
+      />
+      {!isSignUpClosed && (
+        <Button
+          variant="plain"
+          label="Create an organization"
+          onPress={() => router.push("/create-organization")}
+        />
+      )}
+    </>
+  );
+}
+
+/** Also the lock screen: a locked session opens with biometrics or with the password. */
+export default function SignInScreen(): ReactNode {
+  const session = useSession();
+  const branding = useSignInBranding();
+  const isLocked = useIsLocked();
+  const signOut = useSignOut();
+  const signOutReason = session.status === "signedOut" ? session.reason : undefined;
+
+  return (
+    <AuthScreen
+      mark={<BrandMark branding={branding} />}
+      title={branding ? "Welcome back" : "Welcome"}
+      subtitle={`Sign in to ${branding?.organizationName ?? "Hourlay"}`}
+      footer={
+        isLocked ? (
+          <Button variant="plain" label="Sign out" onPress={signOut} />
+        ) : (
+          <NewAccountLinks />
+        )
+      }
+    >
+      {signOutReason && <Banner tone="warning" message={SIGN_OUT_MESSAGES[signOutReason]} />}
+      <SignInForm initialEmail={branding?.email ?? ""} />
+      {isLocked && <BiometricUnlockButton />}
+      <Button
+        variant="plain"
+        label="Forgot password?"
+        onPress={() => router.push("/forgot-password")}
+      />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+
+import type { SignUpSession } from "@/api/generated/types.gen";
+import { Button, useOutcome } from "@/components/ui";
+import { useStartSession } from "@/hooks/use-session";
+
+import { AuthScreen, IconMark } from "./auth-screen";
+import { RecoveryCodeCard } from "./recovery-code-card";
+
+export function RecoveryCodeStep({ session }: { session: SignUpSession }): ReactNode {
+  const startSession = useStartSession();
+  const { showError } = useOutcome();
+  return (
+    <AuthScreen
+      mark={<IconMark icon="shield" />}
+      title="Save your recovery code"
+      subtitle="Every new phone needs an administrator's approval. If you lose this one, the code lets you back in."
+    >
+      <RecoveryCodeCard recoveryCode={session.recoveryCode} />
+      <Button
+        label="I've saved it"
+        loading={startSession.isPending}
+        onPress={() => startSession.mutate(session, { onError: showError })}
+      />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { Stack, useSitemap, type NativeStackNavigationOptions } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useAdapters } from "@/adapters/adapters-context";
+import { useIsLocked } from "@/hooks/use-lock";
+import { useSession, useSignInBranding } from "@/hooks/use-session";
+import { radius } from "@/theme";
+
+const SHEET_PREFIX = "(sheets)/";
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: "formSheet",
+  sheetAllowedDetents: [1],
+  sheetCornerRadius: radius.headline,
+  sheetGrabberVisible: true,
+};
+
+/** Lists the files in app/(sheets), so that a new sheet is protected without registration. */
+function useSheetNames(): string[] {
+  return (useSitemap()?.children ?? [])
+    .map((route) => route.contextKey.replace(/^\.\/|\.tsx$/g, ""))
+    .filter((name) => name.startsWith(SHEET_PREFIX));
+}
+
+/** A route whose guard is false cannot be opened: the first allowed route opens in its place. */
+export function RootNavigator(): ReactNode {
+  const { SheetFrame } = useAdapters();
+  const { status } = useSession();
+  const isLocked = useIsLocked();
+  const isFirstRun = useSignInBranding() === null;
+  const sheetNames = useSheetNames();
+  const isSignedOut = status === "signedOut";
+
+  const signInScreens = (
+    <Stack.Protected guard={isSignedOut || isLocked}>
+      <Stack.Screen name="(auth)/sign-in" />
+      <Stack.Screen name="(auth)/forgot-password" />
+    </Stack.Protected>
+  );
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) =>
+        route.name.startsWith(SHEET_PREFIX) ? <SheetFrame>{children}</SheetFrame> : children
+      }
+    >
+      <Stack.Protected guard={status === "authorized" && !isLocked}>
+        <Stack.Screen name="(tabs)" />
+        {sheetNames.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={status === "pending" || status === "revoked"}>
+        <Stack.Screen name="(auth)/device-pending" />
+      </Stack.Protected>
+      {!isFirstRun && signInScreens}
+      <Stack.Protected guard={isSignedOut}>
+        <Stack.Screen name="(auth)/create-organization" />
+        <Stack.Screen name="(auth)/join" />
+      </Stack.Protected>
+      {isFirstRun && signInScreens}
+    </Stack>
+  );
+}

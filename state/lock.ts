@@ -1,0 +1,4 @@
+import { atom } from "jotai";
+
+/** Whether the user has proved who they are since launch, or since the app last locked. */
+export const isUserVerifiedAtom = atom(false);

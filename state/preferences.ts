@@ -1,0 +1,20 @@
+import { atom } from "jotai";
+
+import type { Appearance } from "@/theme";
+
+/** Choices that belong to this device, not to an account. */
+export interface Preferences {
+  appearance: Appearance;
+  /** The user who turned on biometric unlock. */
+  biometricUserId: string | null;
+  /** Consecutive failures. It is stored so that a relaunch grants no further attempts. */
+  failedUnlockCount: number;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  appearance: "system",
+  biometricUserId: null,
+  failedUnlockCount: 0,
+};
+
+export const preferencesAtom = atom(DEFAULT_PREFERENCES);
