@@ -1,12 +1,10 @@
 """Submitted expenses and timesheets in one list, the latest submission first."""
 
 import datetime as dt
-from base64 import urlsafe_b64encode
 from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -16,7 +14,7 @@ from hourlay.approvals.schemas import ApprovalItem, ApprovalKind, ApprovalPage, 
 from hourlay.expenses.models import Expense
 from hourlay.expenses.queries import describe_expenses
 from hourlay.expenses.scope import build_decidable_expense_condition
-from hourlay.pagination import fetch_page
+from hourlay.pagination import encode_cursor, fetch_page
 from hourlay.time_tracking.models import Timesheet
 from hourlay.time_tracking.scope import build_decidable_timesheet_condition
 from hourlay.time_tracking.timesheet_queries import summarize_timesheets
@@ -42,9 +40,7 @@ def list_approvals(session: Session, caller: Caller, query: ApprovalQuery) -> Ap
 
     next_cursor = None
     if has_more or len(keys) > query.limit:
-        next_cursor = urlsafe_b64encode(
-            to_json([page_keys[-1].submitted_at, page_keys[-1].id])
-        ).decode()
+        next_cursor = encode_cursor([page_keys[-1].submitted_at, page_keys[-1].id])
     return ApprovalPage(items=describe_items(session, caller, page_keys), next_cursor=next_cursor)
 
 

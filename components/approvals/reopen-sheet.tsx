@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import type { ItemReference } from "@/api/approvals";
+import { useOutcome } from "@/components/ui";
+import { useReopenItem } from "@/hooks/use-approvals";
+
+import { KIND_LABELS } from "./kind-labels";
+import { ReasonSheet } from "./reason-sheet";
+
+type ReopenSheetProps = ItemReference & { onReopened?: () => void; onClose: () => void };
+
+export function ReopenSheet({ kind, id, onReopened, onClose }: ReopenSheetProps): ReactNode {
+  const reopening = useReopenItem({ kind, id });
+  const { showSuccess } = useOutcome();
+
+  const reopen = async (reason: string): Promise<void> => {
+    await reopening.mutateAsync(reason);
+    showSuccess(`${KIND_LABELS[kind]} reopened`);
+    onReopened?.();
+  };
+
+  return (
+    <ReasonSheet
+      title={`Reopen ${kind}`}
+      description="It goes back to its owner as a draft, and stops counting toward budgets and reports until it is submitted again."
+      actionLabel="Reopen"
+      onSubmit={reopen}
+      onClose={onClose}
+    />
+  );
+}

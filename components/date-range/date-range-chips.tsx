@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from "react";
+
+import { Chip, ChoiceChips, type Choice } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { getToday } from "@/libs/calendar";
+import { formatDateRange } from "@/libs/date-format";
+import {
+  getMonthRange,
+  getPresetRange,
+  type DateRange,
+  type DateRangePreset,
+} from "@/libs/date-range";
+
+import { CustomRangeSheet } from "./custom-range-sheet";
+
+type DateRangeSelection = DateRangePreset | DateRange;
+
+const PRESETS: Choice<DateRangePreset>[] = [
+  { value: "thisMonth", label: "This month" },
+  { value: "lastMonth", label: "Last month" },
+  { value: "last3Months", label: "Last 3 months" },
+  { value: "thisWeek", label: "This week" },
+  { value: "lastWeek", label: "Last week" },
+  { value: "thisYear", label: "This year" },
+  { value: "lastYear", label: "Last year" },
+];
+const ALL_TIME_PRESET: Choice<DateRangePreset> = { value: "allTime", label: "All time" };
+
+type DateRangeState = {
+  range: DateRange;
+  selection: DateRangeSelection;
+  setSelection: (selection: DateRangeSelection) => void;
+};
+
+export function useDateRange(initialSelection: DateRangeSelection): DateRangeState {
+  const { weekStartDay } = useCurrentUser().organization;
+  const [selection, setSelection] = useState(initialSelection);
+  const range =
+    typeof selection === "string" ? getPresetRange(selection, getToday(), weekStartDay) : selection;
+  return { range, selection, setSelection };
+}
+
+type DateRangeChipsProps = {
+  selection: DateRangeSelection;
+  onChange: (selection: DateRangeSelection) => void;
+  /** Offers "All time", as the first chip. */
+  allowsAllTime?: boolean;
+};
+
+export function DateRangeChips({
+  selection,
+  onChange,
+  allowsAllTime,
+}: DateRangeChipsProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const preset = typeof selection === "string" ? selection : null;
+  const customRange = typeof selection === "string" ? null : selection;
+  return (
+    <>
+      <ChoiceChips
+        options={allowsAllTime ? [ALL_TIME_PRESET, ...PRESETS] : PRESETS}
+        value={preset}
+        onChange={onChange}
+      >
+        <Chip
+          role="radio"
+          icon="calendar"
+          label={
+            customRange ? formatDateRange(customRange.startDate, customRange.endDate) : "Custom"
+          }
+          selected={customRange !== null}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ChoiceChips>
+      {isSheetOpen && (
+        <CustomRangeSheet
+          initialRange={customRange ?? getMonthRange(getToday())}
+          onApply={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
