@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+MAX_LISTED_ITEMS = 12
+
 
 @dataclass(frozen=True)
 class Figure:
@@ -28,8 +30,14 @@ class ListItem:
 class ListSection:
     title: str
     items: Sequence[ListItem]
-    # The number of further items that the email does not list.
-    omitted_count: int = 0
+
+    @property
+    def listed_items(self) -> Sequence[ListItem]:
+        return self.items[:MAX_LISTED_ITEMS]
+
+    @property
+    def omitted_count(self) -> int:
+        return len(self.items) - len(self.listed_items)
 
 
 @dataclass(frozen=True)

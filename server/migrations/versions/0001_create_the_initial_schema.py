@@ -81,6 +81,25 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "brandings",
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "font",
+            sa.Enum(
+                "inter", "sourceSerif", "dmSans", name="reportfont", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("header_text", sa.String(length=200), nullable=False),
+        sa.Column("footer_text", sa.String(length=200), nullable=False),
+        sa.Column("primary_color", sa.String(length=7), nullable=False),
+        sa.Column("logo_key", sa.BINARY(length=16), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_brandings_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("organization_id"),
+    )
+    op.create_table(
         "custom_attributes",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -383,6 +402,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "deliveries",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("project_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("sender_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "report",
+                "progressUpdate",
+                "weeklyUpdate",
+                name="deliverykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("email_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("recipient", sa.String(length=254, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["email_id"], ["outbox_emails.id"], name=op.f("fk_deliveries_email_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_deliveries_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_deliveries_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_deliveries_sender_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_deliveries_project_id"), "deliveries", ["project_id"], unique=False)
+    op.create_table(
         "devices",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -564,6 +622,25 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id")),
         sa.PrimaryKeyConstraint("user_id"),
         sa.UniqueConstraint("code_hash", name=op.f("uq_password_resets_code_hash")),
+    )
+    op.create_table(
+        "progress_schedules",
+        sa.Column("project_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("sender_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("weekday", sa.SmallInteger(), nullable=False),
+        sa.Column("message", sa.String(length=2000), nullable=False),
+        sa.Column("saved_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_progress_schedules_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_progress_schedules_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("project_id"),
     )
     op.create_table(
         "project_rates",
@@ -912,10 +989,12 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_table("stored_files")
     op.drop_table("project_rates")
+    op.drop_table("progress_schedules")
     op.drop_table("password_resets")
     op.drop_table("favorites")
     op.drop_table("expenses")
     op.drop_table("devices")
+    op.drop_table("deliveries")
     op.drop_table("auth_sessions")
     op.drop_table("users")
     op.drop_table("projects")
@@ -927,6 +1006,7 @@ def downgrade() -> None:
     op.drop_table("fx_rates")
     op.drop_table("customers")
     op.drop_table("custom_attributes")
+    op.drop_table("brandings")
     op.drop_table("branches")
     op.drop_table("access_lists")
     op.drop_table("rate_limit_counters")

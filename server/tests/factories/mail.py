@@ -57,10 +57,6 @@ def send_outbox(app, session, media_storage, mailer):
     session.commit()
 
     def send(mailer=mailer):
-        send_due_emails(
-            app.state.session_factory,
-            mailer,
-            lambda key: media_storage.get_path(str(key)).read_bytes(),
-        )
+        send_due_emails(app.state.session_factory, mailer, media_storage.read_file)
 
     return send

@@ -55,7 +55,7 @@
       {% for section in content.sections %}
       <h2 style="margin:28px 0 8px;font-size:16px;line-height:22px;font-weight:700;">{{ section.title }}</h2>
       {{ table("font-size:15px;line-height:20px;color:#111114;") }}
-        {% for item in section.items %}
+        {% for item in section.listed_items %}
         <tr>
           <td style="padding:10px 0;border-top:1px solid #E2E2E8;">
             {{ item.title }}
