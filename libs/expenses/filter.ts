@@ -1,0 +1,73 @@
+import { z } from "zod";
+
+import type { ApprovalState, Expense } from "@/api/generated/types.gen";
+import { approvalStateSchema } from "@/api/generated/zod.gen";
+
+export type ExpenseFilter = {
+  search?: string;
+  state?: ApprovalState[];
+  userId?: string;
+  projectId?: string;
+  branchId?: string;
+  typeId?: string;
+  startDate?: string;
+  endDate?: string;
+  billable?: boolean;
+  owed?: boolean;
+  reimbursementId?: string;
+  attributes?: Record<string, string>;
+};
+
+const EQUALITY_KEYS = [
+  "userId",
+  "projectId",
+  "branchId",
+  "typeId",
+  "billable",
+  "reimbursementId",
+] as const;
+
+/** A link can hold anything, so a malformed parameter is left out. */
+function ignoreInvalid<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+  return schema.optional().catch(undefined);
+}
+
+const routeParametersSchema = z.object({
+  state: ignoreInvalid(
+    z
+      .string()
+      .transform((text) => text.split(","))
+      .pipe(z.array(approvalStateSchema)),
+  ),
+  userId: ignoreInvalid(z.uuid()),
+  projectId: ignoreInvalid(z.uuid()),
+  branchId: ignoreInvalid(z.uuid()),
+  typeId: ignoreInvalid(z.uuid()),
+  startDate: ignoreInvalid(z.iso.date()),
+  endDate: ignoreInvalid(z.iso.date()),
+  billable: ignoreInvalid(z.stringbool()),
+  owed: ignoreInvalid(z.stringbool()),
+  reimbursementId: ignoreInvalid(z.uuid()),
+});
+
+export function parseExpenseFilter(routeParameters: object): ExpenseFilter {
+  return routeParametersSchema.parse(routeParameters);
+}
+
+function containsText(text: string | null | undefined, part: string): boolean {
+  return text?.toLowerCase().includes(part.toLowerCase()) ?? false;
+}
+
+/** Applies the server's filter to a queued draft, which is never owed. */
+export function matchesExpenseFilter(draft: Expense, filter: ExpenseFilter): boolean {
+  const { search, state, startDate, endDate, owed, attributes = {} } = filter;
+  return (
+    !owed &&
+    EQUALITY_KEYS.every((key) => filter[key] === undefined || filter[key] === draft[key]) &&
+    (!state || state.includes(draft.state)) &&
+    (!startDate || draft.date >= startDate) &&
+    (!endDate || draft.date <= endDate) &&
+    (!search || containsText(draft.merchantName, search) || containsText(draft.note, search)) &&
+    Object.entries(attributes).every(([id, value]) => containsText(draft.attributes[id], value))
+  );
+}
