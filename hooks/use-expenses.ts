@@ -54,7 +54,7 @@ export function useExpenseList(filter: ExpenseFilter): ExpenseList {
   return { query, expenses };
 }
 
-type ExpenseState = {
+export type ExpenseState = {
   query: UseQueryResult<ExpenseDetail>;
   /** Undefined until it is loaded, unless a queued write holds it. */
   expense: ExpenseDetail | undefined;

@@ -1,6 +1,12 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 
-import { deleteFxRate, findFxRate, listFxRates, listLatestFxRates, saveFxRate } from "@/api/fx-rates";
+import {
+  deleteFxRate,
+  findFxRate,
+  listFxRates,
+  listLatestFxRates,
+  saveFxRate,
+} from "@/api/fx-rates";
 import type { FxRate, FxRateCreate, ResolvedFxRate } from "@/api/generated/types.gen";
 
 import { useApiClient } from "./use-api-client";

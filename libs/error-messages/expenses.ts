@@ -1,8 +1,9 @@
-export const expensesErrorMessages: Record<string, string> = {
+export const expenseErrorMessages: Record<string, string> = {
   fx_rate_required: "There's no exchange rate for that day. Add one to the expense to submit it.",
   tax_exceeds_amount: "The tax can't be more than the amount.",
   base_amount_too_large: "That amount is too large once it's converted.",
-  mileage_amount_out_of_range: "That distance and rate give an amount that's too small or too large.",
+  mileage_amount_out_of_range:
+    "That distance and rate give an amount that's too small or too large.",
   already_paid: "This expense has been paid, so it can't be reopened.",
   same_currency: "Choose two different currencies.",
 };

@@ -71,3 +71,9 @@ export function matchesExpenseFilter(draft: Expense, filter: ExpenseFilter): boo
     Object.entries(attributes).every(([id, value]) => containsText(draft.attributes[id], value))
   );
 }
+
+/** Returns the keys whose values differ between the two filters. */
+export function listChangedKeys(filter: ExpenseFilter, initialFilter: ExpenseFilter): string[] {
+  const keys = Object.keys({ ...initialFilter, ...filter }) as (keyof ExpenseFilter)[];
+  return keys.filter((key) => JSON.stringify(filter[key]) !== JSON.stringify(initialFilter[key]));
+}

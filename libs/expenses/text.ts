@@ -25,7 +25,9 @@ export const FLAG_TEXTS: Record<ExpenseFlag, { label: string; explanation: strin
   },
 };
 
-export function getExpenseTitle(expense: Pick<Expense, "merchantName" | "note" | "typeName">): string {
+export function getExpenseTitle(
+  expense: Pick<Expense, "merchantName" | "note" | "typeName">,
+): string {
   const [firstLine = ""] = expense.note.split("\n");
   const noteTitle = [...firstLine].slice(0, MAXIMUM_TITLE_LENGTH).join("");
   return expense.merchantName ?? (noteTitle || expense.typeName);

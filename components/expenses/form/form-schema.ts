@@ -108,11 +108,14 @@ const tripSchema = z
     merchantName: discardField(z.string().nullable()),
     paymentTypeId: discardField(z.string().nullable()),
   })
-  .refine(({ distance, rate }) => amountTextSchema.safeParse(multiplyMoney(distance, rate)).success, {
-    path: ["distance"],
-    message: getMessageForCode("mileage_amount_out_of_range"),
-    when: ({ issues }) => issues.length === 0,
-  });
+  .refine(
+    ({ distance, rate }) => amountTextSchema.safeParse(multiplyMoney(distance, rate)).success,
+    {
+      path: ["distance"],
+      message: getMessageForCode("mileage_amount_out_of_range"),
+      when: ({ issues }) => issues.length === 0,
+    },
+  );
 
 export function buildExpenseSchema(
   lockDate: string | null,

@@ -1,0 +1,1 @@
+export { FavoriteListScreen as default } from "@/components/favorites/favorite-list-screen";

@@ -1,0 +1,1 @@
+export { FxRateListScreen as default } from "@/components/fx-rates/fx-rate-list-screen";

@@ -1,0 +1,141 @@
+import { router } from "expo-router";
+import { useMemo, useState, type ReactNode } from "react";
+
+import type { Expense } from "@/api/generated/types.gen";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import {
+  EmptyState,
+  FloatingAddButton,
+  IconButton,
+  ListScreen,
+  NoResultsState,
+  TextButton,
+  useDebouncedValue,
+} from "@/components/ui";
+import { useCan, useCurrentUser } from "@/hooks/use-current-user";
+import { useExpenseList } from "@/hooks/use-expenses";
+import { getExpenseAbilities } from "@/libs/expenses/abilities";
+import { listChangedKeys, type ExpenseFilter } from "@/libs/expenses/filter";
+
+import { ExpenseFilters } from "./expense-filters";
+import { ExpenseRow } from "./expense-row";
+import { SubmitSelectionButton } from "./submit-selection-button";
+import { useExpenseSections } from "./use-expense-sections";
+
+const ADD_ACTION = { label: "Add expense", onPress: () => router.push("/expense-form") };
+
+function NoExpensesState({ canAdd }: { canAdd: boolean }): ReactNode {
+  return (
+    <EmptyState
+      icon="credit-card"
+      title="No expenses yet"
+      message={
+        canAdd
+          ? "Snap a receipt or log a trip, and it appears here."
+          : "Expenses that you may see appear here once they're submitted."
+      }
+      action={canAdd ? { ...ADD_ACTION, label: "Add your first expense" } : undefined}
+    />
+  );
+}
+
+type ExpenseListScreenProps = {
+  title: string;
+  initialFilter: ExpenseFilter;
+  /** Set when the list is opened from another screen, and not as the tab. */
+  backLabel?: string;
+};
+
+export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
+  const { title, initialFilter, backLabel } = props;
+  const currentUser = useCurrentUser();
+  const can = useCan();
+  const [filter, setFilter] = useState(initialFilter);
+  // Null unless the user is choosing expenses to submit.
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const isSelecting = selectedIds !== null;
+
+  const search = useDebouncedValue(filter.search?.trim() || undefined);
+  const queryFilter = useMemo<ExpenseFilter>(
+    () => ({ ...filter, search, ...(isSelecting && { state: ["draft", "denied"] }) }),
+    [filter, search, isSelecting],
+  );
+  const { query, expenses } = useExpenseList(queryFilter);
+  const submittable = useMemo(
+    () => expenses.filter((expense) => getExpenseAbilities(expense, currentUser, can).canSubmit),
+    [expenses, currentUser, can],
+  );
+  const items = isSelecting ? submittable : expenses;
+  const lastLoadedDate = query.hasNextPage ? query.data?.at(-1)?.date : undefined;
+  const getSection = useExpenseSections(items, lastLoadedDate);
+
+  const changedKeys = listChangedKeys(filter, initialFilter);
+  const isTab = backLabel === undefined;
+  const canAdd = isTab && can("expense", "add");
+
+  const buildSelection = ({ id }: Expense, ids: string[]) => ({
+    isSelected: ids.includes(id),
+    onToggle: () =>
+      setSelectedIds(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]),
+  });
+
+  const selectingActions = (
+    <>
+      <TextButton label="Select all" onPress={() => setSelectedIds(items.map(({ id }) => id))} />
+      <TextButton strong label="Done" onPress={() => setSelectedIds(null)} />
+    </>
+  );
+  const browsingActions = (
+    <>
+      {submittable.length > 0 && <TextButton label="Select" onPress={() => setSelectedIds([])} />}
+      {canAdd && (
+        <IconButton icon="star" label="Favorites" onPress={() => router.push("/favorites")} />
+      )}
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={isSelecting ? "Submit" : title}
+      backLabel={backLabel}
+      actions={isSelecting ? selectingActions : browsingActions}
+      floatingAction={canAdd && !isSelecting && <FloatingAddButton {...ADD_ACTION} />}
+      footer={
+        selectedIds && (
+          <SubmitSelectionButton
+            expenses={items.filter(({ id }) => selectedIds.includes(id))}
+            onSubmitted={(refusedIds) => setSelectedIds(refusedIds.length > 0 ? refusedIds : null)}
+          />
+        )
+      }
+      query={query}
+      items={items}
+      getKey={(expense) => expense.id}
+      getSection={getSection}
+      renderItem={(expense) => (
+        <ExpenseRow
+          expense={expense}
+          selection={selectedIds ? buildSelection(expense, selectedIds) : undefined}
+        />
+      )}
+      empty={
+        isTab && changedKeys.length === 0 && !isSelecting ? (
+          <NoExpensesState canAdd={canAdd} />
+        ) : (
+          <NoResultsState
+            onClear={changedKeys.length > 0 ? () => setFilter(initialFilter) : undefined}
+          />
+        )
+      }
+    >
+      {!isSelecting && (
+        <ExpenseFilters
+          filter={filter}
+          isNarrowed={changedKeys.some((key) => key !== "search" && key !== "state")}
+          onChange={(changes) => setFilter({ ...filter, ...changes })}
+        />
+      )}
+      <SyncBanner />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+
+import type { Expense } from "@/api/generated/types.gen";
+import { useConfirmedAction, useOutcome, type Action, type MenuAction } from "@/components/ui";
+import { useCan, useCurrentUser } from "@/hooks/use-current-user";
+import { useDraftActions } from "@/hooks/use-drafts";
+import { useWithdrawExpense } from "@/hooks/use-expense-submission";
+import { useSaveFavorite } from "@/hooks/use-favorites";
+import { getExpenseAbilities } from "@/libs/expenses/abilities";
+import { buildExpensePreset } from "@/libs/expenses/preset";
+import { formatExpenseAmount, getExpenseTitle } from "@/libs/expenses/text";
+
+import { useSubmitWithOutcome } from "./use-submit-with-outcome";
+
+/** Each action is false when the user may not take it. */
+type ExpenseActions = Record<
+  "edit" | "submit" | "withdraw" | "duplicate" | "saveFavorite" | "remove",
+  (Action & MenuAction) | false
+>;
+
+export function useExpenseActions(expense: Expense, onDeleted?: () => void): ExpenseActions {
+  const { id } = expense;
+  const currentUser = useCurrentUser();
+  const { organization } = currentUser;
+  const abilities = getExpenseAbilities(expense, currentUser, useCan());
+  const drafts = useDraftActions("expenses");
+  const { submitExpense, isSubmitting } = useSubmitWithOutcome();
+  const withdrawal = useWithdrawExpense();
+  const favoriteSave = useSaveFavorite();
+  const runConfirmedAction = useConfirmedAction();
+  const { showSuccess, showError } = useOutcome();
+  const title = getExpenseTitle(expense);
+
+  function runAction(action: Promise<unknown>, successMessage: string): void {
+    action.then(() => showSuccess(successMessage), showError);
+  }
+
+  async function deleteExpense(): Promise<void> {
+    const isDeleted = await runConfirmedAction({
+      title: "Delete this expense?",
+      message: `${title}, ${formatExpenseAmount(expense, organization.baseCurrency)}. This can't be undone.`,
+      confirmLabel: "Delete",
+      run: () => drafts.remove(expense),
+      successMessage: "Expense deleted",
+    });
+    if (isDeleted) onDeleted?.();
+  }
+
+  function saveFavorite(): void {
+    const favorite = { name: title, expense: buildExpensePreset(expense, organization) };
+    runAction(favoriteSave.mutateAsync(favorite), "Added to favorites");
+  }
+
+  return {
+    edit: abilities.canEdit && {
+      label: "Edit",
+      onPress: () => router.push({ pathname: "/expense-form", params: { id } }),
+    },
+    submit: abilities.canSubmit && {
+      label: expense.state === "denied" ? "Submit again" : "Submit",
+      loading: isSubmitting,
+      onPress: () => void submitExpense(id).catch(showError),
+    },
+    withdraw: abilities.canWithdraw && {
+      label: "Withdraw",
+      loading: withdrawal.isPending,
+      onPress: () => runAction(withdrawal.mutateAsync(id), "Withdrawn. It's a draft again."),
+    },
+    duplicate: abilities.canCopy && {
+      label: "Duplicate",
+      onPress: () => router.push({ pathname: "/expense-form", params: { duplicateId: id } }),
+    },
+    saveFavorite: abilities.canCopy && { label: "Save as favorite", onPress: saveFavorite },
+    remove: abilities.canDelete && { label: "Delete", destructive: true, onPress: deleteExpense },
+  };
+}
