@@ -1,0 +1,65 @@
+import socket
+from contextlib import suppress
+from threading import Event, Thread
+
+
+class TcpProxy:
+    """Forwards a loopback port to a service. While stopped, it drops every connection."""
+
+    def __init__(self, target_host, target_port):
+        self.target_address = (target_host, target_port)
+        self.server = socket.create_server(("127.0.0.1", 0))
+        self.port = self.server.getsockname()[1]
+        self.connections = []
+        self.is_running = True
+        self.refusal_count = 0
+        self.watched_bytes = None
+        self.watched_bytes_seen = Event()
+
+    def __enter__(self):
+        Thread(target=self.accept_connections, daemon=True).start()
+        return self
+
+    def __exit__(self, *_):
+        self.stop()
+        close_sockets(self.server)
+
+    def start(self):
+        self.is_running = True
+
+    def stop(self):
+        self.is_running = False
+        close_sockets(*self.connections)
+
+    def watch_for(self, watched_bytes):
+        """Return an event that is set once `watched_bytes` have been forwarded."""
+        self.watched_bytes = watched_bytes
+        return self.watched_bytes_seen
+
+    def accept_connections(self):
+        with suppress(OSError):
+            while True:
+                client, _ = self.server.accept()
+                if not self.is_running:
+                    self.refusal_count += 1
+                    close_sockets(client)
+                    continue
+                target = socket.create_connection(self.target_address)
+                self.connections += [client, target]
+                Thread(target=self.forward_bytes, args=(client, target), daemon=True).start()
+                Thread(target=self.forward_bytes, args=(target, client), daemon=True).start()
+
+    def forward_bytes(self, source, destination):
+        with suppress(OSError):
+            while data := source.recv(65536):
+                destination.sendall(data)
+                if self.watched_bytes and self.watched_bytes in data:
+                    self.watched_bytes_seen.set()
+        close_sockets(source, destination)
+
+
+def close_sockets(*sockets):
+    for open_socket in sockets:
+        with suppress(OSError):
+            open_socket.shutdown(socket.SHUT_RDWR)
+        open_socket.close()
