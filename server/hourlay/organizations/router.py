@@ -16,6 +16,18 @@ from hourlay.organizations.models import Branch, Organization
 from hourlay.pagination import PageQuery, fetch_page
 from hourlay.users.service import remove_branch_from_users
 
+TIME_ZONE_AREAS = (
+    "Africa/",
+    "America/",
+    "Antarctica/",
+    "Asia/",
+    "Atlantic/",
+    "Australia/",
+    "Europe/",
+    "Indian/",
+    "Pacific/",
+)
+
 router = APIRouter(tags=["organization"])
 
 
@@ -33,6 +45,13 @@ def update_organization(
     ).scalar_one()
     service.update_organization(session, organization, values, has_expenses=has_expenses)
     return schemas.Organization.model_validate(organization)
+
+
+@router.get("/time-zones")
+def list_time_zones(caller: CallerDep) -> schemas.TimeZonePage:
+    """UTC and the IANA zones named after a place. Hermes cannot list them."""
+    names = [name for name in schemas.list_time_zones() if name.startswith(TIME_ZONE_AREAS)]
+    return schemas.TimeZonePage(items=["UTC", *sorted(names)], next_cursor=None)
 
 
 @router.get("/branches")

@@ -60,6 +60,10 @@ class Organization(ApiModel):
     lock_date: dt.date | None
 
 
+class TimeZonePage(Page[str]):
+    pass
+
+
 class BranchUpdate(ApiModel):
     name: Name
     kind: BranchKind

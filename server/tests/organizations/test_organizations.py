@@ -28,3 +28,10 @@ def test_logo_is_visible_to_members(admin_client, member_client, upload_file):
     update_organization(admin_client, logoKey=logo_key)
 
     assert member_client.get(f"/receipts/{logo_key}").status_code == 200
+
+
+def test_time_zones_leave_out_legacy_names(admin_client):
+    names = admin_client.get("/time-zones").json()["items"]
+
+    assert {"UTC", "Europe/Berlin"} <= set(names)
+    assert "US/Eastern" not in names
