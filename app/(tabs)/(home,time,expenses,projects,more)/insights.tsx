@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { InsightsOverview } from "@/components/insights/insights-overview";
+
+export default function InsightsScreen(): ReactNode {
+  return <InsightsOverview />;
+}

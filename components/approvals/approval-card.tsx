@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ApprovalItem, BudgetUsage } from "@/api/generated/types.gen";
+import { Avatar, Card, CheckMark, Stack, Text, Touchable } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { listItemBudgetLabels } from "@/libs/approval-flags";
+import { addCalendarDays } from "@/libs/calendar";
+import { formatDate, formatDateRange } from "@/libs/date-format";
+import { formatDuration } from "@/libs/duration-format";
+import { formatMoney } from "@/libs/number-format";
+import { spacing } from "@/theme";
+
+import { ExpenseDetails, TimesheetDetails } from "./approval-card-details";
+import { DecisionActions } from "./decision-actions";
+
+type Heading = { userId: string; userName: string; subtitle: string; figure: string };
+
+function buildHeading({ expense, timesheet }: ApprovalItem, baseCurrency: string): Heading | null {
+  if (expense) {
+    const { userId, userName, isMileage, typeName, date, baseAmount } = expense;
+    const subtitle = `${isMileage ? "Mileage" : typeName} · ${formatDate(date)}`;
+    return { userId, userName, subtitle, figure: formatMoney(baseAmount ?? 0, baseCurrency) };
+  }
+  if (timesheet) {
+    const { userId, userName, isFollowUp, weekStart, totalMinutes } = timesheet;
+    const week = formatDateRange(weekStart, addCalendarDays(weekStart, 6));
+    const subtitle = `${isFollowUp ? "Follow-up timesheet" : "Timesheet"} · ${week}`;
+    return { userId, userName, subtitle, figure: formatDuration(totalMinutes) };
+  }
+  return null;
+}
+
+type ApprovalCardProps = {
+  item: ApprovalItem;
+  budgets: BudgetUsage[];
+  /** Makes the card a checkbox, without its own Deny and Approve. */
+  selection?: { isSelected: boolean; onToggle: () => void };
+};
+
+export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): ReactNode {
+  const { baseCurrency } = useCurrentUser().organization;
+  const heading = buildHeading(item, baseCurrency);
+  if (!heading) return null;
+
+  const budgetLabels = listItemBudgetLabels(item, budgets);
+  const openDetail = (): void =>
+    router.push(`/${item.expense ? "expenses" : "timesheets"}/${item.id}`);
+
+  return (
+    <Card>
+      <Touchable
+        role={selection ? "checkbox" : "button"}
+        aria-checked={selection?.isSelected}
+        onPress={selection?.onToggle ?? openDetail}
+        style={styles.content}
+      >
+        <Stack direction="row" align="center">
+          {selection && <CheckMark checked={selection.isSelected} />}
+          <Avatar id={heading.userId} name={heading.userName} />
+          <View style={styles.names}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {heading.userName}
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              {heading.subtitle}
+            </Text>
+          </View>
+          <Text variant="section" align="right" tabular style={styles.figure}>
+            {heading.figure}
+          </Text>
+        </Stack>
+        {item.expense && <ExpenseDetails expense={item.expense} budgetLabels={budgetLabels} />}
+        {item.timesheet && (
+          <TimesheetDetails timesheet={item.timesheet} budgetLabels={budgetLabels} />
+        )}
+      </Touchable>
+      {/* The key resets an open sheet or a spinner when the list reuses this card for another item. */}
+      {!selection && (
+        <DecisionActions
+          key={item.id}
+          item={item}
+          subject={`${heading.userName}, ${heading.figure}`}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  names: { flex: 1, gap: 2 },
+  figure: { maxWidth: "50%" },
+});

@@ -1,0 +1,163 @@
+import { useSegments } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import type { ApprovalItem, ApprovalKind, ApprovalSummary } from "@/api/generated/types.gen";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import {
+  Button,
+  CardSkeleton,
+  ChoiceChips,
+  EmptyState,
+  ListScreen,
+  TextButton,
+  type Choice,
+} from "@/components/ui";
+import {
+  useApprovalsQuery,
+  useApprovalSummaryQuery,
+  useApprovalWarningsQuery,
+} from "@/hooks/use-approvals";
+import { useCan } from "@/hooks/use-current-user";
+import { isFlagged } from "@/libs/approval-flags";
+import { formatCount, formatInteger } from "@/libs/number-format";
+
+import { ApprovalCard } from "./approval-card";
+import { NoApproverBanner } from "./no-approver-banner";
+import { useBatchApproval } from "./use-batch-approval";
+
+/** Includes the version, so that an item that changes is no longer selected. */
+function getSelectionKey(item: ApprovalItem): string {
+  return `${item.id}:${item.version}`;
+}
+
+function buildKindChoices(summary: ApprovalSummary | undefined): Choice<ApprovalKind | null>[] {
+  const addCount = (label: string, count = 0): string =>
+    count > 0 ? `${label} ${formatInteger(count)}` : label;
+  return [
+    {
+      value: null,
+      label: addCount("All", summary && summary.expenseCount + summary.timesheetCount),
+    },
+    { value: "expense", label: addCount("Expenses", summary?.expenseCount) },
+    { value: "timesheet", label: addCount("Timesheets", summary?.timesheetCount) },
+  ];
+}
+
+export function ApprovalQueue(): ReactNode {
+  const can = useCan();
+  const segments: string[] = useSegments();
+  const [kind, setKind] = useState<ApprovalKind | null>(null);
+  // Null outside selection mode.
+  const [selectedKeys, setSelectedKeys] = useState<string[] | null>(null);
+  const approvalsQuery = useApprovalsQuery(kind);
+  const summaryQuery = useApprovalSummaryQuery();
+  const warningsQuery = useApprovalWarningsQuery();
+  const batch = useBatchApproval();
+
+  const items = approvalsQuery.data ?? [];
+  const { budgets, undecidableCount = 0 } = warningsQuery.data ?? {};
+  const isSelecting = selectedKeys !== null && items.length > 0;
+  const isSelected = (item: ApprovalItem): boolean =>
+    selectedKeys?.includes(getSelectionKey(item)) ?? false;
+  const selectedItems = items.filter(isSelected);
+  const isAllSelected = selectedItems.length === items.length;
+
+  const selectItems = (newItems: ApprovalItem[]): void =>
+    setSelectedKeys(newItems.map(getSelectionKey));
+  const toggleItem = (item: ApprovalItem): void =>
+    selectItems(
+      isSelected(item)
+        ? selectedItems.filter(({ id }) => id !== item.id)
+        : [...selectedItems, item],
+    );
+  const approveSelected = async (): Promise<void> => {
+    if (await batch.approveItems(selectedItems)) setSelectedKeys(null);
+  };
+
+  const selectionActions = (
+    <>
+      <TextButton
+        label={isAllSelected ? "Clear" : "Select all"}
+        onPress={() => selectItems(isAllSelected ? [] : items)}
+      />
+      <TextButton strong label="Done" onPress={() => setSelectedKeys(null)} />
+    </>
+  );
+  const selectButton = items.length > 1 && (
+    <TextButton strong label="Select" onPress={() => selectItems([])} />
+  );
+  const selectionFooter = (
+    <Button
+      label={
+        selectedItems.length > 0
+          ? `Approve ${formatCount(selectedItems.length, "item")}`
+          : "Select items to approve"
+      }
+      disabled={selectedItems.length === 0}
+      loading={batch.isPending}
+      onPress={approveSelected}
+    />
+  );
+  const unflaggedFooter = budgets &&
+    items.length > 1 &&
+    items.some((item) => !isFlagged(item, budgets)) && (
+      <Button
+        compact
+        variant="tinted"
+        icon="check-circle"
+        label="Approve all without flags"
+        loading={batch.isPending}
+        onPress={() => batch.approveUnflagged(kind, budgets)}
+      />
+    );
+
+  return (
+    <ListScreen
+      backLabel={segments.includes("(more)") ? "More" : "Home"}
+      title="Approvals"
+      actions={isSelecting ? selectionActions : selectButton}
+      footer={isSelecting ? selectionFooter : unflaggedFooter}
+      cards
+      query={approvalsQuery}
+      items={items}
+      getKey={(item) => item.id}
+      renderItem={(item) => (
+        <ApprovalCard
+          item={item}
+          budgets={budgets ?? []}
+          selection={
+            isSelecting
+              ? { isSelected: isSelected(item), onToggle: () => toggleItem(item) }
+              : undefined
+          }
+        />
+      )}
+      skeleton={[0, 1, 2].map((index) => (
+        <CardSkeleton key={index} height={170} />
+      ))}
+      empty={
+        <EmptyState
+          tone="success"
+          icon="check-circle"
+          title="All caught up"
+          message={`${kind ? `No ${kind}s are` : "Nothing is"} waiting for you. New submissions appear here by themselves.`}
+        />
+      }
+      onRefresh={() =>
+        Promise.all([approvalsQuery.refetch(), summaryQuery.refetch(), warningsQuery.refetch()])
+      }
+    >
+      {can("expense", "approve") && can("time", "approve") && (
+        <ChoiceChips
+          options={buildKindChoices(summaryQuery.data)}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      <SyncBanner />
+      {undecidableCount > 0 && (
+        <NoApproverBanner subject={`your ${formatCount(undecidableCount, "submitted item")}`} />
+      )}
+    </ListScreen>
+  );
+}
