@@ -39,5 +39,5 @@ function buildProject({ watchPlugins, ...preset }) {
 module.exports = {
   projects: [buildProject(getIOSPreset()), buildProject(getAndroidPreset())],
   // The first test of a file also loads the modules of the screen that it renders.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

@@ -6,6 +6,7 @@ import type {
   DialogAdapter,
   HtmlViewProps,
   MenuProps,
+  SwitchProps,
   TabBarProps,
 } from "./control-types";
 import type {
@@ -51,6 +52,7 @@ export interface Adapters {
   Menu: ComponentType<MenuProps>;
   /** Surrounds the content of every form sheet. */
   SheetFrame: ComponentType<PropsWithChildren>;
+  Switch: ComponentType<SwitchProps>;
   TabBar: ComponentType<TabBarProps>;
 }
 

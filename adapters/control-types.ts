@@ -48,6 +48,15 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+export interface SwitchProps {
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
+  onColor: string;
+  offColor: string;
+}
+
 export interface HtmlViewProps {
   label: string;
   /** A self-contained document. Scripts do not run and links do not open. */

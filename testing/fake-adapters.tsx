@@ -11,6 +11,7 @@ import type {
   MenuProps,
   TabBarProps,
 } from "@/adapters/control-types";
+import { Switch } from "@/adapters/native/switch";
 import { createRandomGenerators } from "@/adapters/random-values";
 
 import { createFakeFiles } from "./fake-files";
@@ -135,6 +136,7 @@ export function createFakeAdapters() {
     HtmlView,
     Menu,
     SheetFrame: Fragment,
+    Switch,
     TabBar,
   };
   return { ...jest.mocked(adapters), network };

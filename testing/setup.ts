@@ -30,3 +30,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// jest-expo's stand-in for the native @expo/ui module lacks the palette that Android menus read.
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  const requireNativeModule = (name: string) =>
+    name === "ExpoUI"
+      ? Object.assign(expo.requireNativeModule(name), { getMaterialColors: () => ({}) })
+      : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
+});

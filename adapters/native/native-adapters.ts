@@ -20,6 +20,7 @@ import { print } from "./print";
 import { secureStore } from "./secure-store";
 import { share } from "./share";
 import { SheetFrame } from "./sheet-frame";
+import { Switch } from "./switch";
 import { TabBar } from "./tab-bar";
 
 export const nativeAdapters: Adapters = {
@@ -44,5 +45,6 @@ export const nativeAdapters: Adapters = {
   HtmlView,
   Menu,
   SheetFrame,
+  Switch,
   TabBar,
 };

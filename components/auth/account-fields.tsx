@@ -10,8 +10,6 @@ type AccountFieldProps<Values extends FieldValues> = ComponentProps<typeof TextF
 // A keyboard's suggestion ends with a space.
 export const emailTextSchema = z.string().trim().pipe(signUpSchema.shape.email);
 
-export const nameTextSchema = z.string().trim().pipe(signUpSchema.shape.displayName);
-
 export function EmailField<Values extends FieldValues>(
   props: AccountFieldProps<Values>,
 ): ReactNode {

@@ -3,24 +3,26 @@ import { z } from "zod";
 
 import type { SignUpSession } from "@/api/generated/types.gen";
 import { signUpSchema } from "@/api/generated/zod.gen";
-import { FormError, PickerField, TextField, useFormSubmit, useZodForm } from "@/components/form";
+import {
+  FormError,
+  nameSchema,
+  PickerField,
+  TextField,
+  useFormSubmit,
+  useZodForm,
+} from "@/components/form";
 import { Button, RowGroup, SectionHeader } from "@/components/ui";
+import { useIsoCurrencyOptions } from "@/hooks/use-lookups";
 import { useCreateOrganization } from "@/hooks/use-session";
 import { getRegionalDefaults } from "@/libs/regional-defaults";
 
-import {
-  buildNextKeyProps,
-  EmailField,
-  emailTextSchema,
-  nameTextSchema,
-  NewPasswordField,
-} from "./account-fields";
+import { buildNextKeyProps, EmailField, emailTextSchema, NewPasswordField } from "./account-fields";
 
 const formSchema = z.object({
-  name: nameTextSchema,
-  branchName: nameTextSchema,
+  name: nameSchema,
+  branchName: nameSchema,
   baseCurrency: signUpSchema.shape.baseCurrency,
-  displayName: nameTextSchema,
+  displayName: nameSchema,
   email: emailTextSchema,
   password: signUpSchema.shape.password,
 });
@@ -31,10 +33,7 @@ export function SignUpForm({
   onCreated: (session: SignUpSession) => void;
 }): ReactNode {
   const createOrganization = useCreateOrganization();
-  const currencyOptions = [getRegionalDefaults().baseCurrency].map((code) => ({
-    value: code,
-    label: code,
-  }));
+  const currencyOptions = useIsoCurrencyOptions();
   const regionalDefaults = getRegionalDefaults();
   const form = useZodForm(formSchema, {
     name: "",

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Switch } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { useAdapters } from "@/adapters/adapters-context";
 import { useTheme } from "@/theme";
 
 import { Row } from "./row";
@@ -15,6 +16,7 @@ type SwitchRowProps = {
 };
 
 export function SwitchRow({ title, subtitle, leading, ...switchProps }: SwitchRowProps): ReactNode {
+  const { Switch } = useAdapters();
   const { colors } = useTheme();
   return (
     <Row
@@ -23,13 +25,14 @@ export function SwitchRow({ title, subtitle, leading, ...switchProps }: SwitchRo
       subtitle={subtitle}
       leading={leading}
       trailing={
-        <Switch
-          aria-label={title}
-          trackColor={{ false: colors.separator, true: colors.headline }}
-          thumbColor={colors.onHeadline}
-          style={styles.switch}
-          {...switchProps}
-        />
+        <View style={styles.switch}>
+          <Switch
+            label={title}
+            onColor={colors.headline}
+            offColor={colors.separator}
+            {...switchProps}
+          />
+        </View>
       }
     />
   );

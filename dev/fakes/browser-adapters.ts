@@ -14,6 +14,7 @@ import { Menu } from "./menu";
 import { documentPicker, gallery } from "./pickers";
 import { print } from "./print";
 import { SheetFrame } from "./sheet-frame";
+import { Switch } from "./switch";
 import { biometrics, dialog, mail, share } from "./system-prompts";
 import { TabBar } from "./tab-bar";
 
@@ -65,5 +66,6 @@ export const browserAdapters: Adapters = {
   HtmlView,
   Menu,
   SheetFrame,
+  Switch,
   TabBar,
 };

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import { recoveryCodeRequestSchema } from "@/api/generated/zod.gen";
+import { RecoveryCodeCard } from "@/components/auth/recovery-code-card";
+import { FormSheet, PasswordField, useZodForm } from "@/components/form";
+import { Banner, NoPermissionState, Sheet } from "@/components/ui";
+import { useRenewRecoveryCode } from "@/hooks/use-account";
+import { useCurrentUser } from "@/hooks/use-current-user";
+
+const TITLE = "Recovery code";
+
+export default function RecoveryCodeSheet(): ReactNode {
+  const { isAdministrator, hasRecoveryCode } = useCurrentUser();
+  const renewCode = useRenewRecoveryCode();
+  const form = useZodForm(recoveryCodeRequestSchema, { password: "" });
+
+  if (!isAdministrator) {
+    return (
+      <Sheet title={TITLE} cancelLabel="Close">
+        <NoPermissionState />
+      </Sheet>
+    );
+  }
+
+  if (renewCode.data) {
+    return (
+      <Sheet title={TITLE} cancelLabel="Done">
+        <RecoveryCodeCard recoveryCode={renewCode.data.recoveryCode} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <FormSheet
+      title={TITLE}
+      saveLabel="Create"
+      form={form}
+      onSave={renewCode.mutateAsync}
+      // The sheet stays open to show the code.
+      onSaved={() => form.reset()}
+    >
+      <Banner
+        icon="shield"
+        message={`If you lose your phone, this code authorizes a new one.${hasRecoveryCode ? " A new code replaces the one you have." : ""}`}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Your password"
+        icon="lock"
+        autoFocus
+      />
+    </FormSheet>
+  );
+}
