@@ -77,7 +77,6 @@ def submit_timesheet(
     return schemas.TimesheetSubmission(
         **dict(schemas.Timesheet.model_validate(result.timesheet)),
         skipped_locked_count=result.skipped_locked_count,
-        has_approver=submission.has_approver(session, result.timesheet),
         budget_warnings=review_budgets(session, caller, result.project_ids),
     )
 

@@ -133,11 +133,11 @@ class TimesheetDetail(TimesheetSummary):
     entries: list[TimeEntry]
     history: list[HistoryEntry]
     can_decide: bool
+    lacks_approver: bool = Field(description="Submitted, and nobody else may decide it.")
 
 
 class TimesheetSubmission(Timesheet):
     skipped_locked_count: int = Field(description="Drafts left out because of the lock date.")
-    has_approver: bool = Field(description="Whether anyone other than the owner can decide it.")
     budget_warnings: list[BudgetUsage]
 
 
@@ -154,6 +154,7 @@ class Week(ApiModel):
     week_start: dt.date
     entries: list[TimeEntry]
     timesheets: list[Timesheet]
+    lacks_approver: bool = Field(description="Nobody else may decide a submitted timesheet.")
 
 
 class WeekStatus(StrEnum):

@@ -9,10 +9,8 @@ from sqlalchemy import delete, exists, select, update
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
-from hourlay.access.resolver import list_callers
 from hourlay.changes import Resource, mark_changed
 from hourlay.errors import InvalidFieldError
-from hourlay.projects.models import Project
 from hourlay.projects.scope import select_project_ids
 from hourlay.records import get_record
 from hourlay.time_tracking import schemas
@@ -71,22 +69,6 @@ def discard_week_drafts(session: Session, caller: Caller, selection: schemas.Wee
     for draft in list_week_drafts(session, caller, owner_id, selection.week_start):
         session.delete(draft)
     mark_changed(session, caller.organization_id, Resource.TIME)
-
-
-def has_approver(session: Session, timesheet: Timesheet) -> bool:
-    """Whether an active person other than the owner may decide the timesheet."""
-    branch_ids = session.scalars(
-        select(Project.branch_id)
-        .join(TimeEntry, TimeEntry.project_id == Project.id)
-        .where(TimeEntry.timesheet_id == timesheet.id)
-        .distinct()
-    ).all()
-    return any(
-        person.user_id != timesheet.user_id
-        and person.has_permission(Entity.TIME, Action.APPROVE)
-        and all(person.can_access_branch(branch_id) for branch_id in branch_ids)
-        for person in list_callers(session, timesheet.organization_id)
-    )
 
 
 def lock_week_owner(session: Session, caller: Caller, selection: schemas.WeekSelection) -> UUID:

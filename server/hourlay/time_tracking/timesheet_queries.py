@@ -14,6 +14,7 @@ from hourlay.errors import NotFoundError
 from hourlay.pagination import fetch_page
 from hourlay.projects.models import Project
 from hourlay.time_tracking import schemas
+from hourlay.time_tracking.approvers import lacks_approver
 from hourlay.time_tracking.entry_queries import find_entries, require_time_access
 from hourlay.time_tracking.models import TimeEntry, TimeKind, Timesheet
 from hourlay.time_tracking.scope import build_decidable_timesheet_condition, build_timesheet_scope
@@ -58,6 +59,7 @@ def get_timesheet_detail(
         entries=find_entries(session, caller, TimeEntry.timesheet_id == timesheet_id),
         history=list_history(session, timesheet_id),
         can_decide=row.can_decide,
+        lacks_approver=lacks_approver(session, row.Timesheet),
     )
 
 

@@ -14,6 +14,7 @@ from hourlay.projects.models import Project, ProjectStatus
 from hourlay.projects.scope import build_project_scope
 from hourlay.tasks.models import Task
 from hourlay.time_tracking import schemas
+from hourlay.time_tracking.approvers import lacks_approver
 from hourlay.time_tracking.entry_queries import find_entries
 from hourlay.time_tracking.models import TimeEntry, Timesheet
 from hourlay.time_tracking.rules import get_week_end
@@ -58,8 +59,13 @@ def get_week(session: Session, caller: Caller, week_start: dt.date) -> schemas.W
             )
         )
         .order_by(Timesheet.id)
+    ).all()
+    return schemas.Week(
+        week_start=week_start,
+        entries=entries,
+        timesheets=timesheets,
+        lacks_approver=any(lacks_approver(session, timesheet) for timesheet in timesheets),
     )
-    return schemas.Week(week_start=week_start, entries=entries, timesheets=timesheets.all())
 
 
 def list_recent_work(session: Session, caller: Caller) -> list[schemas.RecentWork]:

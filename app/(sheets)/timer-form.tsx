@@ -1,0 +1,8 @@
+import type { ReactNode } from "react";
+
+import { TimerBoundary } from "@/components/timer/timer-boundary";
+import { TimerForm } from "@/components/timer/timer-form";
+
+export default function TimerFormRoute(): ReactNode {
+  return <TimerBoundary>{(timer) => <TimerForm timer={timer} />}</TimerBoundary>;
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import type { TimeEntry } from "@/api/generated/types.gen";
+import { ApprovalStateBadge } from "@/components/approvals/approval-state-badge";
+import { Badge, ColorBar, Row, RowMenu } from "@/components/ui";
+import { formatDuration } from "@/libs/duration-format";
+import { describeWork, getWorkTitle, type Work } from "@/libs/time-entries";
+
+import { useEntryActions } from "./use-entry-actions";
+import { getWorkAccent } from "./work-accent";
+
+type TimeEntryRowProps = {
+  entry: TimeEntry;
+  subtitle?: string;
+  showsState?: boolean;
+  isRejected?: boolean;
+  /** Adds the row's menu. */
+  onStartTimer?: (work: Work) => void;
+};
+
+export function TimeEntryRow({
+  entry,
+  subtitle = describeWork(entry),
+  showsState = false,
+  isRejected = false,
+  onStartTimer,
+}: TimeEntryRowProps): ReactNode {
+  const title = getWorkTitle(entry);
+  const { openEntry, menuActions } = useEntryActions(entry, {
+    onStartTimer: (work) => onStartTimer?.(work),
+  });
+  const stateBadge = (showsState || entry.imported) && (
+    <ApprovalStateBadge state={entry.state} imported={entry.imported} />
+  );
+
+  return (
+    <Row
+      title={title}
+      subtitle={subtitle}
+      leading={<ColorBar accent={getWorkAccent(entry)} />}
+      figure={formatDuration(entry.minutes)}
+      badge={isRejected ? <Badge tone="warning" label="Not saved" /> : stateBadge}
+      trailing={
+        onStartTimer &&
+        menuActions.some(Boolean) && (
+          <RowMenu label={`Actions for ${title}`} actions={menuActions} />
+        )
+      }
+      onPress={openEntry}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import type { Home, TimeEntry, TimeEntryDetail, Week } from "@/api/generated/types.gen";
+import { getTimeEntry, getWeek, listTimeEntries, type TimeEntryFilter } from "@/api/time-entries";
+import { sortNewestFirst } from "@/libs/time-entries";
+import { applyQueuedDrafts } from "@/sync/queued-drafts";
+
+import { useApiClient } from "./use-api-client";
+import { useCurrentWeekStart } from "./use-clock";
+import { useCan } from "./use-current-user";
+import { useQueuedDrafts } from "./use-drafts";
+import { HOME_QUERY_KEY, useHomeQuery } from "./use-home";
+import { usePagedQuery, type PagedQuery } from "./use-paged-query";
+
+const WEEK_QUERY_KEY = ["time", "week"];
+// Entries show the names of their project and task.
+const NAME_RESOURCES = ["projects", "tasks"] as const;
+
+export function useWeekQuery(weekStart: string): UseQueryResult<Week> {
+  const api = useApiClient();
+  const can = useCan();
+  const isCurrentWeek = weekStart === useCurrentWeekStart();
+  return useQuery({
+    queryKey: [...WEEK_QUERY_KEY, weekStart],
+    queryFn: () => getWeek(api, weekStart),
+    enabled: can("time", "view"),
+    meta: { dependsOn: NAME_RESOURCES, isNeededOffline: isCurrentWeek },
+  });
+}
+
+export function useTimeEntriesQuery(filter: TimeEntryFilter): PagedQuery<TimeEntry> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: ["time", "entries", filter],
+    fetchPage: (cursor) => listTimeEntries(api, { ...filter, cursor }),
+    meta: { dependsOn: NAME_RESOURCES },
+    keepsPreviousItems: true,
+  });
+}
+
+export interface MergedEntries {
+  /** Newest first. Queued entries are included whatever their date and project. */
+  entries: TimeEntry[];
+  /** The entries whose latest write the server refused. */
+  rejectedIds: ReadonlySet<string>;
+}
+
+/** Applies the queued writes to a query's entries. `dataUpdatedAt` is that query's. */
+export function useMergedEntries(
+  serverEntries: readonly TimeEntry[] | undefined,
+  dataUpdatedAt: number,
+): MergedEntries {
+  const drafts = useQueuedDrafts("time", dataUpdatedAt);
+  return useMemo(
+    () => ({
+      entries: sortNewestFirst(applyQueuedDrafts(serverEntries ?? [], drafts)),
+      rejectedIds: new Set(
+        drafts.filter(({ status }) => status === "rejected").map(({ id }) => id),
+      ),
+    }),
+    [serverEntries, drafts],
+  );
+}
+
+/** The user's entries of the current week, as Home has them, and their queued entries. */
+export function useHomeEntries(): MergedEntries {
+  const { data, dataUpdatedAt } = useHomeQuery();
+  return useMergedEntries(data?.weekEntries, dataUpdatedAt);
+}
+
+function findCachedEntry(queryClient: QueryClient, id: string): TimeEntry | undefined {
+  const homeEntries = queryClient.getQueryData<Home>(HOME_QUERY_KEY)?.weekEntries ?? [];
+  const weekEntries = queryClient
+    .getQueriesData<Week>({ queryKey: WEEK_QUERY_KEY })
+    .flatMap(([, week]) => week?.entries ?? []);
+  return [...homeEntries, ...weekEntries].find((entry) => entry.id === id);
+}
+
+type TimeEntryQuery = Pick<UseQueryResult, "error" | "isPaused" | "refetch"> & {
+  data: (TimeEntry & Partial<TimeEntryDetail>) | undefined;
+  rejectionCode: string | null;
+};
+
+/** Looks in the queue, on the server and in the cached weeks, so that it also works offline. */
+export function useTimeEntryQuery(id: string): TimeEntryQuery {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  const queryKey = ["time", "entry", id];
+  const dataUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+  const draft = useQueuedDrafts("time", dataUpdatedAt).find((queued) => queued.id === id);
+  const isUnsent = draft !== undefined && draft.status !== "synced";
+  const { data, error, isPaused, refetch } = useQuery({
+    queryKey,
+    queryFn: () => getTimeEntry(api, id),
+    enabled: !isUnsent,
+    // A form reads its entry once, so it must not start from an earlier visit's copy.
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+  return {
+    data: draft?.record ?? data ?? findCachedEntry(queryClient, id),
+    error,
+    isPaused,
+    refetch,
+    rejectionCode: draft?.rejectionCode ?? null,
+  };
+}
