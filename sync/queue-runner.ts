@@ -16,7 +16,7 @@ interface QueueRunnerOptions {
 }
 
 export interface QueueRunner {
-  /** Starts a pass, or joins the current one. Resolves to its last failure, or to null. */
+  /** Starts a pass, after the current one if there is one. Resolves to its last failure or null. */
   run(): Promise<unknown>;
 }
 
@@ -52,7 +52,7 @@ export function createQueueRunner(options: QueueRunnerOptions): QueueRunner {
     do {
       isRerunRequested = false;
       failure = await executePass();
-    } while (isRerunRequested && failure === null);
+    } while (isRerunRequested);
     activeRun = null;
     if (signal.aborted) return failure;
     onRunEnd?.(failure !== null);
