@@ -34,6 +34,10 @@ export function useSession(): SessionState {
   return useAtomValue(sessionAtom);
 }
 
+export function useCurrentDeviceId(): string | null {
+  return useSessionManager().getDeviceId();
+}
+
 export function useSignInBranding(): SignInBranding | null {
   return useAtomValue(signInBrandingAtom);
 }

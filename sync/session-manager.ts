@@ -36,6 +36,7 @@ export interface SessionManager {
   checkDevice(): Promise<void>;
   updateCurrentUser(currentUser: CurrentUser): Promise<void>;
   signOut(): Promise<void>;
+  getDeviceId(): string | null;
   getDraftQueue(): DraftQueue;
   stopSync(): void;
 }
@@ -135,6 +136,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     api,
     requestAuthorization,
     stopSync,
+    getDeviceId: () => session?.deviceId ?? null,
     async restoreSession() {
       store.set(signInBrandingAtom, await loadSignInBranding(storage).catch(() => null));
       session = await loadSession(adapters).catch(() => null);
