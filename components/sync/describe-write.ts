@@ -5,6 +5,7 @@ import type { IconName } from "@/components/ui";
 import { formatDate } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
 import { getMessageForCode } from "@/libs/error-messages";
+import { getExpenseTitle } from "@/libs/expenses/text";
 import { formatMoney } from "@/libs/number-format";
 import type { QueuedWrite } from "@/state/queue";
 
@@ -25,7 +26,7 @@ export function describeWrite({ resource, record }: QueuedWrite): WriteDescripti
 function describeExpense(expense: Expense): WriteDescription {
   return {
     icon: expense.isMileage ? "navigation" : "credit-card",
-    title: expense.merchantName ?? expense.typeName,
+    title: getExpenseTitle(expense),
     subtitle: `${expense.projectName} · ${formatDate(expense.date)}`,
     figure: formatMoney(expense.amount, expense.currency),
     formRoute: { pathname: "/expense-form", params: { id: expense.id } },

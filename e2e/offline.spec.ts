@@ -1,0 +1,106 @@
+import type { DevicePage, TimeEntryPage } from "@/api/generated/types.gen";
+
+import { answerDialog, expect, expectHome, setOffline, test } from "./support";
+import { duplicateQueuedWrite, getExpenseRow, getVisibleText, goOffline, listAllExpenses, openExpenseForm, openExpensesAsMember, saveForm } from "./support/drafts";
+
+test("a cold start in airplane mode opens Home, and the forms work", async ({ page, organization }) => {
+  const { member } = await openExpensesAsMember(page, organization);
+  await goOffline(page);
+
+  await page.goto("/");
+  await expectHome(page);
+  await page.getByRole("button", { name: /mileage/i }).click();
+  await page.getByRole("textbox", { name: "Distance" }).fill("120");
+  await saveForm(page);
+  await page.getByRole("button", { name: /^(add |log )?time$/i }).click();
+  await page.getByRole("textbox", { name: "Duration" }).fill("1:30");
+  await saveForm(page);
+  await expect(getVisibleText(page, "You're offline. 2 drafts will sync later.")).toBeVisible();
+  await setOffline(page, false);
+
+  await expect.poll(() => listAllExpenses(member)).toMatchObject([{ amount: "60.00" }]);
+  await expect.poll(() => member.api.get<TimeEntryPage>("/time-entries")).toMatchObject({ items: [{ minutes: 90 }] });
+});
+
+test("a create whose response is lost stores one expense", async ({ page, organization }) => {
+  const { member } = await openExpensesAsMember(page, organization);
+  await openExpenseForm(page, "18", "Taxi");
+  let createCount = 0;
+  await page.route("**/expenses", async (route) => {
+    if (route.request().method() !== "POST") return route.fallback();
+    const response = await route.fetch();
+    await (++createCount === 1 ? route.abort() : route.fulfill({ response }));
+  });
+
+  await saveForm(page);
+
+  await expect.poll(() => createCount).toBe(2);
+  await expect(getExpenseRow(page, "Taxi")).toHaveCount(1);
+  expect(await listAllExpenses(member)).toHaveLength(1);
+});
+
+test("500 offline drafts replay with progress while the app stays usable", async ({ page, organization }) => {
+  const { member } = await openExpensesAsMember(page, organization);
+  await goOffline(page);
+  await openExpenseForm(page, "5", "Coffee");
+  await saveForm(page);
+  await duplicateQueuedWrite(page, 499);
+  await page.reload();
+  await expect(getVisibleText(page, "500 drafts will sync later.")).toBeVisible();
+
+  await setOffline(page, false);
+  await expect(getVisibleText(page, /Syncing drafts: \d+ of 500 done/)).toBeVisible();
+  await openExpenseForm(page, "9", "Parking");
+  await saveForm(page);
+
+  const progress = getVisibleText(page, /Syncing drafts: \d+ of 501 done/);
+  await expect(progress).toBeVisible();
+  await expect(progress).toBeHidden({ timeout: 90_000 });
+  await expect.poll(() => listAllExpenses(member)).toHaveLength(501);
+});
+
+test.describe("a draft for a project that was archived meanwhile", () => {
+  test.beforeEach(async ({ page, organization }) => {
+    const { project } = await openExpensesAsMember(page, organization);
+    await goOffline(page);
+    await openExpenseForm(page, "18", "Taxi");
+    await saveForm(page);
+    await organization.administrator.api.post(`/projects/${project.id}/archive`);
+    await organization.createProject({ name: "Alder Street" });
+    await setOffline(page, false);
+    await page.getByRole("button", { name: "Review" }).click();
+    await expect(getVisibleText(page, /Not saved\..*archived/)).toBeVisible();
+  });
+
+  test("can be moved to another project from Needs attention", async ({ page }) => {
+    await page.getByRole("button", { name: /^Edit Taxi/ }).click();
+    await page.getByRole("button", { name: /^Project, / }).click();
+    await page.getByRole("radio", { name: /Alder Street/ }).click();
+    const response = page.waitForResponse((candidate) => candidate.request().method() === "PUT");
+    await saveForm(page);
+
+    expect(await (await response).json()).toMatchObject({ projectName: "Alder Street" });
+    await expect(getVisibleText(page, "Nothing needs attention")).toBeVisible();
+  });
+
+  test("can be discarded", async ({ page }) => {
+    await page.getByRole("button", { name: /^Discard Taxi/ }).click();
+    await answerDialog(page, "Discard");
+
+    await expect(getVisibleText(page, "Nothing needs attention")).toBeVisible();
+    await page.getByRole("button", { name: "Done" }).click();
+    await expect(getExpenseRow(page, "Taxi")).toHaveCount(0);
+  });
+});
+
+test("a device that was revoked while offline signs out on reconnecting", async ({ page, organization }) => {
+  const { member } = await openExpensesAsMember(page, organization);
+  await goOffline(page);
+  const { api } = organization.administrator;
+  const devices = await api.get<DevicePage>(`/devices?userId=${member.userId}`);
+  await api.post(`/devices/${devices.items[0]?.id}/revoke`);
+
+  await setOffline(page, false);
+
+  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+});
