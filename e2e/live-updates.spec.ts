@@ -19,13 +19,18 @@ async function createDraft(organization: TestOrganization, owner: Account): Prom
 /** Waits out the refetch that follows connecting, so that only a pushed change can update the page. */
 async function openConnected(page: Page, account: Account, path: string): Promise<void> {
   await signIn(page, account);
-  const isReady = page.waitForEvent("websocket").then((socket) => socket.waitForEvent("framereceived"));
+  const isReady = page
+    .waitForEvent("websocket")
+    .then((socket) => socket.waitForEvent("framereceived"));
   await page.goto(path);
   await isReady;
   await page.waitForTimeout(1_500);
 }
 
-test("an approver's count changes within 2 seconds of a submission", async ({ page, organization }) => {
+test("an approver's count changes within 2 seconds of a submission", async ({
+  page,
+  organization,
+}) => {
   const member = await organization.createMember();
   const draft = await createDraft(organization, member);
   await openConnected(page, organization.administrator, "/");
@@ -79,5 +84,7 @@ test("approving in airplane mode fails at once", async ({ page, organization }) 
 
   await approveButton.click();
 
-  await expect(getVisibleText(page, "You're offline. Connect and try again.")).toBeVisible({ timeout: 2_000 });
+  await expect(getVisibleText(page, "You're offline. Connect and try again.")).toBeVisible({
+    timeout: 2_000,
+  });
 });

@@ -1,9 +1,21 @@
 import type { DevicePage, TimeEntryPage } from "@/api/generated/types.gen";
 
 import { answerDialog, expect, expectHome, setOffline, test } from "./support";
-import { duplicateQueuedWrite, getExpenseRow, getVisibleText, goOffline, listAllExpenses, openExpenseForm, openExpensesAsMember, saveForm } from "./support/drafts";
+import {
+  duplicateQueuedWrite,
+  getExpenseRow,
+  getVisibleText,
+  goOffline,
+  listAllExpenses,
+  openExpenseForm,
+  openExpensesAsMember,
+  saveForm,
+} from "./support/drafts";
 
-test("a cold start in airplane mode opens Home, and the forms work", async ({ page, organization }) => {
+test("a cold start in airplane mode opens Home, and the forms work", async ({
+  page,
+  organization,
+}) => {
   const { member } = await openExpensesAsMember(page, organization);
   await goOffline(page);
 
@@ -19,7 +31,9 @@ test("a cold start in airplane mode opens Home, and the forms work", async ({ pa
   await setOffline(page, false);
 
   await expect.poll(() => listAllExpenses(member)).toMatchObject([{ amount: "60.00" }]);
-  await expect.poll(() => member.api.get<TimeEntryPage>("/time-entries")).toMatchObject({ items: [{ minutes: 90 }] });
+  await expect
+    .poll(() => member.api.get<TimeEntryPage>("/time-entries"))
+    .toMatchObject({ items: [{ minutes: 90 }] });
 });
 
 test("a create whose response is lost stores one expense", async ({ page, organization }) => {
@@ -39,7 +53,10 @@ test("a create whose response is lost stores one expense", async ({ page, organi
   expect(await listAllExpenses(member)).toHaveLength(1);
 });
 
-test("500 offline drafts replay with progress while the app stays usable", async ({ page, organization }) => {
+test("500 offline drafts replay with progress while the app stays usable", async ({
+  page,
+  organization,
+}) => {
   const { member } = await openExpensesAsMember(page, organization);
   await goOffline(page);
   await openExpenseForm(page, "5", "Coffee");
@@ -93,7 +110,10 @@ test.describe("a draft for a project that was archived meanwhile", () => {
   });
 });
 
-test("a device that was revoked while offline signs out on reconnecting", async ({ page, organization }) => {
+test("a device that was revoked while offline signs out on reconnecting", async ({
+  page,
+  organization,
+}) => {
   const { member } = await openExpensesAsMember(page, organization);
   await goOffline(page);
   const { api } = organization.administrator;

@@ -1,9 +1,21 @@
 import { expect, setOffline, signIn, test } from "./support";
-import { chooseFile, getExpenseRow, goOffline, listAllExpenses, openExpenseForm, openExpensesAsMember, saveForm, takePhoto } from "./support/drafts";
+import {
+  chooseFile,
+  getExpenseRow,
+  goOffline,
+  listAllExpenses,
+  openExpenseForm,
+  openExpensesAsMember,
+  saveForm,
+  takePhoto,
+} from "./support/drafts";
 
 for (const isReloaded of [false, true]) {
   const variant = isReloaded ? ", after a reload" : "";
-  test(`acceptance check 7: an offline photo uploads on reconnecting${variant}`, async ({ page, organization }) => {
+  test(`acceptance check 7: an offline photo uploads on reconnecting${variant}`, async ({
+    page,
+    organization,
+  }) => {
     const { member } = await openExpensesAsMember(page, organization);
     await goOffline(page);
     await openExpenseForm(page, "50", "Team lunch");
@@ -58,11 +70,17 @@ for (const { kind, name, build, refusal } of BAD_FILES) {
 
     await expect(page.getByRole("alert")).toContainText(refusal);
     await saveForm(page);
-    await expect.poll(() => listAllExpenses(member)).toMatchObject([{ amount: "12.50", receiptKeys: [] }]);
+    await expect
+      .poll(() => listAllExpenses(member))
+      .toMatchObject([{ amount: "12.50", receiptKeys: [] }]);
   });
 }
 
-test("an approver opens and shares a submitted receipt", async ({ page, secondPage, organization }) => {
+test("an approver opens and shares a submitted receipt", async ({
+  page,
+  secondPage,
+  organization,
+}) => {
   const { member } = await openExpensesAsMember(page, organization);
   await openExpenseForm(page, "50", "Team lunch");
   await takePhoto(page);

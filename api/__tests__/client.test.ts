@@ -9,7 +9,10 @@ const projectSchema = z.object({ name: z.string() });
 const PROJECT = { status: 200, data: { name: "Harbor" } };
 const SERVER_ERROR = buildErrorResponse(500, "internal_error");
 
-function setUpClient(respond: (request: InternalAxiosRequestConfig) => FakeResponse | null, isOnline = true) {
+function setUpClient(
+  respond: (request: InternalAxiosRequestConfig) => FakeResponse | null,
+  isOnline = true,
+) {
   let accessToken = "first";
   const handleRequest = jest.fn(respond);
   const credentials = {
@@ -58,7 +61,9 @@ it("shares one refresh between concurrent calls and repeats them", async () => {
     headers.Authorization === "Bearer second" ? PROJECT : buildErrorResponse(401, "invalid_token"),
   );
 
-  const results = await getOutcome(Promise.all([1, 2, 3].map((id) => api.get(`/projects/${id}`, projectSchema))));
+  const results = await getOutcome(
+    Promise.all([1, 2, 3].map((id) => api.get(`/projects/${id}`, projectSchema))),
+  );
 
   expect(results).toEqual([PROJECT.data, PROJECT.data, PROJECT.data]);
   expect(credentials.refreshTokens).toHaveBeenCalledTimes(1);
@@ -101,7 +106,10 @@ it.each(["pending", "revoked"])("reports a %s device to the session", async (sta
 
 it("exposes the code and the fields of a refusal", async () => {
   const fields = [{ field: "name", code: "missing" }];
-  const { api } = setUpClient(() => ({ status: 422, data: { code: "validation_failed", message: "", fields } }));
+  const { api } = setUpClient(() => ({
+    status: 422,
+    data: { code: "validation_failed", message: "", fields },
+  }));
 
   const error = await getOutcome(api.post("/projects", projectSchema, {}));
 
@@ -133,5 +141,7 @@ it("fails without a request when the device is offline", async () => {
 it("reports a network failure as offline", async () => {
   const { api } = setUpClient(() => null);
 
-  expect(await getOutcome(api.get("/projects/1", projectSchema))).toMatchObject({ code: "offline" });
+  expect(await getOutcome(api.get("/projects/1", projectSchema))).toMatchObject({
+    code: "offline",
+  });
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useAccountSync } from "@/hooks/use-account-sync";
+import { useOfflinePrefetch } from "@/hooks/use-offline-prefetch";
 import { useSession } from "@/hooks/use-session";
 
 /** Keeps data current that no visible screen may be asking for. */
@@ -11,5 +12,6 @@ export function BackgroundQueries(): ReactNode {
 
 function UserQueries(): null {
   useAccountSync();
+  useOfflinePrefetch();
   return null;
 }

@@ -1,5 +1,23 @@
-import { captureScreen, expect, getDemoAccount, setOffline, setPreviewSetting, signIn, test } from "../support";
-import { chooseFile, duplicateQueuedWrite, getExpenseRow, getVisibleText, goOffline, openExpenseForm, openExpensesAsMember, saveForm, takePhoto } from "../support/drafts";
+import {
+  captureScreen,
+  expect,
+  getDemoAccount,
+  setOffline,
+  setPreviewSetting,
+  signIn,
+  test,
+} from "../support";
+import {
+  chooseFile,
+  duplicateQueuedWrite,
+  getExpenseRow,
+  getVisibleText,
+  goOffline,
+  openExpenseForm,
+  openExpensesAsMember,
+  saveForm,
+  takePhoto,
+} from "../support/drafts";
 
 const PDF = Buffer.from("%PDF-1.7\n%%EOF\n");
 

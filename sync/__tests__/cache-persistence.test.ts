@@ -45,7 +45,10 @@ it("restores nothing for another user", async () => {
 
 it("keeps data whose refetch failed", async () => {
   await fetchData("projects", ["Harbor"]);
-  await queryClient.prefetchQuery({ queryKey: ["projects"], queryFn: () => Promise.reject(new Error("offline")) });
+  await queryClient.prefetchQuery({
+    queryKey: ["projects"],
+    queryFn: () => Promise.reject(new Error("offline")),
+  });
 
   await fetchData("tasks", []);
 

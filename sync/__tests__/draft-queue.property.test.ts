@@ -21,7 +21,15 @@ const faultArbitrary = fc.constantFrom<Fault | undefined>(
 );
 
 const stepArbitrary = fc.record({
-  action: fc.constantFrom("create", "edit", "delete", "restart", "toggleNetwork", "cleanUp", "wait"),
+  action: fc.constantFrom(
+    "create",
+    "edit",
+    "delete",
+    "restart",
+    "toggleNetwork",
+    "cleanUp",
+    "wait",
+  ),
   recordIndex: fc.nat(3),
   hasPhoto: fc.boolean(),
   // Applied to the next requests, in order.
@@ -37,7 +45,10 @@ type SavedDrafts = Map<string, ServerDraft | null>;
 
 async function performStep(phone: FakePhone, saved: SavedDrafts, step: Step, revision: number) {
   const existingIds = [...saved.keys()].filter((id) => saved.get(id) !== null);
-  const id = step.action === "create" ? `draft-${revision}` : existingIds[step.recordIndex % existingIds.length];
+  const id =
+    step.action === "create"
+      ? `draft-${revision}`
+      : existingIds[step.recordIndex % existingIds.length];
   if (step.action === "restart") await phone.restart();
   if (step.action === "toggleNetwork") phone.network.isOnline = !phone.network.isOnline;
   if (step.action === "cleanUp") phone.server.deleteUnattachedUploads();
@@ -93,7 +104,9 @@ beforeEach(() => jest.useFakeTimers());
 
 test("each write ends on the server exactly once or in Needs attention", async () => {
   const sequences = fc.array(stepArbitrary, { minLength: 5, maxLength: 20 });
-  const property = fc.asyncProperty(sequences, checkSequence).afterEach(() => jest.clearAllTimers());
+  const property = fc
+    .asyncProperty(sequences, checkSequence)
+    .afterEach(() => jest.clearAllTimers());
 
   await fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT });
 }, 300_000);

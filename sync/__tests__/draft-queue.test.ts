@@ -50,7 +50,12 @@ describe("replay", () => {
     await phone.restart();
     await reconnect();
 
-    expect(phone.server.requests).toEqual(["POST /expenses", "POST /expenses", "PUT /expenses/a", "DELETE /expenses/b"]);
+    expect(phone.server.requests).toEqual([
+      "POST /expenses",
+      "POST /expenses",
+      "PUT /expenses/a",
+      "DELETE /expenses/b",
+    ]);
   });
 
   it("stores one record and continues when a create's response is lost", async () => {
@@ -136,16 +141,19 @@ describe("failures", () => {
     ["5xx", "serverError"],
     ["a captive portal's page", { status: 200, data: "<html>Log in</html>" }],
     ["a proxy's 404", { status: 404, data: "Not Found" }],
-  ])("keeps a write through ten minutes of %s and sends the other records", async (_name, fault) => {
-    failRecord("a", fault);
-    await phone.create("a");
-    await phone.create("b");
+  ])(
+    "keeps a write through ten minutes of %s and sends the other records",
+    async (_name, fault) => {
+      failRecord("a", fault);
+      await phone.create("a");
+      await phone.create("b");
 
-    await jest.advanceTimersByTimeAsync(600_000);
+      await jest.advanceTimersByTimeAsync(600_000);
 
-    expect(getServerIds()).toEqual(["b"]);
-    expect(phone.getWaitingWrites()).toMatchObject([{ record: { id: "a" } }]);
-  });
+      expect(getServerIds()).toEqual(["b"]);
+      expect(phone.getWaitingWrites()).toMatchObject([{ record: { id: "a" } }]);
+    },
+  );
 
   it("keeps a refused write with its reason across a restart", async () => {
     await createRejectedDraft("a");
@@ -203,7 +211,8 @@ describe("failures", () => {
 });
 
 describe("waitUntilSynced", () => {
-  const waitForRecord = (id: string) => advanceUntilSettled(phone.getQueue().waitUntilSynced("expenses", [id]));
+  const waitForRecord = (id: string) =>
+    advanceUntilSettled(phone.getQueue().waitUntilSynced("expenses", [id]));
 
   it("resolves once the record and its receipt are on the server", async () => {
     phone.network.isOnline = false;

@@ -7,7 +7,8 @@ export interface ServerDraft {
   receiptKeys: string[];
 }
 
-export type Fault = "networkFailure" | "lostResponse" | "serverError" | "errorAfterCommit" | FakeResponse;
+export type Fault =
+  "networkFailure" | "lostResponse" | "serverError" | "errorAfterCommit" | FakeResponse;
 
 export type FakeDraftServer = ReturnType<typeof createFakeDraftServer>;
 

@@ -19,7 +19,10 @@ function buildWrite(overrides: Partial<QueuedWrite>): QueuedWrite {
 }
 
 function applyWrites(...writes: QueuedWrite[]) {
-  return applyQueuedDrafts([SERVER_RECORD], buildQueuedDrafts(writes, () => false));
+  return applyQueuedDrafts(
+    [SERVER_RECORD],
+    buildQueuedDrafts(writes, () => false),
+  );
 }
 
 it("puts a queued create before the server's records", () => {

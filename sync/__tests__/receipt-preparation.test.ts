@@ -13,7 +13,9 @@ function createAdapters(...byteCounts: number[]) {
 }
 
 it("converts a HEIC photo to JPEG", async () => {
-  expect(await prepareReceipt(createAdapters(400_000), PHOTO)).toMatchObject({ mimeType: "image/jpeg" });
+  expect(await prepareReceipt(createAdapters(400_000), PHOTO)).toMatchObject({
+    mimeType: "image/jpeg",
+  });
 });
 
 it.each([

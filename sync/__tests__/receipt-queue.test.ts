@@ -58,9 +58,11 @@ it("retries a failed upload by itself and then attaches it", async () => {
 });
 
 it("attaches a receipt that was uploaded after a create whose response was lost", async () => {
-  phone.server.chooseFault = (request) => request === "POST /receipts" ? "networkFailure" : "lostResponse";
+  phone.server.chooseFault = (request) =>
+    request === "POST /receipts" ? "networkFailure" : "lostResponse";
   const key = await createDraftWithPhoto();
-  phone.server.chooseFault = (request) => request === "POST /receipts" ? undefined : "networkFailure";
+  phone.server.chooseFault = (request) =>
+    request === "POST /receipts" ? undefined : "networkFailure";
   await phone.flush();
 
   phone.server.chooseFault = () => undefined;

@@ -1,5 +1,7 @@
-"""Draws a photographed till receipt for the demo firm's expenses."""
+"""Draws a photographed till receipt for the demo firm's recent expenses."""
 
+import datetime as dt
+from functools import cache
 from io import BytesIO
 from random import Random
 from unicodedata import normalize
@@ -22,6 +24,10 @@ TABLE_COLORS = ["#b8ad9a", "#8d7257", "#9aa3a8", "#c9b79c"]
 INK_COLOR = "#2b2b30"
 # Left without a receipt, so that the demo shows the "Receipt missing" flag.
 NOTES_WITHOUT_RECEIPT = ["Lamps"]
+# Drawing is the slowest part of the seed, so older expenses get none.
+RECEIPT_DAY_COUNT = 30
+
+load_font = cache(ImageFont.load_default)
 
 
 def seed_receipts(session: Session, firm: DemoFirm) -> None:
@@ -31,6 +37,7 @@ def seed_receipts(session: Session, firm: DemoFirm) -> None:
         .join(Lookup, Lookup.id == Expense.merchant_id)
         .where(
             Expense.organization_id == firm.organization.id,
+            Expense.date >= firm.today - dt.timedelta(days=RECEIPT_DAY_COUNT),
             Expense.state != ApprovalState.DENIED,
             Expense.note.not_in(NOTES_WITHOUT_RECEIPT),
         )
@@ -53,7 +60,7 @@ def draw_paper(expense: Expense, merchant_name: str, random: Random) -> Image.Im
     def draw_text(x: int, y: int, text: str, size: int, anchor: str) -> None:
         # Pillow's built-in font has no accented letters.
         ascii_text = normalize("NFKD", text).encode("ascii", "ignore").decode()
-        draw.text((x, y), ascii_text, INK_COLOR, ImageFont.load_default(size), anchor)
+        draw.text((x, y), ascii_text, INK_COLOR, load_font(size), anchor)
 
     def draw_amount(y: int, label: str, amount: str, size: int = 22) -> None:
         draw_text(left, y, label, size, "lm")
