@@ -2,15 +2,15 @@
 
 from dataclasses import dataclass
 from enum import Enum, auto
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import StringConstraints, TypeAdapter
 from sqlalchemy.orm import Session
 
 from hourlay.csv_transfer.schemas import CsvEntity
 from hourlay.custom_attributes.models import AttributeEntity, AttributeType, CustomAttribute
-from hourlay.custom_attributes.schemas import AttributeValue
+from hourlay.custom_attributes.schemas import MAX_VALUE_LENGTH
 from hourlay.custom_attributes.values import load_definitions
 from hourlay.expenses.schemas import Distance
 from hourlay.lookups.currencies import list_circulating_currencies
@@ -64,7 +64,7 @@ AMOUNT_RULE = TypeAdapter(Amount)
 NON_NEGATIVE_AMOUNT_RULE = TypeAdapter(NonNegativeAmount)
 DATE_RULE = TypeAdapter(CalendarDate)
 RATE_RULE = TypeAdapter(ExchangeRate)
-ATTRIBUTE_TEXT_RULE = TypeAdapter(AttributeValue)
+ATTRIBUTE_TEXT_RULE = TypeAdapter(Annotated[str, StringConstraints(max_length=MAX_VALUE_LENGTH)])
 
 ID = Field("id", "ID", CellType.ID)
 DATE = Field("date", "Date", CellType.DATE, DATE_RULE)
@@ -173,6 +173,16 @@ FIELDS = {
     CsvEntity.TASK: TASK_FIELDS,
     CsvEntity.CUSTOMER: CUSTOMER_FIELDS,
     CsvEntity.FX_RATE: FX_RATE_FIELDS + EURO_RATE_FIELDS,
+}
+
+# Names an entity in the access log.
+ENTITY_LABELS = {
+    CsvEntity.EXPENSE: "Expenses",
+    CsvEntity.TIME: "Time entries",
+    CsvEntity.PROJECT: "Projects",
+    CsvEntity.TASK: "Tasks",
+    CsvEntity.CUSTOMER: "Customers",
+    CsvEntity.FX_RATE: "Exchange rates",
 }
 
 ATTRIBUTE_PREFIX = "attributes."

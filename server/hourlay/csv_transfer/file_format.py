@@ -1,5 +1,6 @@
 """Decides, once for a file, how its dates, numbers and durations are written."""
 
+import re
 from collections.abc import Callable, Iterable
 from contextlib import suppress
 from dataclasses import dataclass
@@ -47,7 +48,7 @@ def decide_file_format(table: Table, options: ImportOptions) -> FileFormat:
 def find_header_duration_unit(column: Column) -> DurationUnit | None:
     if column.field and column.field.type == CellType.MINUTES:
         return DurationUnit.MINUTES
-    words = column.header_unit.casefold().replace("_", " ").split()
+    words = re.findall(r"[a-z]+", column.header.casefold())
     return next((DURATION_UNITS[word] for word in words if word in DURATION_UNITS), None)
 
 

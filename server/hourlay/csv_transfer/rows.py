@@ -1,7 +1,8 @@
 """Converts a table's cells to the values of their fields."""
 
 from dataclasses import dataclass, field
-from typing import Any
+from enum import StrEnum
+from typing import Any, TypeVar
 
 from pydantic import ValidationError
 from sqlalchemy import RowMapping
@@ -14,6 +15,9 @@ from hourlay.csv_transfer.cells.text import clean_text, parse_boolean, parse_id
 from hourlay.csv_transfer.fields import CellType, Field
 from hourlay.csv_transfer.file_format import FileFormat, find_header_duration_unit
 from hourlay.csv_transfer.table import Column, Table
+from hourlay.names import normalize_name
+
+ChoiceT = TypeVar("ChoiceT", bound=StrEnum)
 
 # What people and the European Central Bank write in place of a number, date or flag.
 EMPTY_MARKERS = {"", "n/a", "-", "–", "—"}
@@ -46,6 +50,13 @@ class Row:
         if value is None:
             raise RowError(field_key, "missing")
         return value
+
+    def get_choice(self, field_key: str, choices: type[ChoiceT]) -> ChoiceT | None:
+        text = self.values.get(field_key)
+        try:
+            return None if text is None else choices(normalize_name(text).removesuffix("."))
+        except ValueError as error:
+            raise RowError(field_key, "invalid_choice") from error
 
     def get_stored_if_unchanged(self, *field_keys: str) -> RowMapping | None:
         """Return the stored columns if the row is an update that changes none of `field_keys`."""

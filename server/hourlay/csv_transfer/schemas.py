@@ -113,10 +113,6 @@ class ImportResult(ApiModel):
     preview_rows: list[ImportPreviewRow] = Field(description="The first rows that are written.")
 
 
-class TemplateQuery(ApiModel):
-    entity: CsvEntity
-
-
 class ExportQuery(ApiModel):
     """A filter that does not apply to `entity` is ignored."""
 

@@ -6,7 +6,11 @@ from dataclasses import dataclass
 from itertools import islice
 from typing import NamedTuple
 
+from babel.numbers import is_currency
+
 from hourlay.csv_transfer.aliases import COLUMN_ALIASES
+from hourlay.csv_transfer.cells.currencies import list_currencies
+from hourlay.csv_transfer.cells.distances import DISTANCE_UNITS
 from hourlay.csv_transfer.cells.text import clean_text
 from hourlay.csv_transfer.fields import Field
 from hourlay.csv_transfer.schemas import MAX_COLUMN_COUNT, MAX_ROW_COUNT
@@ -41,9 +45,11 @@ class Column:
 
     @property
     def header_unit(self) -> str:
-        """The "EUR" of "Amount (EUR)", or the whole header, as in "Miles"."""
+        """The "EUR" of "Amount (EUR)" or the "Miles" of "Miles". Empty without a known unit."""
         match = BRACKETED_TEXT.search(self.header)
-        return match[1].strip() if match else self.header
+        if normalize_name(match[1] if match else self.header) in DISTANCE_UNITS:
+            return match[1] if match else self.header
+        return match[1] if match and any(map(is_currency, list_currencies(match[1]))) else ""
 
 
 @dataclass(frozen=True, slots=True)

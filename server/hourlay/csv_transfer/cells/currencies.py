@@ -3,8 +3,6 @@
 import re
 import unicodedata
 
-from hourlay.csv_transfer.cells.errors import CellError
-
 # The first currency of a symbol applies when neither the row nor the organization names another.
 CURRENCIES_BY_SYMBOL = {
     "$": ("USD", "CAD", "AUD", "NZD", "SGD", "HKD", "MXN", "ARS", "CLP", "COP", "TWD"),
@@ -40,10 +38,3 @@ def list_currencies(text: str) -> tuple[str, ...]:
         return CURRENCIES_BY_SYMBOL[label]
     match = CODE_PATTERN.fullmatch(label)
     return (match[1],) if match else ()
-
-
-def parse_currency(text: str, preferred_currency: str) -> str:
-    currencies = list_currencies(text)
-    if not currencies:
-        raise CellError("unknown_currency")
-    return preferred_currency if preferred_currency in currencies else currencies[0]

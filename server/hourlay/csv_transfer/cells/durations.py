@@ -43,3 +43,8 @@ def parse_duration(text: str, separator: DecimalSeparator, default_unit: Duratio
 
 def round_minutes(minutes: Decimal) -> int:
     return int(minutes.to_integral_value(ROUND_HALF_UP))
+
+
+def format_hours(minutes: int) -> str:
+    """Two decimals are within 0.3 minutes, so the text reads back as the same minutes."""
+    return f"{minutes / 60:.2f}"

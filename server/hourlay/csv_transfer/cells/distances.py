@@ -1,0 +1,6 @@
+from hourlay.organizations.models import DistanceUnit
+
+DISTANCE_UNITS = {
+    **dict.fromkeys(("km", "kms", "kilometers", "kilometres"), DistanceUnit.KM),
+    **dict.fromkeys(("mi", "mile", "miles"), DistanceUnit.MI),
+}
