@@ -6,7 +6,7 @@ An import compares its rows with these same columns, so an unedited export chang
 from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, case, select
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from hourlay.access.caller import Caller
@@ -21,8 +21,8 @@ from hourlay.projects.models import Project
 from hourlay.projects.scope import build_project_scope
 from hourlay.reimbursements.models import Reimbursement
 from hourlay.tasks.models import Task
-from hourlay.time_tracking.models import TimeEntry
-from hourlay.time_tracking.scope import build_time_entry_scope, build_visible_note
+from hourlay.time_tracking.models import TimeEntry, TimeKind
+from hourlay.time_tracking.scope import build_time_entry_scope
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 
@@ -64,6 +64,7 @@ def select_expenses(caller: Caller, query: ExportQuery) -> ExportSelect:
 
 
 def select_time_entries(caller: Caller, query: ExportQuery) -> ExportSelect:
+    is_note_private = (TimeEntry.kind == TimeKind.PERSONAL) & (TimeEntry.user_id != caller.user_id)
     statement = (
         select_entries(TimeEntry, query)
         .add_columns(
@@ -71,7 +72,7 @@ def select_time_entries(caller: Caller, query: ExportQuery) -> ExportSelect:
             TimeEntry.minutes.label("duration"),
             TimeEntry.minutes,
             TimeEntry.kind,
-            build_visible_note(caller).label("note"),
+            case((is_note_private, ""), else_=TimeEntry.note).label("note"),
         )
         .outerjoin(Task, Task.id == TimeEntry.task_id)
         .where(build_time_entry_scope(caller))

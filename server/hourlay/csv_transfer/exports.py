@@ -23,6 +23,8 @@ from hourlay.csv_transfer.fields import (
 )
 from hourlay.csv_transfer.schemas import MAX_ROW_COUNT, CsvEntity, CsvTable, ExportQuery
 from hourlay.errors import TooLargeError
+from hourlay.expenses.scope import require_expense_reader
+from hourlay.time_tracking.entry_queries import require_time_access
 from hourlay.users.permissions import Action, Entity
 
 # `str` writes every other type: text, ids, minutes and ISO dates.
@@ -51,7 +53,9 @@ def export_records(session: Session, caller: Caller, query: ExportQuery) -> CsvT
         values_by_key[ATTRIBUTE_PREFIX + attribute_id] = [
             values.get(attribute_id) for values in values_by_key["attributes"]
         ]
-    fields = [field for field in list_fields(query.entity, attributes) if field.key in values_by_key]
+    fields = [
+        field for field in list_fields(query.entity, attributes) if field.key in values_by_key
+    ]
     columns = [format_column(field, values_by_key[field.key]) for field in fields]
 
     detail = f"{ENTITY_LABELS[query.entity]} as CSV, rows: {len(records)}"
@@ -64,7 +68,9 @@ def export_records(session: Session, caller: Caller, query: ExportQuery) -> CsvT
 
 def build_template(session: Session, caller: Caller, entity: CsvEntity) -> CsvTable:
     attributes = load_attributes(session, caller.organization_id, entity)
-    active_attributes = {key: attribute for key, attribute in attributes.items() if attribute.active}
+    active_attributes = {
+        key: attribute for key, attribute in attributes.items() if attribute.active
+    }
     fields = list_fields(entity, active_attributes)
     return CsvTable(
         header=[field.label for field in fields if field.use == Use.BOTH and field.key != "id"],
@@ -73,8 +79,11 @@ def build_template(session: Session, caller: Caller, entity: CsvEntity) -> CsvTa
 
 
 def require_export_permission(caller: Caller, entity: CsvEntity) -> None:
-    is_entry = entity in (CsvEntity.EXPENSE, CsvEntity.TIME)
-    if not (is_entry and caller.can_view_team_entries(Entity(entity))):
+    if entity == CsvEntity.EXPENSE:
+        require_expense_reader(caller)
+    elif entity == CsvEntity.TIME:
+        require_time_access(caller)
+    else:
         require_permission(caller, Entity(entity), Action.VIEW)
 
 

@@ -33,7 +33,10 @@ class FileFormat:
 def decide_file_format(table: Table, options: ImportOptions) -> FileFormat:
     """Raise `ambiguous_format`, with the option to set as its field, rather than guess."""
     date_order = options.date_order or select_format(
-        collect_texts(select_columns(table, CellType.DATE)), list(DateOrder), parse_date, "dateOrder"
+        collect_texts(select_columns(table, CellType.DATE)),
+        list(DateOrder),
+        parse_date,
+        "dateOrder",
     )
     separator = options.decimal_separator or select_format(
         collect_texts(select_columns(table, *NUMERIC_TYPES)),
@@ -87,7 +90,9 @@ def select_duration_unit(table: Table, separator: DecimalSeparator) -> DurationU
     """A fraction means hours, and a number above 24 means minutes."""
     columns = select_columns(table, CellType.DURATION)
     numbers = []
-    for text in collect_texts(column for column in columns if not find_header_duration_unit(column)):
+    for text in collect_texts(
+        column for column in columns if not find_header_duration_unit(column)
+    ):
         with suppress(CellError):
             numbers.append(parse_number(text, separator))
     has_fraction = any(number != number.to_integral_value() for number in numbers)

@@ -8,7 +8,6 @@ from sqlalchemy.orm import Session
 from hourlay.access.caller import Caller, require_administrator, require_permission
 from hourlay.access.events import record_event
 from hourlay.access.models import AccessAction
-from hourlay.budgets.alerts import review_budgets
 from hourlay.changes import Resource, mark_changed
 from hourlay.columns import Base
 from hourlay.csv_transfer.fields import ENTITY_LABELS, Use, list_fields, load_attributes
@@ -75,7 +74,9 @@ def import_rows(session: Session, caller: Caller, request: ImportRequest) -> Imp
     if records and not request.dry_run:
         apply_plan(plan, records)
         action = AccessAction.HISTORY_IMPORTED if options.as_history else AccessAction.DATA_IMPORTED
-        detail = f"{ENTITY_LABELS[entity]}: {result.created_count} added, {result.updated_count} updated"
+        detail = (
+            f"{ENTITY_LABELS[entity]}: {result.created_count} added, {result.updated_count} updated"
+        )
         record_event(session, caller, action, detail)
     return result
 
@@ -102,5 +103,3 @@ def apply_plan(plan: ImportPlan, records: list[PlannedRecord]) -> None:
     if plan.entity == CsvEntity.FX_RATE:
         start_date = min(record.columns["date"] for record in records)
         refresh_draft_conversions(session, organization_id, start_date)
-    if plan.options.as_history:
-        review_budgets(session, plan.caller, {record.columns["project_id"] for record in records})

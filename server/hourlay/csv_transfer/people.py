@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -18,6 +19,7 @@ class Person:
     id: UUID
     name: str
     active: bool
+    hourly_rate: Decimal | None
     # None for an Administrator, who is in every branch.
     branch_ids: frozenset[UUID] | None
 
@@ -32,9 +34,17 @@ class People:
             .where(User.organization_id == plan.organization.id)
         )
         for user, role in users:
-            branch_ids = None if role == PredefinedRole.ADMINISTRATOR else frozenset(user.branch_ids)
-            person = self.by_id[user.id] = Person(user.id, user.display_name, user.active, branch_ids)
-            for key in {normalize_name(user.display_name), normalize_name(user.email), str(user.id)}:
+            branch_ids = (
+                None if role == PredefinedRole.ADMINISTRATOR else frozenset(user.branch_ids)
+            )
+            person = self.by_id[user.id] = Person(
+                user.id, user.display_name, user.active, user.hourly_rate, branch_ids
+            )
+            for key in {
+                normalize_name(user.display_name),
+                normalize_name(user.email),
+                str(user.id),
+            }:
                 self.by_key[key].append(person)
 
     def find_person(self, name_or_email: str | None, field_key: str) -> Person | None:

@@ -44,7 +44,9 @@ class References:
         self.plan = plan
         self.pending_ids: dict[tuple[object, ...], UUID] = {}
         project_id = plan.options.project_id
-        self.default_project = project_id and get_open_project(plan.session, plan.caller, project_id)
+        self.default_project = project_id and get_open_project(
+            plan.session, plan.caller, project_id
+        )
 
     def resolve_project_id(self, row: Row) -> UUID:
         if stored := row.get_stored_if_unchanged("project"):
@@ -62,7 +64,9 @@ class References:
         if len(projects) > 1:
             customer_id = self.customer_ids.get(normalize_name(customer_name or ""))
             projects = [item for item in projects if item.customer_id == customer_id] or projects
-            projects = [item for item in projects if item.status == ProjectStatus.ACTIVE] or projects
+            projects = [
+                item for item in projects if item.status == ProjectStatus.ACTIVE
+            ] or projects
         if len(projects) > 1:
             raise RowError("project", "ambiguous_name")
         return projects[0] if projects else None
@@ -147,7 +151,9 @@ class References:
         if identity in self.pending_ids:
             return self.pending_ids[identity]
         caller = self.plan.caller
-        if missing_kind and not caller.has_permission(REQUIRED_PERMISSIONS[missing_kind], Action.ADD):
+        if missing_kind and not caller.has_permission(
+            REQUIRED_PERMISSIONS[missing_kind], Action.ADD
+        ):
             raise RowError(field_key, "unknown_name")
         record_id = self.pending_ids[identity] = generate_id()
         name_column = "title" if model is Task else "name"
@@ -156,6 +162,10 @@ class References:
             model, name, columns, field_key, missing_kind
         )
         return record_id
+
+    def is_active_currency(self, code: str) -> bool:
+        lookup = self.lookups.get((LookupKind.CURRENCY, code.lower()))
+        return lookup is not None and lookup.active
 
     def get_project_branch_id(self, project_id: UUID) -> UUID:
         project = self.projects_by_id.get(project_id)
@@ -172,7 +182,9 @@ class References:
 
     @cached_property
     def projects_by_id(self) -> dict[UUID, Project]:
-        statement = select(Project).where(build_project_scope(self.plan.caller)).order_by(Project.id)
+        statement = (
+            select(Project).where(build_project_scope(self.plan.caller)).order_by(Project.id)
+        )
         return {project.id: project for project in self.plan.session.scalars(statement)}
 
     @cached_property
@@ -220,7 +232,9 @@ class References:
             .order_by(Lookup.id)
         )
         return {
-            (lookup.kind, key): lookup for lookup in lookups for key in (lookup.name_key, str(lookup.id))
+            (lookup.kind, key): lookup
+            for lookup in lookups
+            for key in (lookup.name_key, str(lookup.id))
         }
 
     @cached_property
@@ -234,5 +248,7 @@ class References:
 
     @cached_property
     def task_statuses(self) -> list[TaskStatus]:
-        statement = select(TaskStatus).where(TaskStatus.organization_id == self.plan.organization.id)
+        statement = select(TaskStatus).where(
+            TaskStatus.organization_id == self.plan.organization.id
+        )
         return list(self.plan.session.scalars(statement.order_by(TaskStatus.order)))

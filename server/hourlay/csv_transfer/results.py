@@ -43,7 +43,9 @@ def list_errors(plan: ImportPlan) -> list[schemas.ImportRowError]:
         (row.row_number, row.line_number, error.field_key, error.code) for row, error in plan.errors
     )
     return [
-        schemas.ImportRowError(row_number=row_number, line_number=line_number, field=field, code=code)
+        schemas.ImportRowError(
+            row_number=row_number, line_number=line_number, field=field, code=code
+        )
         for row_number, line_number, field, code in sorted(errors, key=lambda error: error[0])
     ]
 

@@ -75,7 +75,9 @@ def parse_rows(table: Table, file_format: FileFormat) -> list[Row]:
     return rows
 
 
-def parse_column(column: Column, column_field: Field, file_format: FileFormat, rows: list[Row]) -> None:
+def parse_column(
+    column: Column, column_field: Field, file_format: FileFormat, rows: list[Row]
+) -> None:
     # Dates, names and amounts repeat, so each distinct text is parsed once.
     readings: dict[str, tuple[Any, str]] = {}
     errors: dict[str, RowError] = {}

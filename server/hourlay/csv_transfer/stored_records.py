@@ -105,7 +105,9 @@ def load_stored_columns(
 
 def merge_stored_values(row: Row, stored_values: dict[str, Any]) -> None:
     changes = {
-        key: value for key, value in row.values.items() if not is_same(value, stored_values.get(key))
+        key: value
+        for key, value in row.values.items()
+        if not is_same(value, stored_values.get(key))
     }
     row.changed_keys = frozenset(changes)
     row.values = stored_values | changes

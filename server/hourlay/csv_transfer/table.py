@@ -84,7 +84,9 @@ def read_table(
         else resolve_chosen_fields(chosen_keys, fields, len(headers))
     )
     columns = [
-        Column(header, field, [cells[index] if index < len(cells) else "" for _, cells in data_lines])
+        Column(
+            header, field, [cells[index] if index < len(cells) else "" for _, cells in data_lines]
+        )
         for index, (header, field) in enumerate(zip(headers, column_fields, strict=True))
     ]
     return Table(header_line.number, columns, data_lines, totals_line_numbers)
@@ -115,7 +117,9 @@ def match_fields(headers: Sequence[str], fields: Sequence[Field]) -> list[Field 
     """Match labels first, then aliases, then both with a bracketed unit left out."""
     labels = [(field, field.label) for field in fields]
     aliases = [
-        (field, alias) for field in fields for alias in (field.key, *COLUMN_ALIASES.get(field.key, ()))
+        (field, alias)
+        for field in fields
+        for alias in (field.key, *COLUMN_ALIASES.get(field.key, ()))
     ]
     names = [(field, build_header_key(name)) for field, name in labels + aliases]
     full_keys = [build_header_key(header) for header in headers]

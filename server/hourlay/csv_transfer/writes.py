@@ -30,10 +30,16 @@ def write_records(plan: ImportPlan, model: type[Base], records: list[PlannedReco
         ]
         insert_rows(plan.session, pending_model, rows)
 
-    updated_rows = [{**record.row.stored, **record.columns} for record in records if record.row.stored]
+    updated_rows = [
+        {**record.row.stored, **record.columns} for record in records if record.row.stored
+    ]
     update_rows(plan.session, model, updated_rows)
     new_rows = [
-        {"id": record.row.values.get("id") or generate_id(), **organization_column, **record.columns}
+        {
+            "id": record.row.values.get("id") or generate_id(),
+            **organization_column,
+            **record.columns,
+        }
         for record in records
         if not record.row.stored
     ]

@@ -9,19 +9,18 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, exists, func, select
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller, require_permission
+from hourlay.access.caller import Caller
 from hourlay.errors import NotFoundError
 from hourlay.expenses.models import Expense
-from hourlay.expenses.scope import build_expense_scope, build_owed_condition
+from hourlay.expenses.scope import build_expense_scope, build_owed_condition, require_expense_reader
 from hourlay.pagination import PageQuery, fetch_page
 from hourlay.reimbursements import schemas
 from hourlay.reimbursements.models import Reimbursement
 from hourlay.users.models import User
-from hourlay.users.permissions import Action, Entity
 
 
 def summarize_owed(session: Session, caller: Caller) -> schemas.OwedSummary:
-    require_expense_visibility(caller)
+    require_expense_reader(caller)
     rows = session.execute(select_person_amounts(caller, build_owed_condition()))
     people = [schemas.PersonAmount.model_validate(row) for row in rows]
     return schemas.OwedSummary(amount=sum_amounts(people), people=people)
@@ -30,7 +29,7 @@ def summarize_owed(session: Session, caller: Caller) -> schemas.OwedSummary:
 def list_reimbursements(
     session: Session, caller: Caller, query: PageQuery
 ) -> schemas.ReimbursementPage:
-    require_expense_visibility(caller)
+    require_expense_reader(caller)
     sort_columns = [Reimbursement.paid_on, Reimbursement.id]
     rows, next_cursor = fetch_page(
         session, select_reimbursements(caller), query, sort_columns, descending=True
@@ -42,17 +41,12 @@ def list_reimbursements(
 def get_reimbursement(
     session: Session, caller: Caller, reimbursement_id: UUID
 ) -> schemas.Reimbursement:
-    require_expense_visibility(caller)
+    require_expense_reader(caller)
     statement = select_reimbursements(caller).where(Reimbursement.id == reimbursement_id)
     rows = session.execute(statement).all()
     if not rows:
         raise NotFoundError("Reimbursement", reimbursement_id)
     return describe_reimbursements(session, caller, rows)[0]
-
-
-def require_expense_visibility(caller: Caller) -> None:
-    if not caller.can_view_team_entries(Entity.EXPENSE):
-        require_permission(caller, Entity.EXPENSE, Action.VIEW)
 
 
 def select_reimbursements(caller: Caller) -> Select[*tuple[Any, ...]]:
@@ -66,12 +60,16 @@ def select_reimbursements(caller: Caller) -> Select[*tuple[Any, ...]]:
         .join(User, User.id == Reimbursement.recorded_by_id)
         .where(
             Reimbursement.organization_id == caller.organization_id,
-            exists().where(Expense.reimbursement_id == Reimbursement.id, build_expense_scope(caller)),
+            exists().where(
+                Expense.reimbursement_id == Reimbursement.id, build_expense_scope(caller)
+            ),
         )
     )
 
 
-def select_person_amounts(caller: Caller, condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+def select_person_amounts(
+    caller: Caller, condition: ColumnElement[bool]
+) -> Select[*tuple[Any, ...]]:
     return (
         select(
             Expense.reimbursement_id,

@@ -29,7 +29,11 @@ def record_reimbursement(session: Session, caller: Caller, values: Reimbursement
     # A concurrent payment waits for these locks, and then finds the expenses no longer owed.
     expenses = session.execute(
         select(Expense.id, Expense.base_amount)
-        .where(build_expense_scope(caller), build_owed_condition(), Expense.user_id.in_(values.user_ids))
+        .where(
+            build_expense_scope(caller),
+            build_owed_condition(),
+            Expense.user_id.in_(values.user_ids),
+        )
         .with_for_update()
     ).all()
     owed_amount = sum(expense.base_amount for expense in expenses)

@@ -42,7 +42,9 @@ def parse_date(text: str, order: DateOrder) -> dt.date:
 def parse_month_name_date(text: str) -> dt.date:
     """Read forms such as "4-mar-24", "march 4th, 2024" and "mon, 4. märz 2024"."""
     month_numbers = load_month_numbers()
-    months = [month_numbers[word] for word in re.findall(r"[^\W\d]+", text) if word in month_numbers]
+    months = [
+        month_numbers[word] for word in re.findall(r"[^\W\d]+", text) if word in month_numbers
+    ]
     numbers = re.findall(r"\d+", text)
     if not months or len(numbers) != 2:
         raise CellError("invalid_date")

@@ -23,7 +23,9 @@ DURATION_UNITS = {
     **dict.fromkeys(("m", "min", "mins", "minute", "minutes", "minuten"), DurationUnit.MINUTES),
 }
 
-CLOCK_FORM = re.compile(r"(?P<hours>\d{1,4}):(?P<minutes>[0-5]\d)(?::(?P<seconds>[0-5]\d))?(?: ?h)?")
+CLOCK_FORM = re.compile(
+    r"(?P<hours>\d{1,4}):(?P<minutes>[0-5]\d)(?::(?P<seconds>[0-5]\d))?(?: ?h)?"
+)
 WORDED_FORM = re.compile(r"(?P<hours>\d{1,4}) ?h[a-z]* ?(?P<minutes>[0-5]?\d) ?(?:m[a-z]*)?")
 
 
@@ -37,7 +39,9 @@ def parse_duration(text: str, separator: DecimalSeparator, default_unit: Duratio
         value, unit_text = parse_quantity(duration_text, separator)
     except CellError as error:
         raise CellError("invalid_duration") from error
-    unit = parse_choice(unit_text, DURATION_UNITS, "invalid_duration") if unit_text else default_unit
+    unit = (
+        parse_choice(unit_text, DURATION_UNITS, "invalid_duration") if unit_text else default_unit
+    )
     return round_minutes(value * 60 if unit == DurationUnit.HOURS else value)
 
 

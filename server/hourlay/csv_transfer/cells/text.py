@@ -17,7 +17,9 @@ NO_BREAK_SPACES = re.compile("[\xa0\u202f]")
 
 BOOLEANS = {
     **dict.fromkeys(("yes", "y", "true", "1", "x", "billable", "ja", "wahr", "oui", "vrai"), True),
-    **dict.fromkeys(("no", "n", "false", "0", "non-billable", "nein", "falsch", "non", "faux"), False),
+    **dict.fromkeys(
+        ("no", "n", "false", "0", "non-billable", "nein", "falsch", "non", "faux"), False
+    ),
 }
 
 

@@ -19,7 +19,9 @@ def build_attributes(plan: ImportPlan, row: Row) -> dict[str, str]:
     for attribute_id in plan.attributes:
         value = row.values.get(ATTRIBUTE_PREFIX + attribute_id)
         if value is not None:
-            texts[attribute_id] = format_decimal(value) if isinstance(value, Decimal) else str(value)
+            texts[attribute_id] = (
+                format_decimal(value) if isinstance(value, Decimal) else str(value)
+            )
     return merge_values(plan.attributes, texts, row.stored["attributes"] if row.stored else {})
 
 

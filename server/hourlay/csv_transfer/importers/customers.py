@@ -10,7 +10,10 @@ from hourlay.names import normalize_name
 def plan_customers(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
     ids_by_name_key = References(plan).customer_ids
     assign_ids_by_key(
-        rows, ids_by_name_key.items(), lambda row: normalize_name(row.values.get("name") or ""), ["name"]
+        rows,
+        ids_by_name_key.items(),
+        lambda row: normalize_name(row.values.get("name") or ""),
+        ["name"],
     )
     rows = select_changed_rows(plan, Customer, rows)
     records = filter_permitted_records(plan, plan.build_records(rows, build_customer))

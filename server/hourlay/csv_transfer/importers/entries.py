@@ -84,7 +84,9 @@ def drop_imported_entries(
     stored_fingerprints = {
         fingerprint
         for batch in split_batches(fingerprints)
-        for fingerprint in plan.session.scalars(statement.where(model.import_fingerprint.in_(batch)))
+        for fingerprint in plan.session.scalars(
+            statement.where(model.import_fingerprint.in_(batch))
+        )
     }
     plan.unchanged_count += len(stored_fingerprints)
     return [

@@ -63,7 +63,11 @@ def load_rates(plan: ImportPlan, rows: list[Row]) -> RateTable:
     labels = {
         label
         for row in rows
-        for label in (row.values.get("currency"), row.values.get("originalCurrency"), *row.units.values())
+        for label in (
+            row.values.get("currency"),
+            row.values.get("originalCurrency"),
+            *row.units.values(),
+        )
         if label
     }
     currencies = {code for label in labels for code in list_currencies(label)}
@@ -128,7 +132,9 @@ def build_amount_columns(
         distance_unit=resolve_distance_unit(row) if is_mileage else None,
         rate=values.get("rate"),
     )
-    columns: dict[str, Any] = {**compute_amount_columns(amount_input, plan.organization, rate_table)}
+    columns: dict[str, Any] = {
+        **compute_amount_columns(amount_input, plan.organization, rate_table)
+    }
     states_amount = values.get(amount_key) and (not row.stored or amount_key in row.changed_keys)
     if is_mileage and states_amount and columns["amount"] != values[amount_key]:
         raise RowError(amount_key, "mileage_amount_mismatch")
@@ -157,8 +163,7 @@ def resolve_currency(
     else:
         return base_currency
     currency = base_currency if base_currency in currencies else next(iter(currencies), "")
-    lookup = references.lookups.get((LookupKind.CURRENCY, normalize_name(currency)))
-    if lookup is None or not lookup.active:
+    if not references.is_active_currency(currency):
         raise RowError(field_key, "unknown_currency")
     return currency
 

@@ -1,5 +1,6 @@
 import datetime as dt
 from collections.abc import Iterator
+from functools import partial
 
 from sqlalchemy import select
 
@@ -7,11 +8,11 @@ from hourlay.csv_transfer.cells.currencies import list_currencies
 from hourlay.csv_transfer.fields import EURO_RATE_PREFIX
 from hourlay.csv_transfer.importers.checks import filter_permitted_records
 from hourlay.csv_transfer.plan import ImportPlan, PlannedRecord
+from hourlay.csv_transfer.references import References
 from hourlay.csv_transfer.rows import Row, RowError
 from hourlay.csv_transfer.stored_records import assign_ids_by_key, select_changed_rows
 from hourlay.errors import TooLargeError
 from hourlay.fx_rates.models import FxRate, FxRateSource
-from hourlay.lookups.currencies import require_iso_currency
 from hourlay.schemas import format_decimal
 
 # The European Central Bank's whole history is about 220,000 rates.
@@ -21,6 +22,7 @@ RateKey = tuple[str, str, dt.date | None]
 
 
 def plan_fx_rates(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
+    references = References(plan)
     rates = plan.session.execute(
         select(FxRate.base, FxRate.quote, FxRate.date, FxRate.id, FxRate.source).where(
             FxRate.organization_id == plan.organization.id,
@@ -32,7 +34,7 @@ def plan_fx_rates(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
 
     rate_rows = []
     for row in rows:
-        for rate_row in split_euro_rates(row):
+        for rate_row in split_euro_rates(references, row):
             # A published rate never replaces one that a person entered.
             if rate_row is not row and build_rate_key(rate_row) in manual_keys:
                 plan.unchanged_count += 1
@@ -43,7 +45,8 @@ def plan_fx_rates(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
 
     assign_ids_by_key(rate_rows, ids_by_key.items(), build_rate_key, ["base", "quote"])
     rate_rows = select_changed_rows(plan, FxRate, rate_rows)
-    records = filter_permitted_records(plan, plan.build_records(rate_rows, build_fx_rate))
+    records = plan.build_records(rate_rows, partial(build_fx_rate, references))
+    records = filter_permitted_records(plan, records)
     used_keys = set(ids_by_key)
 
     def claim_key(record: PlannedRecord) -> None:
@@ -56,17 +59,18 @@ def plan_fx_rates(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
     return plan.filter_records(records, claim_key)
 
 
-def split_euro_rates(row: Row) -> Iterator[Row]:
+def split_euro_rates(references: References, row: Row) -> Iterator[Row]:
     """Yield a row for each rate in a line of the European Central Bank's file, or else `row`."""
     if not any(key.startswith(EURO_RATE_PREFIX) for key in row.values) or "fxRate" in row.values:
         yield row
         return
     for key, rate in row.values.items():
-        if key.startswith(EURO_RATE_PREFIX) and rate is not None:
+        quote = key.removeprefix(EURO_RATE_PREFIX)
+        if quote != key and rate is not None and references.is_active_currency(quote):
             values = {
                 "date": row.values.get("date"),
                 "base": "EUR",
-                "quote": key.removeprefix(EURO_RATE_PREFIX),
+                "quote": quote,
                 "fxRate": rate,
                 "source": FxRateSource.AUTO.value,
             }
@@ -81,12 +85,13 @@ def read_currency(row: Row, field_key: str) -> str:
     return next(iter(list_currencies(row.values.get(field_key) or "")), "")
 
 
-def build_fx_rate(row: Row) -> PlannedRecord:
+def build_fx_rate(references: References, row: Row) -> PlannedRecord:
     date, rate = row.get_required("date"), row.get_required("fxRate")
     base, quote, _ = build_rate_key(row)
     for field_key, currency in (("base", base), ("quote", quote)):
         row.get_required(field_key)
-        require_iso_currency(currency, field_key)
+        if not references.is_active_currency(currency):
+            raise RowError(field_key, "unknown_currency")
     if base == quote:
         raise RowError("quote", "same_currency")
     source = row.get_choice("source", FxRateSource) or FxRateSource.MANUAL

@@ -40,12 +40,18 @@ def build_project(plan: ImportPlan, references: References, row: Row) -> Planned
     customer_id = references.resolve_customer_id(customer_name)
     implied_type = ProjectType.CUSTOMER if customer_id else ProjectType.INTERNAL
     keeps_old_type = "customer" in row.changed_keys and "projectType" not in row.changed_keys
-    project_type = (not keeps_old_type and row.get_choice("projectType", ProjectType)) or implied_type
+    project_type = (
+        not keeps_old_type and row.get_choice("projectType", ProjectType)
+    ) or implied_type
     require_customer_matches_type(project_type, customer_id)
 
     budget, includes_time = row.values.get("budget"), bool(row.values.get("budgetIncludesTime"))
     require_matching_symbol(row, "budget", plan.organization.base_currency)
-    project = references.projects_by_id[row.stored["id"]] if row.stored else Project(budget_includes_time=False)
+    project = (
+        references.projects_by_id[row.stored["id"]]
+        if row.stored
+        else Project(budget_includes_time=False)
+    )
     require_budget_change_allowed(plan.caller, project, budget, includes_time)
 
     columns = {

@@ -55,7 +55,9 @@ def build_task(plan: ImportPlan, references: References, people: People, row: Ro
         "title_key": normalize_name(title),
         "assignee_id": resolve_assignee_id(references, people, row, project_id),
         "status_id": status_id,
-        "status_changed_at": stored["status_changed_at"] if stored and keeps_status else get_current_instant(),
+        "status_changed_at": stored["status_changed_at"]
+        if stored and keeps_status
+        else get_current_instant(),
         "billable": bool(row.values.get("billable")),
         "due_date": row.values.get("dueDate"),
         "attributes": build_attributes(plan, row),

@@ -20,6 +20,7 @@ from hourlay.csv_transfer.rows import Row, RowError
 from hourlay.csv_transfer.stored_records import select_changed_rows
 from hourlay.names import normalize_name
 from hourlay.tasks.models import Task
+from hourlay.time_tracking.entries import detach_if_outside_week
 from hourlay.time_tracking.hourly_rates import load_hourly_rates
 from hourlay.time_tracking.models import TimeEntry, TimeKind
 from hourlay.time_tracking.rules import (
@@ -50,8 +51,10 @@ def plan_time_entries(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
     records = plan.filter_records(records, partial(check_entry, plan, references, people))
     records = filter_permitted_records(plan, records)
     records = plan.filter_records(records, partial(add_to_day, load_day_totals(plan, records)))
+    for record in records:
+        update_timesheet_membership(plan, record)
     if plan.options.as_history:
-        fix_hourly_rates(plan, records)
+        fix_hourly_rates(plan, people, records)
     return records
 
 
@@ -104,9 +107,9 @@ def resolve_task(
     title = row.values.get("task")
     if title is None:
         return None
-    task = tasks.get((project_id, normalize_name(title)))
     if stored := row.get_stored_if_unchanged("task", "project"):
         return StoredTask(stored["task_id"], stored["billable"])
+    task = tasks.get((project_id, normalize_name(title)))
     return task or StoredTask(references.add_pending_task(title, project_id), billable=False)
 
 
@@ -125,7 +128,9 @@ def load_tasks(plan: ImportPlan, rows: list[Row]) -> TasksByKey:
     }
 
 
-def load_day_totals(plan: ImportPlan, records: list[PlannedRecord]) -> Counter[tuple[UUID, dt.date]]:
+def load_day_totals(
+    plan: ImportPlan, records: list[PlannedRecord]
+) -> Counter[tuple[UUID, dt.date]]:
     statement = (
         select(TimeEntry.user_id, TimeEntry.date, func.sum(TimeEntry.minutes))
         .where(
@@ -142,13 +147,23 @@ def add_to_day(day_totals: Counter[tuple[UUID, dt.date]], record: PlannedRecord)
     columns, stored = record.columns, record.row.stored
     day = (columns["user_id"], columns["date"])
     replaced_minutes = stored["minutes"] if stored and stored["date"] == columns["date"] else 0
-    require_within_daily_limit(columns["date"], day_totals[day] - replaced_minutes, columns["minutes"])
+    require_within_daily_limit(
+        columns["date"], day_totals[day] - replaced_minutes, columns["minutes"]
+    )
     day_totals[day] += columns["minutes"]
     if stored:
         day_totals[stored["user_id"], stored["date"]] -= stored["minutes"]
 
 
-def fix_hourly_rates(plan: ImportPlan, records: list[PlannedRecord]) -> None:
+def update_timesheet_membership(plan: ImportPlan, record: PlannedRecord) -> None:
+    stored = record.row.stored
+    if stored and stored["timesheet_id"]:
+        entry = TimeEntry(**{**stored, **record.columns})
+        detach_if_outside_week(plan.session, entry)
+        record.columns |= {"timesheet_id": entry.timesheet_id, "state": entry.state}
+
+
+def fix_hourly_rates(plan: ImportPlan, people: People, records: list[PlannedRecord]) -> None:
     """Price history at today's rates, as a submission would, so that budgets count it."""
     entries = [record.columns for record in records if not record.row.stored]
     project_ids = {entry["project_id"] for entry in entries}
@@ -157,7 +172,9 @@ def fix_hourly_rates(plan: ImportPlan, records: list[PlannedRecord]) -> None:
         for user_id in {entry["user_id"] for entry in entries}
     }
     for entry in entries:
-        hourly_rate = rates_by_user[entry["user_id"]][entry["project_id"]]
+        # A project that this import creates has no row to look a rate up by.
+        own_rate = people.by_id[entry["user_id"]].hourly_rate
+        hourly_rate = rates_by_user[entry["user_id"]].get(entry["project_id"], own_rate)
         entry["hourly_rate"] = hourly_rate
         entry["billable_amount"] = compute_billable_amount(
             entry["minutes"], entry["billable"], hourly_rate
