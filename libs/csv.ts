@@ -2,7 +2,7 @@ import Papa from "papaparse";
 
 export type CsvRows = string[][];
 
-type CsvFileErrorCode = "file_too_large" | "not_utf8" | "misplaced_quote";
+type CsvFileErrorCode = "csv_too_large" | "not_utf8" | "misplaced_quote";
 
 export class CsvFileError extends Error {
   constructor(
@@ -16,7 +16,7 @@ export class CsvFileError extends Error {
   }
 }
 
-export const MAX_CSV_BYTE_COUNT = 30 * 1024 * 1024;
+const MAX_CSV_BYTE_COUNT = 30 * 1024 * 1024;
 
 const BYTE_ORDER_MARK = "\uFEFF";
 const DELIMITERS = [",", ";", "\t"];
@@ -28,10 +28,13 @@ const SEPARATOR_LINE = /^"?sep=([,;\t|])"?[,;\t]*\n/i;
 // apostrophe on import always restores the original. A negative number is not a formula.
 const FORMULA = /^'*(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 
-export function decodeCsv(bytes: Uint8Array): string {
-  if (bytes.byteLength > MAX_CSV_BYTE_COUNT) {
-    throw new CsvFileError("file_too_large", `The file exceeds ${MAX_CSV_BYTE_COUNT} bytes.`);
+export function requireCsvSize(byteCount: number): void {
+  if (byteCount > MAX_CSV_BYTE_COUNT) {
+    throw new CsvFileError("csv_too_large", `The file exceeds ${MAX_CSV_BYTE_COUNT} bytes.`);
   }
+}
+
+export function decodeCsv(bytes: Uint8Array): string {
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {

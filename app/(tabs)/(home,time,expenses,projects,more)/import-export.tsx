@@ -1,0 +1,1 @@
+export { ImportExportScreen as default } from "@/components/csv/import-export-screen";

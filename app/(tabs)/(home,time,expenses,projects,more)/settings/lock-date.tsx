@@ -1,0 +1,1 @@
+export { LockDateScreen as default } from "@/components/month-close/lock-date-screen";

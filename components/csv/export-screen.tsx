@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from "react";
+
+import type { ExportFilter } from "@/api/csv";
+import type { ApprovalState, CsvEntity } from "@/api/generated/types.gen";
+import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { PickerRow } from "@/components/form";
+import { Banner, Button, IconTile, Row, RowGroup, Screen, useOutcome } from "@/components/ui";
+import { useExportCsv } from "@/hooks/use-csv-export";
+import { useCan } from "@/hooks/use-current-user";
+import { usePersonOptions } from "@/hooks/use-people";
+import { useProjectPickerOptions } from "@/hooks/use-projects";
+import { getToday } from "@/libs/calendar";
+import { formatDateRange } from "@/libs/date-format";
+import { getErrorMessage } from "@/libs/error-messages";
+
+import { buildFileBaseName, CSV_ENTITIES, formatRecordCount, isEntryEntity } from "./csv-entities";
+
+const STATE_OPTIONS: { value: ApprovalState; label: string }[] = [
+  { value: "approved", label: "Approved" },
+  { value: "submitted", label: "Submitted" },
+  { value: "denied", label: "Denied" },
+  { value: "draft", label: "My drafts" },
+];
+
+export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
+  const { plural, icon, accent, exportHint } = CSV_ENTITIES[entity];
+  const can = useCan();
+  const { showSuccess } = useOutcome();
+  const exportMutation = useExportCsv();
+  const projectOptions = useProjectPickerOptions({ includeArchived: true });
+  const personOptions = usePersonOptions();
+  const { range, selection, setSelection } = useDateRange("allTime");
+  const [projectId, setProjectId] = useState<string | null>(null);
+  const [userId, setUserId] = useState<string | null>(null);
+  const [state, setState] = useState<ApprovalState | null>(null);
+
+  const isEntry = isEntryEntity(entity);
+  const hasDates = isEntry || entity === "fxRate";
+  const hasPeople =
+    entity === "task" || (isEntry && (can(entity, "approve") || can("report", "view")));
+  const isAllTime = selection === "allTime";
+  const baseName = buildFileBaseName(
+    entity,
+    isAllTime ? getToday() : `${range.startDate}-to-${range.endDate}`,
+  );
+  const filter: ExportFilter = { entity, projectId, userId, state: state ? [state] : [], ...range };
+
+  const exportFile = (): void =>
+    exportMutation.mutate(
+      { filter, baseName },
+      {
+        onSuccess: (count) => {
+          if (count > 0) showSuccess(`Exported ${formatRecordCount(entity, count)}`);
+        },
+      },
+    );
+
+  return (
+    <Screen
+      title={`Export ${plural}`}
+      subtitle={isAllTime ? undefined : formatDateRange(range.startDate, range.endDate)}
+      backLabel="Back"
+      footer={
+        <Button label="Export CSV" icon="share" loading={exportMutation.isPending} onPress={exportFile} />
+      }
+    >
+      {hasDates && <DateRangeChips selection={selection} onChange={setSelection} allowsAllTime />}
+      <RowGroup>
+        {(isEntry || entity === "task") && (
+          <PickerRow
+            label="Project"
+            clearLabel="All projects"
+            options={projectOptions}
+            value={projectId}
+            onChange={setProjectId}
+          />
+        )}
+        {hasPeople && (
+          <PickerRow
+            label={isEntry ? "Person" : "Assignee"}
+            clearLabel="Everyone"
+            options={personOptions}
+            value={userId}
+            onChange={setUserId}
+          />
+        )}
+        {isEntry && (
+          <PickerRow label="State" clearLabel="Any state" options={STATE_OPTIONS} value={state} onChange={setState} />
+        )}
+      </RowGroup>
+      <RowGroup
+        title="File"
+        footer="Each row has an ID. Keep it when you edit the file, and an import updates that record."
+      >
+        <Row title={`${baseName}.csv`} subtitle={exportHint} leading={<IconTile icon={icon} accent={accent} />} />
+      </RowGroup>
+      {exportMutation.data === 0 && (
+        <Banner tone="warning" message={`No ${plural} match, so there was nothing to export.`} />
+      )}
+      {exportMutation.error && <Banner tone="danger" message={getErrorMessage(exportMutation.error)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from "react";
+
+import { DateRow } from "@/components/form";
+import {
+  Button,
+  IconTile,
+  NoPermissionState,
+  QueryBoundary,
+  Row,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  useConfirm,
+  useOutcome,
+} from "@/components/ui";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useOpenItemsQuery, useSetLockDate } from "@/hooks/use-month-close";
+import { getToday } from "@/libs/calendar";
+import { formatFullDate } from "@/libs/date-format";
+import { getMonthRange } from "@/libs/date-range";
+import { formatCount } from "@/libs/number-format";
+
+import { OpenItemList } from "./open-item-list";
+
+const LAYOUT = { title: "Lock date", backLabel: "Settings" };
+
+function LockDateEditor(): ReactNode {
+  const { lockDate } = useCurrentUser().organization;
+  const confirm = useConfirm();
+  const { showSuccess, showError } = useOutcome();
+  const lastMonthEnd = getMonthRange(getToday(), -1).endDate;
+  const [date, setDate] = useState(lockDate && lockDate > lastMonthEnd ? lockDate : lastMonthEnd);
+  const openItemsQuery = useOpenItemsQuery(date);
+  const lockMutation = useSetLockDate();
+  const dateText = formatFullDate(date);
+
+  async function lockPeriod(): Promise<void> {
+    const personCount = openItemsQuery.data?.people.length ?? 0;
+    const warning =
+      personCount > 0 ? ` This includes unsubmitted entries of ${formatCount(personCount, "person", "people")}.` : "";
+    const isConfirmed = await confirm({
+      title: `Lock through ${dateText}?`,
+      message: `Entries on or before this day can no longer be added, edited, submitted or reopened.${warning}`,
+      confirmLabel: "Lock",
+    });
+    if (!isConfirmed) return;
+    lockMutation.mutate(date, { onSuccess: () => showSuccess("Period locked"), onError: showError });
+  }
+
+  async function removeLock(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "Remove the lock?",
+      message: "Every past period can be changed again.",
+      confirmLabel: "Remove",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    lockMutation.mutate(null, { onSuccess: () => showSuccess("Lock removed"), onError: showError });
+  }
+
+  const footer = date !== lockDate && (
+    <Button
+      icon="lock"
+      label={`Lock through ${dateText}`}
+      // The open items are seen before the period is locked.
+      disabled={!openItemsQuery.data}
+      loading={lockMutation.isPending}
+      onPress={lockPeriod}
+    />
+  );
+  return (
+    <Screen {...LAYOUT} footer={footer} onRefresh={openItemsQuery.refetch}>
+      <RowGroup>
+        <Row
+          title={lockDate ? `Locked through ${formatFullDate(lockDate)}` : "Nothing is locked"}
+          subtitle="Time and expenses on or before the lock date can't be added or changed."
+          leading={<IconTile icon={lockDate ? "lock" : "unlock"} accent={lockDate ? "teal" : "gray"} />}
+        />
+        <DateRow
+          label="Last day to lock"
+          value={date}
+          maximumDate={getToday()}
+          onChange={(chosenDate) => setDate(chosenDate ?? date)}
+        />
+        {lockDate && <Row plain destructive title="Remove the lock" onPress={removeLock} />}
+      </RowGroup>
+      <SectionHeader title="Open items" detail={`Through ${dateText}`} />
+      <QueryBoundary query={openItemsQuery}>
+        {(openItems) => <OpenItemList openItems={openItems} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+export function LockDateScreen(): ReactNode {
+  const { isAdministrator } = useCurrentUser();
+  if (isAdministrator) return <LockDateEditor />;
+  return (
+    <Screen {...LAYOUT}>
+      <NoPermissionState />
+    </Screen>
+  );
+}
