@@ -27,7 +27,7 @@ function UnsubmittedRow({ person }: { person: PersonOpenItems }): ReactNode {
     <Row
       title={person.userName}
       subtitle={describeEntries(person.unsubmittedMinutes, person.unsubmittedExpenseCount)}
-      leading={<PersonAvatar id={person.userId} name={person.userName} photoKey={person.userPhotoKey} />}
+      leading={<PersonAvatar person={{ id: person.userId, displayName: person.userName, photoKey: person.userPhotoKey }} />}
       chevron={Boolean(openTeamWeek)}
       onPress={openTeamWeek}
     />

@@ -126,6 +126,7 @@ def select_projects(caller: Caller, query: ExportQuery) -> ExportSelect:
             Project.budget_minutes.label("budgetMinutes"),
             Project.attributes,
         )
+        .select_from(Project)
         .join(Branch, Branch.id == Project.branch_id)
         .outerjoin(Customer, Customer.id == Project.customer_id)
         .where(build_project_scope(caller), *build_equality_filter(Project.id, query.project_id))

@@ -59,7 +59,7 @@ class References:
         return project.id if project else self.add_pending_project(name, customer_name)
 
     def find_project(self, name: str, customer_name: str | None) -> Project | None:
-        """Of several projects with the name, prefer the row's customer's, and then an active one."""
+        """Of several projects with the name, prefer that of the customer, then an active one."""
         projects = self.projects_by_key.get(normalize_name(name), [])
         if len(projects) > 1:
             customer_id = self.customer_ids.get(normalize_name(customer_name or ""))
