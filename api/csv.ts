@@ -1,5 +1,11 @@
 import type { ApiClient, RequestOptions } from "./client";
-import type { CsvEntity, CsvTable, ExportCsvData, ImportRequest, ImportResult } from "./generated/types.gen";
+import type {
+  CsvEntity,
+  CsvTable,
+  ExportCsvData,
+  ImportRequest,
+  ImportResult,
+} from "./generated/types.gen";
 import { csvTableSchema, importResultSchema } from "./generated/zod.gen";
 
 export type ExportFilter = ExportCsvData["query"];

@@ -1,6 +1,15 @@
 import type { ApiClient } from "./client";
-import type { OwedSummary, Reimbursement, ReimbursementCreate, ReimbursementPage } from "./generated/types.gen";
-import { owedSummarySchema, reimbursementPageSchema, reimbursementSchema } from "./generated/zod.gen";
+import type {
+  OwedSummary,
+  Reimbursement,
+  ReimbursementCreate,
+  ReimbursementPage,
+} from "./generated/types.gen";
+import {
+  owedSummarySchema,
+  reimbursementPageSchema,
+  reimbursementSchema,
+} from "./generated/zod.gen";
 
 export function getOwedSummary(api: ApiClient): Promise<OwedSummary> {
   return api.get("/reimbursements/owed", owedSummarySchema);
@@ -14,6 +23,9 @@ export function getReimbursement(api: ApiClient, id: string): Promise<Reimbursem
   return api.get(`/reimbursements/${id}`, reimbursementSchema);
 }
 
-export function createReimbursement(api: ApiClient, input: ReimbursementCreate): Promise<Reimbursement> {
+export function createReimbursement(
+  api: ApiClient,
+  input: ReimbursementCreate,
+): Promise<Reimbursement> {
   return api.post("/reimbursements", reimbursementSchema, input, { isRepeatable: true });
 }

@@ -1,7 +1,12 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 
 import type { OwedSummary, Reimbursement, ReimbursementCreate } from "@/api/generated/types.gen";
-import { createReimbursement, getOwedSummary, getReimbursement, listReimbursements } from "@/api/reimbursements";
+import {
+  createReimbursement,
+  getOwedSummary,
+  getReimbursement,
+  listReimbursements,
+} from "@/api/reimbursements";
 
 import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
@@ -32,7 +37,11 @@ export function useReimbursementQuery(id: string): UseQueryResult<Reimbursement>
   });
 }
 
-export function useCreateReimbursement(): UseMutationResult<Reimbursement, Error, ReimbursementCreate> {
+export function useCreateReimbursement(): UseMutationResult<
+  Reimbursement,
+  Error,
+  ReimbursementCreate
+> {
   const api = useApiClient();
   return useOnlineMutation({
     mutationFn: (input: ReimbursementCreate) => createReimbursement(api, input),

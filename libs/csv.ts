@@ -65,7 +65,13 @@ export function parseCsv(text: string, onProgress?: (fraction: number) => void):
         const errorRowIndex = errors.find(({ row = 0 }) => row < data.length)?.row;
         if (errorRowIndex !== undefined) {
           const lineNumber = rows.length + errorRowIndex + 1;
-          reject(new CsvFileError("misplaced_quote", `Misplaced quote in row ${lineNumber}.`, lineNumber));
+          reject(
+            new CsvFileError(
+              "misplaced_quote",
+              `Misplaced quote in row ${lineNumber}.`,
+              lineNumber,
+            ),
+          );
           parser.abort();
           return;
         }
@@ -91,7 +97,9 @@ function detectDelimiter(text: string): string {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const rowCounts = new Map<number, number>();
-    const { data } = Papa.parse<string[]>(removeSpacesBeforeQuotes(sample, delimiter), { delimiter });
+    const { data } = Papa.parse<string[]>(removeSpacesBeforeQuotes(sample, delimiter), {
+      delimiter,
+    });
     for (const { length } of data.filter((row) => row.length > 1)) {
       rowCounts.set(length, (rowCounts.get(length) ?? 0) + 1);
     }

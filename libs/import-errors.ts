@@ -74,7 +74,10 @@ export function buildFailedRows(result: ImportResult, rows: CsvRows): CsvRows {
   for (const error of result.errors) {
     const { columnName, cause } = describeRowError(error, result, rows);
     const problems = problemsByLine.get(error.lineNumber) ?? [];
-    problemsByLine.set(error.lineNumber, [...problems, columnName ? `${columnName}: ${cause}` : cause]);
+    problemsByLine.set(error.lineNumber, [
+      ...problems,
+      columnName ? `${columnName}: ${cause}` : cause,
+    ]);
   }
   return [...problemsByLine].map(([lineNumber, problems]) => [
     problems.join(" "),

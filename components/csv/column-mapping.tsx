@@ -17,7 +17,9 @@ function getColumnName(column: ImportColumn | undefined, index: number): string 
 export function ColumnMapping({ result, chosenFields, onChange }: ColumnMappingProps): ReactNode {
   const { columns } = result;
   const fields = chosenFields ?? columns.map(({ field }) => field);
-  const hasMissingField = result.errors.some(({ code, field }) => code === "missing" && !fields.includes(field));
+  const hasMissingField = result.errors.some(
+    ({ code, field }) => code === "missing" && !fields.includes(field),
+  );
   const [isExpanded, setIsExpanded] = useState(hasMissingField);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const options = result.fields.map(({ key, label }) => ({ value: key, label }));
@@ -28,7 +30,9 @@ export function ColumnMapping({ result, chosenFields, onChange }: ColumnMappingP
 
   // A field has one column, so choosing it here takes it from any other.
   const selectField = (key: string | null): void =>
-    onChange(fields.map((field, index) => (index === editedIndex ? key : field === key ? null : field)));
+    onChange(
+      fields.map((field, index) => (index === editedIndex ? key : field === key ? null : field)),
+    );
 
   return (
     <>
@@ -42,7 +46,8 @@ export function ColumnMapping({ result, chosenFields, onChange }: ColumnMappingP
         {isExpanded &&
           usedColumns.map(([index, column]) => {
             const name = getColumnName(column, index);
-            const fieldLabel = options.find(({ value }) => value === fields[index])?.label ?? "Ignored";
+            const fieldLabel =
+              options.find(({ value }) => value === fields[index])?.label ?? "Ignored";
             return (
               <Row
                 key={index}

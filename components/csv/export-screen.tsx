@@ -61,7 +61,12 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
       subtitle={isAllTime ? undefined : formatDateRange(range.startDate, range.endDate)}
       backLabel="Back"
       footer={
-        <Button label="Export CSV" icon="share" loading={exportMutation.isPending} onPress={exportFile} />
+        <Button
+          label="Export CSV"
+          icon="share"
+          loading={exportMutation.isPending}
+          onPress={exportFile}
+        />
       }
     >
       {hasDates && <DateRangeChips selection={selection} onChange={setSelection} allowsAllTime />}
@@ -85,19 +90,31 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
           />
         )}
         {isEntry && (
-          <PickerRow label="State" clearLabel="Any state" options={STATE_OPTIONS} value={state} onChange={setState} />
+          <PickerRow
+            label="State"
+            clearLabel="Any state"
+            options={STATE_OPTIONS}
+            value={state}
+            onChange={setState}
+          />
         )}
       </RowGroup>
       <RowGroup
         title="File"
         footer="Each row has an ID. Keep it when you edit the file, and an import updates that record."
       >
-        <Row title={`${baseName}.csv`} subtitle={exportHint} leading={<IconTile icon={icon} accent={accent} />} />
+        <Row
+          title={`${baseName}.csv`}
+          subtitle={exportHint}
+          leading={<IconTile icon={icon} accent={accent} />}
+        />
       </RowGroup>
       {exportMutation.data === 0 && (
         <Banner tone="warning" message={`No ${plural} match, so there was nothing to export.`} />
       )}
-      {exportMutation.error && <Banner tone="danger" message={getErrorMessage(exportMutation.error)} />}
+      {exportMutation.error && (
+        <Banner tone="danger" message={getErrorMessage(exportMutation.error)} />
+      )}
     </Screen>
   );
 }

@@ -36,7 +36,9 @@ export function FailedRows({ file, result }: { file: CsvFile; result: ImportResu
           return (
             <Row
               key={index}
-              title={[`Row ${formatInteger(error.rowNumber)}`, columnName].filter(Boolean).join(" · ")}
+              title={[`Row ${formatInteger(error.rowNumber)}`, columnName]
+                .filter(Boolean)
+                .join(" · ")}
               subtitle={cell ? `${quoteCell(cell)}: ${cause}` : cause}
               badge={<Badge label={`Line ${formatInteger(error.lineNumber)}`} tone="danger" />}
             />

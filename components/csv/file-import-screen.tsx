@@ -37,7 +37,11 @@ export function FileImportScreen({ entity, file, onChooseFile }: FileImportScree
   const previewQuery = useImportPreviewQuery(entity, file, options);
   const importMutation = useImportCsv(entity, file);
 
-  const layout = { title: `Import ${CSV_ENTITIES[entity].plural}`, subtitle: file.name, backLabel: "Back" };
+  const layout = {
+    title: `Import ${CSV_ENTITIES[entity].plural}`,
+    subtitle: file.name,
+    backLabel: "Back",
+  };
   const preview = previewQuery.data;
   const writeCount = preview ? preview.createdCount + preview.updatedCount : 0;
   const recordsLabel = formatRecordCount(entity, writeCount);
@@ -48,16 +52,23 @@ export function FileImportScreen({ entity, file, onChooseFile }: FileImportScree
       !options.asHistory ||
       (await confirm({
         title: `Import ${recordsLabel} as history?`,
-        message: "They count as approved right away, and the access log records that you chose this.",
+        message:
+          "They count as approved right away, and the access log records that you chose this.",
         confirmLabel: "Import as history",
       }));
-    if (isConfirmed) importMutation.mutate(options, { onSuccess: () => showSuccess("Import finished") });
+    if (isConfirmed)
+      importMutation.mutate(options, { onSuccess: () => showSuccess("Import finished") });
   }
 
   if (importMutation.data) {
     return (
       <Screen {...layout}>
-        <ImportOutcome entity={entity} file={file} result={importMutation.data} onChooseFile={onChooseFile} />
+        <ImportOutcome
+          entity={entity}
+          file={file}
+          result={importMutation.data}
+          onChooseFile={onChooseFile}
+        />
       </Screen>
     );
   }
@@ -100,7 +111,9 @@ export function FileImportScreen({ entity, file, onChooseFile }: FileImportScree
 
   const footer = preview && (
     <Stack>
-      {importMutation.error && <Banner tone="danger" message={getErrorMessage(importMutation.error)} />}
+      {importMutation.error && (
+        <Banner tone="danger" message={getErrorMessage(importMutation.error)} />
+      )}
       {previewQuery.isPaused && <Banner icon="cloud-off" message={getMessageForCode("offline")} />}
       <Button
         label={writeCount > 0 ? `Import ${recordsLabel}` : "Nothing to import"}
@@ -117,7 +130,13 @@ export function FileImportScreen({ entity, file, onChooseFile }: FileImportScree
         skeleton={<ProgressCard title="Checking the rows" message="Nothing is saved yet." />}
       >
         {(result) => (
-          <ImportPreview entity={entity} file={file} result={result} options={options} onChangeOptions={changeOptions} />
+          <ImportPreview
+            entity={entity}
+            file={file}
+            result={result}
+            options={options}
+            onChangeOptions={changeOptions}
+          />
         )}
       </QueryBoundary>
     </Screen>

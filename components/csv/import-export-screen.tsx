@@ -1,7 +1,14 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { IconTile, NoPermissionState, Row, RowGroup, Screen, SegmentedControl } from "@/components/ui";
+import {
+  IconTile,
+  NoPermissionState,
+  Row,
+  RowGroup,
+  Screen,
+  SegmentedControl,
+} from "@/components/ui";
 
 import { CSV_ENTITIES, useAllowedEntities, type CsvDirection } from "./csv-entities";
 

@@ -30,7 +30,12 @@ function describeOutcome(result: ImportResult): string {
   return sentences.filter(Boolean).join(" ");
 }
 
-export function ImportOutcome({ entity, file, result, onChooseFile }: ImportOutcomeProps): ReactNode {
+export function ImportOutcome({
+  entity,
+  file,
+  result,
+  onChooseFile,
+}: ImportOutcomeProps): ReactNode {
   const { plural, listHref } = CSV_ENTITIES[entity];
   const writeCount = result.createdCount + result.updatedCount;
   return (
@@ -39,7 +44,9 @@ export function ImportOutcome({ entity, file, result, onChooseFile }: ImportOutc
         tone="success"
         icon="check"
         // A retry after a lost response finds every row already imported.
-        title={writeCount > 0 ? `Imported ${formatRecordCount(entity, writeCount)}` : "Already imported"}
+        title={
+          writeCount > 0 ? `Imported ${formatRecordCount(entity, writeCount)}` : "Already imported"
+        }
         message={describeOutcome(result)}
         action={{ label: `View ${plural}`, onPress: () => router.navigate(listHref) }}
       />

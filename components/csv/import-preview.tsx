@@ -1,7 +1,21 @@
 import type { ReactNode } from "react";
 
-import type { CsvEntity, ImportOptions, ImportPreviewRow, ImportResult } from "@/api/generated/types.gen";
-import { Badge, Banner, HeadlineCard, Row, RowGroup, SectionHeader, Stack, Text } from "@/components/ui";
+import type {
+  CsvEntity,
+  ImportOptions,
+  ImportPreviewRow,
+  ImportResult,
+} from "@/api/generated/types.gen";
+import {
+  Badge,
+  Banner,
+  HeadlineCard,
+  Row,
+  RowGroup,
+  SectionHeader,
+  Stack,
+  Text,
+} from "@/components/ui";
 import type { CsvFile } from "@/hooks/use-csv-import";
 import { formatFullDate } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
@@ -73,7 +87,12 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
       {result.totalsLineNumbers.length > 0 && (
         <Banner message={describeTotalsLines(result.totalsLineNumbers)} />
       )}
-      <ImportSettings entity={entity} result={result} options={options} onChange={onChangeOptions} />
+      <ImportSettings
+        entity={entity}
+        result={result}
+        options={options}
+        onChange={onChangeOptions}
+      />
       <ColumnMapping
         result={result}
         chosenFields={options.columns}

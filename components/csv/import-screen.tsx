@@ -40,7 +40,11 @@ export function ImportScreen({ entity }: { entity: CsvEntity }): ReactNode {
   if (pickMutation.progress !== null) {
     return (
       <Screen title={`Import ${plural}`} backLabel="Back">
-        <ProgressCard title="Reading the file" message="Nothing is saved yet." fraction={pickMutation.progress} />
+        <ProgressCard
+          title="Reading the file"
+          message="Nothing is saved yet."
+          fraction={pickMutation.progress}
+        />
       </Screen>
     );
   }
@@ -49,7 +53,9 @@ export function ImportScreen({ entity }: { entity: CsvEntity }): ReactNode {
   }
   return (
     <Screen title={`Import ${plural}`} backLabel="Back">
-      {pickMutation.error && <Banner tone="danger" message={describeReadError(pickMutation.error)} />}
+      {pickMutation.error && (
+        <Banner tone="danger" message={describeReadError(pickMutation.error)} />
+      )}
       <EmptyState
         icon="upload"
         title="Choose a CSV file"

@@ -1,6 +1,12 @@
 import type { ReactNode } from "react";
 
-import type { CsvEntity, ImportOptions, ImportResult, MissingKind, MissingRecord } from "@/api/generated/types.gen";
+import type {
+  CsvEntity,
+  ImportOptions,
+  ImportResult,
+  MissingKind,
+  MissingRecord,
+} from "@/api/generated/types.gen";
 import { PickerRow } from "@/components/form";
 import { RowGroup, SwitchRow } from "@/components/ui";
 import { useBranchOptions } from "@/hooks/use-branches";
@@ -40,7 +46,12 @@ function describeMissingRecords(records: MissingRecord[]): string {
 }
 
 /** Shows each setting only once the file needs it. */
-export function ImportSettings({ entity, result, options, onChange }: ImportSettingsProps): ReactNode {
+export function ImportSettings({
+  entity,
+  result,
+  options,
+  onChange,
+}: ImportSettingsProps): ReactNode {
   const { isAdministrator } = useCurrentUser();
   const projectOptions = useProjectPickerOptions();
   const typeOptions = useLookupOptions("expenseType");

@@ -37,14 +37,19 @@ function LockDateEditor(): ReactNode {
   async function lockPeriod(): Promise<void> {
     const personCount = openItemsQuery.data?.people.length ?? 0;
     const warning =
-      personCount > 0 ? ` This includes unsubmitted entries of ${formatCount(personCount, "person", "people")}.` : "";
+      personCount > 0
+        ? ` This includes unsubmitted entries of ${formatCount(personCount, "person", "people")}.`
+        : "";
     const isConfirmed = await confirm({
       title: `Lock through ${dateText}?`,
       message: `Entries on or before this day can no longer be added, edited, submitted or reopened.${warning}`,
       confirmLabel: "Lock",
     });
     if (!isConfirmed) return;
-    lockMutation.mutate(date, { onSuccess: () => showSuccess("Period locked"), onError: showError });
+    lockMutation.mutate(date, {
+      onSuccess: () => showSuccess("Period locked"),
+      onError: showError,
+    });
   }
 
   async function removeLock(): Promise<void> {
@@ -74,7 +79,9 @@ function LockDateEditor(): ReactNode {
         <Row
           title={lockDate ? `Locked through ${formatFullDate(lockDate)}` : "Nothing is locked"}
           subtitle="Time and expenses on or before the lock date can't be added or changed."
-          leading={<IconTile icon={lockDate ? "lock" : "unlock"} accent={lockDate ? "teal" : "gray"} />}
+          leading={
+            <IconTile icon={lockDate ? "lock" : "unlock"} accent={lockDate ? "teal" : "gray"} />
+          }
         />
         <DateRow
           label="Last day to lock"

@@ -21,13 +21,25 @@ function UnsubmittedRow({ person }: { person: PersonOpenItems }): ReactNode {
   const { weekStartDay } = useCurrentUser().organization;
   const date = person.latestUnsubmittedTimeDate;
   const openTeamWeek = date
-    ? () => router.push({ pathname: "/team-week", params: { weekStart: getWeekStart(date, weekStartDay) } })
+    ? () =>
+        router.push({
+          pathname: "/team-week",
+          params: { weekStart: getWeekStart(date, weekStartDay) },
+        })
     : undefined;
   return (
     <Row
       title={person.userName}
       subtitle={describeEntries(person.unsubmittedMinutes, person.unsubmittedExpenseCount)}
-      leading={<PersonAvatar person={{ id: person.userId, displayName: person.userName, photoKey: person.userPhotoKey }} />}
+      leading={
+        <PersonAvatar
+          person={{
+            id: person.userId,
+            displayName: person.userName,
+            photoKey: person.userPhotoKey,
+          }}
+        />
+      }
       chevron={Boolean(openTeamWeek)}
       onPress={openTeamWeek}
     />
@@ -43,15 +55,26 @@ export function OpenItemList({ openItems }: { openItems: OpenItems }): ReactNode
   ]
     .filter(Boolean)
     .join(" · ");
-  const uninvoicedItems = describeEntries(openItems.uninvoicedMinutes, openItems.uninvoicedExpenseCount);
+  const uninvoicedItems = describeEntries(
+    openItems.uninvoicedMinutes,
+    openItems.uninvoicedExpenseCount,
+  );
   const isOwing = Number(owedAmount) > 0;
 
   if (people.length === 0 && !waitingItems && !isOwing && !uninvoicedItems) {
-    return <Banner tone="success" message="Nothing is open: all submitted, decided, paid and invoiced." />;
+    return (
+      <Banner
+        tone="success"
+        message="Nothing is open: all submitted, decided, paid and invoiced."
+      />
+    );
   }
   return (
     <>
-      <RowGroup title="Not submitted" footer="These can't be edited or submitted once they are locked.">
+      <RowGroup
+        title="Not submitted"
+        footer="These can't be edited or submitted once they are locked."
+      >
         {people.map((person) => (
           <UnsubmittedRow key={person.userId} person={person} />
         ))}

@@ -8,7 +8,9 @@ import { formatCount, formatMoney } from "@/libs/number-format";
 export function describePeople(people: PersonAmount[]): string {
   const expenseCount = people.reduce((count, person) => count + person.expenseCount, 0);
   const expenses = formatCount(expenseCount, "expense");
-  return people.length > 1 ? `${formatCount(people.length, "person", "people")} · ${expenses}` : expenses;
+  return people.length > 1
+    ? `${formatCount(people.length, "person", "people")} · ${expenses}`
+    : expenses;
 }
 
 type AmountHeadlineProps = { label: string; amount: string; detail: string };

@@ -30,11 +30,20 @@ export function OwedSection({ owed }: { owed: OwedSummary }): ReactNode {
       />
       <RowGroup>
         {owed.people.map((person) => (
-          <PersonAmountRow key={person.userId} person={person} onPress={() => openOwedExpenses(person)} />
+          <PersonAmountRow
+            key={person.userId}
+            person={person}
+            onPress={() => openOwedExpenses(person)}
+          />
         ))}
       </RowGroup>
       {canPay && isOwing && (
-        <Button variant="tinted" icon="check" label="Mark as paid" onPress={() => setIsSheetOpen(true)} />
+        <Button
+          variant="tinted"
+          icon="check"
+          label="Mark as paid"
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && <PaymentSheet people={owed.people} onClose={() => setIsSheetOpen(false)} />}
     </>

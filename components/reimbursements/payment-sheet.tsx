@@ -5,7 +5,14 @@ import { z } from "zod";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { PersonAmount, Reimbursement } from "@/api/generated/types.gen";
-import { DateField, FieldMessage, FormModal, requiredTextSchema, TextField, useZodForm } from "@/components/form";
+import {
+  DateField,
+  FieldMessage,
+  FormModal,
+  requiredTextSchema,
+  TextField,
+  useZodForm,
+} from "@/components/form";
 import { RowGroup, useOutcome } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useCreateReimbursement } from "@/hooks/use-reimbursements";
@@ -61,7 +68,11 @@ export function PaymentSheet({ people, onClose }: PaymentSheetProps): ReactNode 
       onSaved={showPayment}
       onClose={onClose}
     >
-      <AmountHeadline label="Payment" amount={expectedAmount} detail={describePeople(selectedPeople)} />
+      <AmountHeadline
+        label="Payment"
+        amount={expectedAmount}
+        detail={describePeople(selectedPeople)}
+      />
       <TextField
         control={form.control}
         name="reference"

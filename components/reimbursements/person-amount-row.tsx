@@ -21,7 +21,17 @@ export function PersonAmountRow({ person, onPress, selected }: PersonAmountRowPr
     <Row
       title={person.userName}
       subtitle={`${formatCount(person.expenseCount, "expense")} since ${formatDate(person.oldestDate)}`}
-      leading={isLink && <PersonAvatar person={{ id: person.userId, displayName: person.userName, photoKey: person.userPhotoKey }} />}
+      leading={
+        isLink && (
+          <PersonAvatar
+            person={{
+              id: person.userId,
+              displayName: person.userName,
+              photoKey: person.userPhotoKey,
+            }}
+          />
+        )
+      }
       figure={formatMoney(person.amount, baseCurrency)}
       selected={selected}
       onPress={onPress}

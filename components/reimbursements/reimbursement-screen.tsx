@@ -41,13 +41,23 @@ function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement 
             onPress={() =>
               router.push({
                 pathname: "/expense-list",
-                params: { reimbursementId, userId: person.userId, title: `Paid to ${person.userName}` },
+                params: {
+                  reimbursementId,
+                  userId: person.userId,
+                  title: `Paid to ${person.userName}`,
+                },
               })
             }
           />
         ))}
       </RowGroup>
-      <Button variant="tinted" icon="share" label="Export CSV" loading={exportMutation.isPending} onPress={exportExpenses} />
+      <Button
+        variant="tinted"
+        icon="share"
+        label="Export CSV"
+        loading={exportMutation.isPending}
+        onPress={exportExpenses}
+      />
     </>
   );
 }

@@ -2,7 +2,14 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { Reimbursement } from "@/api/generated/types.gen";
-import { CardSkeleton, EmptyState, IconTile, ListScreen, QueryBoundary, Row } from "@/components/ui";
+import {
+  CardSkeleton,
+  EmptyState,
+  IconTile,
+  ListScreen,
+  QueryBoundary,
+  Row,
+} from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useOwedSummaryQuery, useReimbursementsQuery } from "@/hooks/use-reimbursements";
 import { formatDate } from "@/libs/date-format";

@@ -1,5 +1,6 @@
 export const csvErrorMessages: Record<string, string> = {
-  not_utf8: "This file isn't UTF-8 text. Open it in your spreadsheet app and save it as “CSV UTF-8”.",
+  not_utf8:
+    "This file isn't UTF-8 text. Open it in your spreadsheet app and save it as “CSV UTF-8”.",
   misplaced_quote: "A quotation mark is missing or out of place.",
   csv_too_large: "This file is over the limit of 30 MB. Split it into smaller files.",
   too_many_rows: "This file is over the limit of 50,000 rows. Split it into smaller files.",

@@ -657,6 +657,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "user_id"),
     )
     op.create_table(
+        "reimbursements",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("paid_on", sa.Date(), nullable=False),
+        sa.Column("reference", sa.String(length=100), nullable=False),
+        sa.Column("recorded_by_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_reimbursements_organization_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["recorded_by_id"], ["users.id"], name=op.f("fk_reimbursements_recorded_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_reimbursements_organization_id_paid_on"),
+        "reimbursements",
+        ["organization_id", "paid_on"],
+        unique=False,
+    )
+    op.create_table(
         "stored_files",
         sa.Column("key", sa.BINARY(length=16), nullable=False),
         sa.Column("organization_id", sa.BINARY(length=16), nullable=False),
@@ -988,6 +1012,7 @@ def downgrade() -> None:
     op.drop_table("timesheets")
     op.drop_table("tasks")
     op.drop_table("stored_files")
+    op.drop_table("reimbursements")
     op.drop_table("project_rates")
     op.drop_table("progress_schedules")
     op.drop_table("password_resets")
