@@ -1,8 +1,8 @@
-import type { UseMutationResult } from "@tanstack/react-query";
+import { useQuery, type UseMutationResult } from "@tanstack/react-query";
 
 import type { Organization, OrganizationUpdate } from "@/api/generated/types.gen";
 import { organizationUpdateSchema } from "@/api/generated/zod.gen";
-import { updateOrganization } from "@/api/organization";
+import { listTimeZones, updateOrganization } from "@/api/organization";
 
 import { useApiClient } from "./use-api-client";
 import { useCurrentUser } from "./use-current-user";
@@ -23,4 +23,15 @@ export function useUpdateOrganization(): UseMutationResult<
       updateOrganization(api, { ...organizationUpdateSchema.parse(organization), ...changes }),
     invalidates: ["account", "branding"],
   });
+}
+
+export function useTimeZoneOptions(): { value: string; label: string }[] {
+  const api = useApiClient();
+  const query = useQuery({
+    queryKey: ["timeZones"],
+    queryFn: () => listTimeZones(api),
+    staleTime: Infinity,
+    meta: { isTransient: true },
+  });
+  return (query.data ?? []).map((name) => ({ value: name, label: name.replaceAll("_", " ") }));
 }

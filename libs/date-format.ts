@@ -1,9 +1,10 @@
 import { differenceInMinutes } from "date-fns";
 
-import { countDaysBetween, getToday, toCalendarDate } from "./calendar";
+import { countDaysBetween, getToday, getWeekDates, toCalendarDate } from "./calendar";
 import { getUtcDateFormat } from "./intl-formats";
 import { getDeviceLocale } from "./locale";
 
+const ANY_SUNDAY = "2023-01-01";
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
 function formatCalendarDate(date: string, options: Intl.DateTimeFormatOptions): string {
@@ -38,6 +39,14 @@ export function formatRelativeDate(date: string): string {
 
 export function formatWeekday(date: string, width: "long" | "short" | "narrow" = "long"): string {
   return formatCalendarDate(date, { weekday: width });
+}
+
+/** The weekdays as picker options, with the values "0" for Sunday to "6" for Saturday. */
+export function getWeekdayOptions(): { value: string; label: string }[] {
+  return getWeekDates(ANY_SUNDAY).map((date, dayIndex) => ({
+    value: String(dayIndex),
+    label: formatWeekday(date),
+  }));
 }
 
 /** "January", with the year when it is not the current one, or "Jan" without it. */

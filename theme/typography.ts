@@ -2,9 +2,10 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Feather from "@expo/vector-icons/Feather";
 import type { TextStyle } from "react-native";
 
-export const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+export const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Feather.font };
 
 const REGULAR = "Inter_400Regular";
 const SEMIBOLD = "Inter_600SemiBold";

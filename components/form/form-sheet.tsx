@@ -14,7 +14,11 @@ type FormSheetProps<Input extends FieldValues, Output, Result> = {
   onSave: (values: Output) => Promise<Result | false>;
   saveLabel?: string;
   /** A second way to save, as a button below the fields. */
-  footerAction?: { label: string; onSave: (values: Output) => Promise<unknown> };
+  footerAction?: {
+    label: string;
+    variant?: "primary" | "tinted";
+    onSave: (values: Output) => Promise<unknown>;
+  };
   /** Runs after `onSave`, in place of closing the sheet. */
   onSaved?: (result: Result) => void;
   /** Unsaved input that the form does not hold. */
@@ -80,6 +84,7 @@ function useFormSheet<Input extends FieldValues, Output, Result>(
         {footerAction && (
           <Button
             label={footerAction.label}
+            variant={footerAction.variant}
             disabled={isSubmitting}
             onPress={() =>
               submitWith((values) =>

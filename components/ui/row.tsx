@@ -12,6 +12,8 @@ type RowContentProps = {
   title: string;
   /** Text, which may hold nested `Text` elements. */
   subtitle?: ReactNode;
+  /** 0 shows every line. */
+  subtitleLineLimit?: number;
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
@@ -52,7 +54,11 @@ function RowContent(props: RowContentProps): ReactNode {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={3}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={props.subtitleLineLimit ?? 3}
+          >
             {subtitle}
           </Text>
         ) : null}

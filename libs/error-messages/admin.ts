@@ -14,5 +14,5 @@ export const adminErrorMessages: Record<string, string> = {
   name_taken: "That name is already in use.",
   predefined_role: "Predefined roles can't be changed.",
   role_in_use: "People or invites have this role. Give them another one first.",
-  unknown_time_zone: "Enter a time zone like Europe/Berlin or America/New_York.",
+  unknown_time_zone: "That time zone isn't known. Choose another.",
 };

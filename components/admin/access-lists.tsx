@@ -1,0 +1,85 @@
+import type { ReactNode } from "react";
+
+import type { AccessList } from "@/api/generated/types.gen";
+import {
+  EmptyState,
+  IconTile,
+  ListSkeleton,
+  QueryBoundary,
+  Row,
+  RowGroup,
+  RowMenu,
+  SectionHeader,
+  useConfirmedAction,
+  useEditor,
+} from "@/components/ui";
+import { useAccessLists, useDeleteAccessList } from "@/hooks/use-access-lists";
+import { formatCount } from "@/libs/number-format";
+
+import { AccessListForm } from "./access-list-form";
+
+function describeMembers({ userIds, roleIds, branchIds }: AccessList): string {
+  const counts = [
+    userIds.length > 0 && formatCount(userIds.length, "person", "people"),
+    roleIds.length > 0 && formatCount(roleIds.length, "role"),
+    branchIds.length > 0 && formatCount(branchIds.length, "branch", "branches"),
+  ];
+  return counts.filter(Boolean).join(" · ") || "Nobody yet";
+}
+
+export function AccessLists(): ReactNode {
+  const query = useAccessLists();
+  const deleteAccessList = useDeleteAccessList();
+  const runConfirmed = useConfirmedAction();
+  const editor = useEditor<AccessList>();
+  const addAction = { label: "New list", onPress: editor.add };
+
+  const confirmDeletion = ({ id, name }: AccessList): Promise<boolean> =>
+    runConfirmed({
+      title: `Delete ${name}?`,
+      message: "Everyone on it loses its permissions at once.",
+      confirmLabel: "Delete",
+      run: () => deleteAccessList.mutateAsync(id),
+      successMessage: `${name} deleted`,
+    });
+
+  const renderAccessList = (accessList: AccessList): ReactNode => (
+    <Row
+      key={accessList.id}
+      title={accessList.name}
+      subtitle={describeMembers(accessList)}
+      leading={<IconTile icon="key" accent="teal" />}
+      onPress={() => editor.edit(accessList)}
+      trailing={
+        <RowMenu
+          label={`Actions for ${accessList.name}`}
+          actions={[
+            { label: "Edit", onPress: () => editor.edit(accessList) },
+            { label: "Delete", destructive: true, onPress: () => confirmDeletion(accessList) },
+          ]}
+        />
+      }
+    />
+  );
+
+  return (
+    <>
+      <SectionHeader title="Access lists" action={query.data?.length ? addAction : undefined} />
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={2} />}>
+        {(accessLists) =>
+          accessLists.length > 0 ? (
+            <RowGroup>{accessLists.map(renderAccessList)}</RowGroup>
+          ) : (
+            <EmptyState
+              icon="key"
+              title="No access lists yet"
+              message="Give extra permissions to several people, roles or branches at once."
+              action={addAction}
+            />
+          )
+        }
+      </QueryBoundary>
+      {editor.isOpen && <AccessListForm accessList={editor.record} onClose={editor.close} />}
+    </>
+  );
+}

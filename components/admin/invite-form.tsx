@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from "react";
+import { z } from "zod";
+
+import type { IssuedInvite, Role } from "@/api/generated/types.gen";
+import { FormSheet, nameSchema, TextField, useZodForm } from "@/components/form";
+import { QueryBoundary, Sheet, useOutcome } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useCreateInvite } from "@/hooks/use-invites";
+import { useRoles } from "@/hooks/use-roles";
+
+import { InviteCode } from "./invite-code";
+import { MembershipFields, membershipSchema } from "./membership-fields";
+
+const TITLE = "Invite someone";
+
+const inviteFormSchema = membershipSchema.extend({
+  displayName: nameSchema,
+  email: z.string().trim().pipe(z.email()),
+});
+
+type InviteFormProps = { roles: Role[]; onInvited: (invite: IssuedInvite) => void };
+
+function InviteForm({ roles, onInvited }: InviteFormProps): ReactNode {
+  const { branches, user } = useCurrentUser();
+  const createInvite = useCreateInvite();
+  const form = useZodForm(inviteFormSchema, {
+    displayName: "",
+    email: "",
+    roleId: roles.find((role) => role.predefinedRole === "member")?.id ?? null,
+    branchIds: [user.branchIds[0] ?? branches[0]?.id].filter((id) => id !== undefined),
+  });
+  const { control } = form;
+
+  return (
+    <FormSheet
+      title={TITLE}
+      saveLabel="Invite"
+      form={form}
+      onSave={(values) => createInvite.mutateAsync(values)}
+      onSaved={onInvited}
+    >
+      <TextField
+        control={control}
+        name="displayName"
+        label="Name"
+        autoFocus
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus("email")}
+      />
+      <TextField
+        control={control}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <MembershipFields
+        control={control}
+        roleName="roleId"
+        branchesName="branchIds"
+        roles={roles}
+      />
+    </FormSheet>
+  );
+}
+
+/** The invite form, followed by the code that it produced. */
+export function InviteSheet(): ReactNode {
+  const rolesQuery = useRoles();
+  const { showSuccess } = useOutcome();
+  const [invite, setInvite] = useState<IssuedInvite | null>(null);
+
+  if (invite) {
+    return (
+      <Sheet title="Invite sent" cancelLabel="Done">
+        <InviteCode invite={invite} />
+      </Sheet>
+    );
+  }
+  if (!rolesQuery.data) {
+    return (
+      <Sheet title={TITLE}>
+        <QueryBoundary query={rolesQuery}>{() => null}</QueryBoundary>
+      </Sheet>
+    );
+  }
+  return (
+    <InviteForm
+      roles={rolesQuery.data}
+      onInvited={(issuedInvite) => {
+        setInvite(issuedInvite);
+        showSuccess(`${issuedInvite.displayName} invited`);
+      }}
+    />
+  );
+}

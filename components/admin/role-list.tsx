@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from "react";
+
+import type { Role } from "@/api/generated/types.gen";
+import {
+  IconTile,
+  QueryBoundary,
+  Row,
+  RowGroup,
+  RowMenu,
+  SectionHeader,
+  useConfirmedAction,
+  useEditor,
+} from "@/components/ui";
+import { useDeleteRole, useRoles } from "@/hooks/use-roles";
+
+import { describeRole } from "./role-descriptions";
+import { PredefinedRoleSheet, RoleForm, type RoleDraft } from "./role-form";
+
+export function RoleList(): ReactNode {
+  const query = useRoles();
+  const deleteRole = useDeleteRole();
+  const runConfirmed = useConfirmedAction();
+  const editor = useEditor<RoleDraft>();
+  const [viewedRole, setViewedRole] = useState<Role | null>(null);
+
+  const confirmDeletion = ({ id, name }: Role): Promise<boolean> =>
+    runConfirmed({
+      title: `Delete ${name}?`,
+      confirmLabel: "Delete",
+      run: () => deleteRole.mutateAsync(id),
+      successMessage: `${name} deleted`,
+    });
+
+  const renderRole = (role: Role): ReactNode => (
+    <Row
+      key={role.id}
+      title={role.name}
+      subtitle={describeRole(role)}
+      leading={<IconTile icon="shield" accent={role.predefined ? "violet" : "blue"} />}
+      onPress={() => (role.predefined ? setViewedRole(role) : editor.edit(role))}
+      trailing={
+        <RowMenu
+          label={`Actions for ${role.name}`}
+          actions={[
+            !role.predefined && { label: "Edit", onPress: () => editor.edit(role) },
+            {
+              label: "Duplicate",
+              onPress: () =>
+                editor.edit({ name: `${role.name} copy`, permissions: role.permissions }),
+            },
+            !role.predefined && {
+              label: "Delete",
+              destructive: true,
+              onPress: () => confirmDeletion(role),
+            },
+          ]}
+        />
+      }
+    />
+  );
+
+  return (
+    <>
+      <SectionHeader title="Roles" action={{ label: "New role", onPress: editor.add }} />
+      <QueryBoundary query={query}>
+        {(roles) => <RowGroup>{roles.map(renderRole)}</RowGroup>}
+      </QueryBoundary>
+      {editor.isOpen && <RoleForm role={editor.record} onClose={editor.close} />}
+      {viewedRole && <PredefinedRoleSheet role={viewedRole} onClose={() => setViewedRole(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+
+import { Screen } from "@/components/ui";
+import { useAccessLists } from "@/hooks/use-access-lists";
+import { useRoles } from "@/hooks/use-roles";
+
+import { AccessLists } from "./access-lists";
+import { RoleList } from "./role-list";
+
+export function RolesAndAccessLists(): ReactNode {
+  const rolesQuery = useRoles();
+  const accessListsQuery = useAccessLists();
+  return (
+    <Screen
+      title="Roles and access"
+      subtitle="Each person has one role. Access lists add to it."
+      backLabel="More"
+      onRefresh={() => Promise.all([rolesQuery.refetch(), accessListsQuery.refetch()])}
+    >
+      <RoleList />
+      <AccessLists />
+    </Screen>
+  );
+}

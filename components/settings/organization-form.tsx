@@ -1,0 +1,110 @@
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+
+import { distanceUnitSchema } from "@/api/generated/zod.gen";
+import {
+  decimalTextSchema,
+  FormSheet,
+  InlineTextField,
+  nameSchema,
+  optionalDecimalTextSchema,
+  PickerField,
+  TextField,
+  useZodForm,
+} from "@/components/form";
+import { RowGroup, useOutcome } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useLookupOptions } from "@/hooks/use-lookups";
+import { useTimeZoneOptions, useUpdateOrganization } from "@/hooks/use-organization";
+import { getWeekdayOptions } from "@/libs/date-format";
+
+const UNIT_OPTIONS = [
+  { value: "km", label: "Kilometers" },
+  { value: "mi", label: "Miles" },
+];
+
+const organizationFormSchema = z.object({
+  name: nameSchema,
+  baseCurrency: z.string(),
+  timeZone: z.string(),
+  weekStartDay: z.string().transform(Number),
+  distanceUnit: distanceUnitSchema,
+  mileageRate: decimalTextSchema({ maxDecimals: 4 }),
+  receiptThreshold: optionalDecimalTextSchema({ maxDecimals: 2, allowZero: true }),
+});
+
+export function OrganizationForm(): ReactNode {
+  const { organization } = useCurrentUser();
+  const updateOrganization = useUpdateOrganization();
+  const currencyOptions = useLookupOptions("currency");
+  const timeZoneOptions = useTimeZoneOptions();
+  const { showSuccess } = useOutcome();
+  const form = useZodForm(organizationFormSchema, {
+    ...organization,
+    weekStartDay: String(organization.weekStartDay),
+    receiptThreshold: organization.receiptThreshold ?? "",
+  });
+  const { control } = form;
+  const [baseCurrency, distanceUnit] = useWatch({
+    control,
+    name: ["baseCurrency", "distanceUnit"],
+  });
+
+  return (
+    <FormSheet
+      title="Organization"
+      form={form}
+      onSave={async (values) => {
+        await updateOrganization.mutateAsync(values);
+        showSuccess("Organization saved");
+      }}
+    >
+      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <RowGroup
+        title="Money"
+        footer="The base currency is fixed once there is an expense. One above the receipt amount is flagged if it has no receipt."
+      >
+        <PickerField
+          control={control}
+          name="baseCurrency"
+          label="Base currency"
+          options={currencyOptions}
+          fallbackLabel={baseCurrency}
+        />
+        <InlineTextField
+          decimal
+          control={control}
+          name="receiptThreshold"
+          label="Receipt needed above"
+          placeholder="Never"
+        />
+      </RowGroup>
+      <RowGroup title="Mileage">
+        <PickerField control={control} name="distanceUnit" label="Unit" options={UNIT_OPTIONS} />
+        <InlineTextField
+          decimal
+          control={control}
+          name="mileageRate"
+          label="Rate"
+          suffix={`${baseCurrency} per ${distanceUnit}`}
+        />
+      </RowGroup>
+      <RowGroup title="Calendar" footer="Timesheets that are already submitted keep their weeks.">
+        <PickerField
+          control={control}
+          name="timeZone"
+          label="Time zone"
+          options={timeZoneOptions}
+          fallbackLabel={organization.timeZone}
+        />
+        <PickerField
+          control={control}
+          name="weekStartDay"
+          label="Week starts on"
+          options={getWeekdayOptions()}
+        />
+      </RowGroup>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,248 @@
+import type { Page } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+
+import type { InvitePage, Session } from "@/api/generated/types.gen";
+
+import {
+  answerDialog,
+  expect,
+  openTab,
+  readPreviewCalls,
+  setOffline,
+  signIn,
+  test,
+  waitForEmail,
+} from "./support";
+import { createUniqueEmail } from "./support/accounts";
+import { createTestApi } from "./support/api";
+import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
+
+const VIEW_EXPENSES = [{ entity: "expense" as const, actions: ["view" as const] }];
+
+function getRow(page: Page, name: string) {
+  return page.getByRole("button", { name: new RegExp(`^${name}`) });
+}
+
+test("an invite is emailed and can be shared from the phone", async ({ page, organization }) => {
+  const email = createUniqueEmail();
+  await signIn(page, organization.administrator, "/admin/people");
+  await pressButton(page, "Invite someone");
+  await page.getByRole("textbox", { name: "Name" }).fill("Noor Haddad");
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await pressButton(page, "Invite");
+
+  await pressButton(page, "Share invite");
+
+  const [sharedText] = await readPreviewCalls<string>(page, "shareText");
+  const inviteCode = /hourlay:\/\/join\?code=(\S+)/.exec(sharedText!)![1]!;
+  expect(await waitForEmail(email)).toContain(inviteCode);
+});
+
+test("inviting an address that has an account is refused beside the field", async ({
+  page,
+  organization,
+}) => {
+  const { email } = organization.administrator;
+  await signIn(page, organization.administrator, "/invite-form");
+  await page.getByRole("textbox", { name: "Name" }).fill("Ada again");
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+
+  await pressButton(page, "Invite");
+
+  await expect(page.getByRole("alert").filter({ hasText: /already/ })).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Email" })).toHaveValue(email);
+});
+
+test("resending an invite shows a new code", async ({ page, organization }) => {
+  const { inviteCode } = await organization.createInvite("Member", "Noor Haddad");
+  await signIn(page, organization.administrator, "/admin/people");
+
+  await chooseMenuItem(page, "Actions for Noor Haddad", "Resend with a new code");
+
+  await expect(page.getByText("Noor Haddad is invited")).toBeVisible();
+  await expect(page.getByText(inviteCode)).toHaveCount(0);
+});
+
+test("a cancelled invite is gone", async ({ page, organization }) => {
+  await organization.createInvite("Member", "Noor Haddad");
+  await signIn(page, organization.administrator, "/admin/people");
+
+  await chooseMenuItem(page, "Actions for Noor Haddad", "Cancel invite");
+  await answerDialog(page, "Cancel invite");
+
+  await expect(page.getByText("Noor Haddad", { exact: true })).toHaveCount(0);
+  expect((await organization.administrator.api.get<InvitePage>("/invites")).items).toEqual([]);
+});
+
+test("a new role reaches the person's controls without a new sign-in", async ({
+  page,
+  secondPage,
+  organization,
+}) => {
+  const member = await organization.createMember("Member");
+  await signIn(secondPage, member);
+  await openTab(secondPage, "More");
+  await expect(getRow(secondPage, "Settings")).toBeVisible();
+  await expect(getRow(secondPage, "Approvals")).toHaveCount(0);
+  await signIn(page, organization.administrator, `/admin/people/${member.userId}`);
+
+  await pressButton(page, "Edit");
+  await pickOption(page, "Role", "Manager");
+  await pressButton(page, "Save");
+
+  await expect(getRow(secondPage, "Approvals")).toBeVisible();
+});
+
+test("removing a permission from a role hides its control without a new sign-in", async ({
+  page,
+  secondPage,
+  organization,
+}) => {
+  const member = await organization.createMember([
+    ...VIEW_EXPENSES,
+    { entity: "report", actions: ["view"] },
+  ]);
+  await signIn(secondPage, member, "/more");
+  await expect(getRow(secondPage, "Reports")).toBeVisible();
+  await signIn(page, organization.administrator, "/admin/roles");
+
+  await getRow(page, "Role ").click();
+  await page.getByRole("checkbox", { name: "View reports" }).click();
+  await pressButton(page, "Save");
+
+  await expect(getRow(secondPage, "Reports")).toHaveCount(0);
+});
+
+test("a person's page names the access list that a permission comes from", async ({
+  page,
+  organization,
+}) => {
+  const member = await organization.createMember("Member");
+  await signIn(page, organization.administrator, "/admin/roles");
+  await pressButton(page, "New list");
+  await page.getByRole("textbox", { name: "Name" }).fill("Site leads");
+  await getRow(page, "Branches,").click();
+  await page.getByRole("checkbox", { name: "Main office" }).click();
+  await pressButton(page, "Done");
+  await page.getByRole("checkbox", { name: "Approve expenses" }).click();
+  await pressButton(page, "Save");
+  await expect(getRow(page, "Site leads")).toContainText("1 branch");
+
+  await page.goto(`/admin/people/${member.userId}`);
+
+  await expect(page.getByText("Approve · Site leads access list")).toBeVisible();
+});
+
+test("a duplicated role starts with the original's permissions", async ({ page, organization }) => {
+  await signIn(page, organization.administrator, "/admin/roles");
+
+  await chooseMenuItem(page, "Actions for Member", "Duplicate");
+  await pressButton(page, "Save");
+
+  await expect(getRow(page, "Member copy")).toContainText("Projects, Tasks, Time, Expenses");
+});
+
+test("a person's hourly rate is saved", async ({ page, organization }) => {
+  const member = await organization.createMember("Member");
+  await signIn(page, organization.administrator, `/admin/people/${member.userId}`);
+  await pressButton(page, "Edit");
+
+  await page.getByRole("textbox", { name: "Hourly rate" }).fill("32.25");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("$32.25")).toBeVisible();
+});
+
+test("a deactivated person is signed out", async ({ page, secondPage, organization }) => {
+  const member = await organization.createMember("Member");
+  await signIn(secondPage, member);
+  await signIn(page, organization.administrator, `/admin/people/${member.userId}`);
+
+  await pressButton(page, "Deactivate");
+  await answerDialog(page, "Deactivate");
+
+  await expect(secondPage.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+});
+
+test("the last administrator cannot give up the role", async ({ page, organization }) => {
+  const { administrator } = organization;
+  await signIn(page, administrator, `/admin/people/${administrator.userId}`);
+  await pressButton(page, "Edit");
+
+  await pickOption(page, "Role", "Member");
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("alert")).toContainText("There must be one active administrator");
+});
+
+test("a device request is counted in More and can be authorized", async ({
+  page,
+  organization,
+}) => {
+  const { email, password } = await organization.createMember("Member");
+  await signIn(page, organization.administrator, "/more");
+  const credentials = { email, password, deviceKey: randomUUID() };
+  const session = await createTestApi().post<Session>("/auth/login", credentials);
+  const newDeviceApi = createTestApi(session.accessToken);
+  await newDeviceApi.post("/devices", { name: "Pixel 9", platform: "android" });
+
+  await page.getByRole("button", { name: /Devices\s*1 pending/ }).click();
+  await pressButton(page, "Authorize Ben Carter's Pixel 9");
+
+  await expect(page.getByText("Device authorized")).toBeVisible();
+  expect((await newDeviceApi.send("GET", "/me")).status).toBe(200);
+});
+
+test("a revoked device is refused on its next request", async ({ page, organization }) => {
+  const member = await organization.createMember("Member");
+  await signIn(page, organization.administrator, "/admin/devices");
+
+  await chooseMenuItem(page, "Actions for Ben Carter's iPhone", "Revoke");
+  await answerDialog(page, "Revoke");
+
+  await expect(page.getByText("Revoked by Ada Lindqvist")).toBeVisible();
+  expect(await (await member.api.send("GET", "/me")).json()).toMatchObject({
+    code: "device_revoked",
+  });
+});
+
+test("a new branch appears in the list", async ({ page, organization }) => {
+  await signIn(page, organization.administrator, "/admin/branches");
+  await pressButton(page, "Add branch");
+
+  await page.getByRole("tab", { name: "Store" }).click();
+  await page.getByRole("textbox", { name: "Name" }).fill("High Street");
+  await pressButton(page, "Save");
+
+  await expect(getRow(page, "High Street")).toContainText("Store");
+});
+
+test("saving offline says so and keeps the input", async ({ page, organization }) => {
+  await signIn(page, organization.administrator, "/admin/branches");
+  await pressButton(page, "Add branch");
+  await page.getByRole("textbox", { name: "Name" }).fill("High Street");
+  await setOffline(page, true);
+
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("alert")).toContainText("You're offline");
+  await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("High Street");
+});
+
+test("the access log is filtered by action", async ({ page, organization }) => {
+  const { email, deviceKey } = await organization.createMember("Member");
+  await createTestApi().send("POST", "/auth/login", { email, deviceKey, password: "mistyped" });
+  await signIn(page, organization.administrator, "/admin/access-log");
+  await expect(page.getByText("Invited someone")).toBeVisible();
+
+  await pickOption(page, "Action", "Failed sign-in");
+
+  await expect(page.getByText("Ben Carter · iPhone")).toHaveCount(1);
+  await expect(page.getByText("Invited someone")).toHaveCount(0);
+});
+
+test("a link to an admin screen shows a manager no data", async ({ page, organization }) => {
+  await signIn(page, await organization.createMember("Manager"), "/admin/people");
+
+  await expect(page.getByText("You don't have access")).toBeVisible();
+});

@@ -1,0 +1,11 @@
+import { togglePermission } from "../permissions";
+
+test("a granted action takes its canonical position", () => {
+  expect(togglePermission([{ entity: "time", actions: ["approve"] }], "time", "view")).toEqual([
+    { entity: "time", actions: ["view", "approve"] },
+  ]);
+});
+
+test("removing an entity's last action removes the entity", () => {
+  expect(togglePermission([{ entity: "time", actions: ["view"] }], "time", "view")).toEqual([]);
+});
