@@ -33,7 +33,7 @@ function printSummary(): void {
   console.log(`
   Browser preview  http://localhost:${PREVIEW_PORT}
   Phone            exp://${findLanAddress()}:${PHONE_BUNDLER_PORT}
-  API              http://localhost:${API_PORT}/docs
+  API              http://localhost:${API_PORT}
 
   Demo logins, all with the password ${demoLogins.password}
 ${loginLines.join("\n")}
