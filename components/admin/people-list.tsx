@@ -41,6 +41,7 @@ export function PeopleList(): ReactNode {
       chevron
       title={user.displayName}
       subtitle={`${user.roleName} · ${describeBranches(user, currentUser.branches)}`}
+      subtitleLineLimit={1}
       leading={<PersonAvatar person={user} />}
       badge={user.id === currentUser.user.id && <Badge label="You" />}
       onPress={() => router.push(`/admin/people/${user.id}`)}

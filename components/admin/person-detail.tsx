@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import type { UserDetail } from "@/api/generated/types.gen";
+import { LinkRow } from "@/components/more/link-row";
 import { PersonAvatar } from "@/components/people/person-avatar";
 import {
   Banner,
@@ -53,8 +53,8 @@ function ActivationButton({ user }: { user: UserDetail }): ReactNode {
 
 function PersonSections({ user }: { user: UserDetail }): ReactNode {
   const { branches, organization, user: currentUser } = useCurrentUser();
-  const { id, displayName, hourlyRate } = user;
-  const personParams = { userId: id, title: displayName };
+  const { id, hourlyRate } = user;
+  const draftFilter = `userId=${id}&state=draft,denied`;
   return (
     <>
       {!user.active && (
@@ -69,25 +69,35 @@ function PersonSections({ user }: { user: UserDetail }): ReactNode {
         />
       </RowGroup>
       <RowGroup>
-        <Row
-          plain
-          chevron
+        <LinkRow
           title="Devices"
-          onPress={() => router.push({ pathname: "/admin/devices", params: { userId: id } })}
+          href={`/admin/devices?userId=${id}`}
+          icon="smartphone"
+          accent="teal"
         />
-        <Row
-          plain
-          chevron
+        <LinkRow
           title="Access log"
-          onPress={() => router.push({ pathname: "/admin/access-log", params: { userId: id } })}
-        />
-        <Row
-          plain
-          chevron
-          title="Expenses"
-          onPress={() => router.push({ pathname: "/expense-list", params: personParams })}
+          href={`/admin/access-log?userId=${id}`}
+          icon="list"
+          accent="gray"
         />
       </RowGroup>
+      {!user.active && (
+        <RowGroup title="Left unsubmitted" footer="You can submit or discard these for them.">
+          <LinkRow
+            title="Time drafts"
+            href={`/time-entries?${draftFilter}`}
+            icon="clock"
+            accent="blue"
+          />
+          <LinkRow
+            title="Expense drafts"
+            href={`/expense-list?${draftFilter}`}
+            icon="credit-card"
+            accent="orange"
+          />
+        </RowGroup>
+      )}
       <SectionHeader title="Permissions" />
       <EffectivePermissions user={user} />
       {id !== currentUser.id && <ActivationButton user={user} />}

@@ -2,7 +2,7 @@ import type { PredefinedRole, Role } from "@/api/generated/types.gen";
 import { ENTITY_LABELS } from "@/libs/permissions";
 
 const PREDEFINED_ROLE_DESCRIPTIONS: Record<PredefinedRole, string> = {
-  administrator: "Everything, including people and settings",
+  administrator: "Everything, in every branch",
   manager: "Runs projects, approves and reports",
   member: "Logs their own time and expenses",
   viewer: "Reads everything, changes nothing",

@@ -70,7 +70,7 @@ export function WorkLinks(): ReactNode {
       {can("task", "view") && (
         <LinkRow title="Tasks" href="/tasks" icon="check-square" accent="blue" />
       )}
-      {can("time", "approve") && (
+      {(can("time", "approve") || can("report", "view")) && (
         <LinkRow title="Team week" href="/team-week" icon="calendar" accent="teal" />
       )}
       {can("customer", "view") && (

@@ -63,7 +63,7 @@ export function OrganizationForm(): ReactNode {
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <RowGroup
         title="Money"
-        footer="The base currency is fixed once there is an expense. One above the receipt amount is flagged if it has no receipt."
+        footer="The base currency can't change once there are expenses. Expenses above the amount are flagged when they have no receipt."
       >
         <PickerField
           control={control}

@@ -60,7 +60,7 @@ export function ThemeForm(): ReactNode {
             </Text>
           </View>
           <Text variant="caption" color="onHeadlineSecondary">
-            A pale color is deepened, so that text stays easy to read.
+            Pale colors are deepened to stay readable.
           </Text>
         </HeadlineCard>
         <ColorField control={control} name="themeColor" label="Theme color" />

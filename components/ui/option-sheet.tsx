@@ -20,6 +20,8 @@ const SEARCHABLE_OPTION_COUNT = 9;
 type OptionSheetProps<Value extends string> = {
   title: string;
   options: readonly PickerOption<Value>[];
+  /** In a list too long for one screen, this option moves to the top. */
+  selectedValue?: Value | null;
   renderOption: (option: PickerOption<Value>) => ReactNode;
   /** Shown above the options while nothing is searched. */
   firstRow?: ReactNode;
@@ -30,6 +32,7 @@ type OptionSheetProps<Value extends string> = {
 
 export function OptionSheet<Value extends string>({
   options,
+  selectedValue,
   renderOption,
   firstRow,
   onCreate,
@@ -37,8 +40,13 @@ export function OptionSheet<Value extends string>({
 }: OptionSheetProps<Value>): ReactNode {
   const [searchText, setSearchText] = useState("");
   const name = searchText.trim();
-  const matches = searchItems(sortByUsage(options), ["label", "detail"], name);
-  const isSearchable = Boolean(onCreate) || options.length >= SEARCHABLE_OPTION_COUNT;
+  const isLong = options.length >= SEARCHABLE_OPTION_COUNT;
+  const isPinned = ({ value }: PickerOption<Value>): boolean => isLong && value === selectedValue;
+  const orderedOptions = sortByUsage(options).sort(
+    (first, second) => Number(isPinned(second)) - Number(isPinned(first)),
+  );
+  const matches = searchItems(orderedOptions, ["label", "detail"], name);
+  const isSearchable = Boolean(onCreate) || isLong;
   const isNewName = name !== "" && !options.some(({ label }) => isSameName(label, name));
 
   return (

@@ -46,6 +46,7 @@ export function Picker<Value extends string>({
   return (
     <OptionSheet
       {...sheetProps}
+      selectedValue={value}
       onCreate={onCreate && createOption}
       firstRow={
         clearLabel && (

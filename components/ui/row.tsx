@@ -98,6 +98,7 @@ export function Row({
 }: RowProps): ReactNode {
   const bodyStyle = [
     styles.body,
+    content.plain && Boolean(content.leading) && styles.menuBody,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailing) && styles.beforeControl,
   ];
@@ -143,13 +144,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  menuBody: { minHeight: 45, paddingVertical: spacing.sm },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: spacing.xs },
   leadingControl: { paddingLeft: 5 },
   trailing: { flexDirection: "row", alignItems: "center", paddingRight: 11 },
   text: { flex: 1, gap: 2 },
-  textBesideValue: { flexGrow: 1, maxWidth: "60%", gap: 2 },
-  value: { flexShrink: 1 },
+  textBesideValue: { maxWidth: "60%", gap: 2 },
+  value: { flex: 1 },
   figures: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
   chevron: { marginLeft: -2, marginRight: -2 },
 });

@@ -3,6 +3,7 @@ import { Modal, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAdapters } from "@/adapters/adapters-context";
 import { spacing, useTheme } from "@/theme";
 
 import { goBack } from "./navigation";
@@ -77,6 +78,7 @@ export function Sheet({
  */
 export function ModalSheet(props: SheetProps & { onClose: () => void }): ReactNode {
   const { colors } = useTheme();
+  const { SheetFrame } = useAdapters();
   return (
     <Modal
       aria-label={props.title}
@@ -87,9 +89,11 @@ export function ModalSheet(props: SheetProps & { onClose: () => void }): ReactNo
       onRequestClose={props.onClose}
     >
       <SafeAreaProvider style={{ backgroundColor: colors.page }}>
-        <SafeAreaView edges={["top"]} style={styles.fill}>
-          <Sheet {...props} />
-        </SafeAreaView>
+        <SheetFrame>
+          <SafeAreaView edges={["top"]} style={styles.fill}>
+            <Sheet {...props} />
+          </SafeAreaView>
+        </SheetFrame>
       </SafeAreaProvider>
     </Modal>
   );
