@@ -1,0 +1,30 @@
+import pytest
+
+from hourlay.users.permissions import ALL_GRANTS
+from tests.every_route.sample_data import SampleData
+
+
+@pytest.fixture
+def create_sample(create_branch, create_client, organization):
+    """Fills a new branch of `organization` with one record of every kind."""
+
+    def create(organization=organization):
+        branch = create_branch(organization=organization)
+        spare_branch = create_branch(organization=organization)
+        membership = {"organization": organization, "branches": [branch]}
+        sample = SampleData(
+            administrator=create_client("administrator", **membership),
+            actor=create_client(grants=ALL_GRANTS, **membership),
+            colleague=create_client("member", **membership),
+            branch=branch,
+        )
+        sample.ids["spare_branch"] = str(spare_branch.id)
+        sample.create_records()
+        return sample
+
+    return create
+
+
+@pytest.fixture
+def sample(create_sample):
+    return create_sample()

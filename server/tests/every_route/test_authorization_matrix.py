@@ -1,0 +1,189 @@
+"""Runs every route against each kind of caller who must not get through."""
+
+import pytest
+from sqlalchemy import select
+
+from hourlay.columns import Base
+from hourlay.users.models import Role
+from hourlay.users.permissions import ALL_GRANTS
+from tests.every_route.call import ADMINISTRATOR
+from tests.every_route.calls import CALLS, DATA_CALLS, TOKEN_CALLS, get_allowed_client
+from tests.every_route.sample_data import BRANCH_RECORDS, PERSONAL_RECORDS
+
+# Reads and refused writes may add to the log, so it is left out.
+DATA_TABLES = [
+    table
+    for name, table in Base.metadata.tables.items()
+    if "organization_id" in table.c and name != "access_events"
+]
+
+
+@pytest.fixture
+def read_all_rows(session, organization):
+    return lambda: [
+        set(map(repr, session.execute(select(table).filter_by(organization_id=organization.id))))
+        for table in DATA_TABLES
+    ]
+
+
+@pytest.fixture
+def find_breach(read_all_rows):
+    """Sends a call that must fail, and describes how it did not, or returns None."""
+
+    def find(call, client, ids, forbidden_ids):
+        rows_before = None if call.method == "GET" else read_all_rows()
+        response = call.send_as(client, ids)
+        sent_ids = {ids[placeholder] for placeholder in call.placeholders}
+        if rows_before and read_all_rows() != rows_before:
+            return "changed data"
+        if any(forbidden_id in response.text for forbidden_id in forbidden_ids - sent_ids):
+            return "returned a forbidden record"
+        is_refused = response.status_code in (403, 404, 409, 422)
+        must_refuse = not call.omits_forbidden and (
+            sent_ids & forbidden_ids or call.method != "GET"
+        )
+        return f"answered {response.status_code}" if must_refuse and not is_refused else None
+
+    return find
+
+
+@pytest.fixture
+def find_outsider_breaches(sample, find_breach):
+    """Sends every read, and every write that names one of `placeholders`, as `client`."""
+
+    def find(client, placeholders):
+        forbidden_ids = {sample.ids[placeholder] for placeholder in placeholders}
+        breaches = {
+            name: find_breach(call, client, sample.ids, forbidden_ids)
+            for name, call in DATA_CALLS.items()
+            if call.method == "GET" or call.placeholders & placeholders
+        }
+        return {name: breach for name, breach in breaches.items() if breach}
+
+    return find
+
+
+@pytest.fixture
+def find_foreign_id_breaches(sample, find_breach):
+    """Sends each call as its allowed caller, with one id at a time taken from `foreign_sample`."""
+
+    def find(calls, foreign_sample, placeholders):
+        forbidden_ids = {foreign_sample.ids[placeholder] for placeholder in placeholders}
+        breaches = {
+            f"{name} <{placeholder}>": find_breach(
+                call,
+                get_allowed_client(sample, call),
+                sample.ids | {placeholder: foreign_sample.ids[placeholder]},
+                forbidden_ids,
+            )
+            for name, call in calls.items()
+            for placeholder in call.placeholders & placeholders
+        }
+        return {name: breach for name, breach in breaches.items() if breach}
+
+    return find
+
+
+def collect_error_codes(calls, client, sample):
+    return {name: call.send_as(client, sample.ids).json()["code"] for name, call in calls.items()}
+
+
+def test_every_route_has_an_entry(app):
+    paths = app.openapi()["paths"].values()
+
+    assert set(CALLS) == {operation["operationId"] for path in paths for operation in path.values()}
+
+
+def test_every_read_succeeds_for_its_allowed_caller(sample):
+    statuses = {
+        name: call.send_as(get_allowed_client(sample, call), sample.ids).status_code
+        for name, call in DATA_CALLS.items()
+        if call.method == "GET"
+    }
+
+    assert statuses == dict.fromkeys(statuses, 200)
+
+
+@pytest.mark.parametrize(
+    "name", [name for name, call in DATA_CALLS.items() if call.method != "GET"]
+)
+def test_write_succeeds_for_its_allowed_caller(sample, name):
+    response = CALLS[name].send_as(get_allowed_client(sample, CALLS[name]), sample.ids)
+
+    assert response.is_success, response.text
+
+
+def test_no_token(sample, client):
+    codes = collect_error_codes(TOKEN_CALLS, client, sample)
+
+    assert codes == dict.fromkeys(TOKEN_CALLS, "invalid_token")
+
+
+@pytest.mark.parametrize("state", ["pending", "revoked"])
+def test_unauthorized_device(sample, sign_in, state):
+    codes = collect_error_codes(DATA_CALLS, sign_in(sample.administrator.user, state), sample)
+
+    assert codes == dict.fromkeys(DATA_CALLS, f"device_{state}")
+
+
+def test_deactivated_user(sample, create_client):
+    codes = collect_error_codes(TOKEN_CALLS, create_client("administrator", active=False), sample)
+
+    assert codes == dict.fromkeys(TOKEN_CALLS, "session_ended")
+
+
+def test_not_an_administrator(sample):
+    calls = {name: call for name, call in CALLS.items() if call.rule == ADMINISTRATOR}
+
+    assert collect_error_codes(calls, sample.actor, sample) == dict.fromkeys(
+        calls, "permission_denied"
+    )
+
+
+def test_missing_permission(sample, session, save, find_breach):
+    role = session.get_one(Role, sample.actor.user.role_id)
+    forbidden_ids = {sample.ids[placeholder] for placeholder in BRANCH_RECORDS}
+    breaches = {}
+    for name, call in CALLS.items():
+        if not call.permissions:
+            continue
+        role.grants = {
+            entity: [action for action in actions if (entity, action) not in call.permissions]
+            for entity, actions in ALL_GRANTS.items()
+        }
+        save(role)
+        breaches[name] = find_breach(call, sample.actor, sample.ids, forbidden_ids)
+
+    assert breaches == dict.fromkeys(breaches)
+
+
+def test_another_member(sample, create_client, find_outsider_breaches):
+    member_client = create_client("member", branches=[sample.branch])
+
+    assert find_outsider_breaches(member_client, PERSONAL_RECORDS) == {}
+
+
+def test_manager_of_another_branch(manager_client, find_outsider_breaches):
+    assert find_outsider_breaches(manager_client, BRANCH_RECORDS) == {}
+
+
+def test_administrator_of_another_organization(
+    sample, create_client, create_organization, find_outsider_breaches
+):
+    outsider_client = create_client("administrator", organization=create_organization())
+
+    assert find_outsider_breaches(outsider_client, set(sample.ids)) == {}
+
+
+def test_one_id_from_another_branch(create_sample, find_foreign_id_breaches):
+    calls = {name: call for name, call in DATA_CALLS.items() if call.rule != ADMINISTRATOR}
+
+    assert find_foreign_id_breaches(calls, create_sample(), BRANCH_RECORDS) == {}
+
+
+def test_one_id_from_another_organization(
+    sample, create_sample, create_organization, find_foreign_id_breaches
+):
+    foreign_sample = create_sample(create_organization())
+
+    assert find_foreign_id_breaches(DATA_CALLS, foreign_sample, set(sample.ids)) == {}
