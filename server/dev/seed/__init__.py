@@ -10,6 +10,7 @@ from dev.seed.favorites import seed_favorites
 from dev.seed.firm import create_firm
 from dev.seed.fx_rates import seed_fx_rates
 from dev.seed.projects import seed_projects
+from dev.seed.receipts import seed_receipts
 from dev.seed.reimbursements import seed_reimbursements
 from dev.seed.reports import seed_reports
 from dev.seed.tasks import seed_tasks
@@ -23,6 +24,7 @@ SEED_STEPS = [
     seed_tasks,
     seed_fx_rates,
     seed_expenses,
+    seed_receipts,
     seed_time_tracking,
     seed_budgets,
     seed_reimbursements,

@@ -55,7 +55,7 @@ def require_administrator(caller: Caller) -> None:
 
 def require_branch_access(caller: Caller, branch_id: UUID) -> None:
     if not caller.can_access_branch(branch_id):
-        raise ForbiddenError("branch_denied", f"The caller is not in branch {branch_id}.")
+        raise ForbiddenError("branch_denied", "The record is outside the caller's branches.")
 
 
 def require_unlocked_date(caller: Caller, date: dt.date) -> None:

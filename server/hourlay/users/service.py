@@ -57,7 +57,11 @@ def list_people(
         ]
         statement = statement.where(or_(IS_ADMINISTRATOR, *shares_branch))
     rows, next_cursor = fetch_page(session, statement, query, USER_ORDER)
-    return schemas.PersonPage(items=rows, next_cursor=next_cursor)
+    page = schemas.PersonPage(items=rows, next_cursor=next_cursor)
+    if branch_ids is not None:
+        for person in page.items:
+            person.branch_ids = [item for item in person.branch_ids if item in branch_ids]
+    return page
 
 
 def list_active_administrators(session: Session, organization_id: UUID) -> list[User]:
