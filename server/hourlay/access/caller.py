@@ -48,6 +48,12 @@ def require_permission(caller: Caller, entity: Entity, action: Action) -> None:
         raise ForbiddenError("permission_denied", f"The caller lacks {action} on {entity}.")
 
 
+def require_submit_permission(caller: Caller, entity: Entity) -> None:
+    """Guards submit and withdraw. `add` suffices, or its drafts could never be submitted."""
+    if not caller.has_permission(entity, Action.ADD):
+        require_permission(caller, entity, Action.UPDATE)
+
+
 def require_administrator(caller: Caller) -> None:
     if not caller.is_administrator:
         raise ForbiddenError("permission_denied", "The caller is not an Administrator.")

@@ -63,14 +63,18 @@ ENTRY_CALLS = {
     "create_expense": Call("expense.add", "POST /expenses", EXPENSE),
     "update_expense": Call("expense.update", "PUT /expenses/<draft_expense>", MILEAGE),
     "delete_expense": Call("expense.delete", "DELETE /expenses/<draft_expense>"),
-    "submit_expense": Call("expense.update", "POST /expenses/<draft_expense>/submit"),
+    "submit_expense": Call(
+        "expense.add or expense.update", "POST /expenses/<draft_expense>/submit"
+    ),
     "submit_expenses": Call(
-        "expense.update",
+        "expense.add or expense.update",
         "POST /expenses/submit",
         {"ids": ["<draft_expense>"]},
         omits_forbidden=True,
     ),
-    "withdraw_expense": Call("expense.update", "POST /expenses/<own_expense>/withdraw"),
+    "withdraw_expense": Call(
+        "expense.add or expense.update", "POST /expenses/<own_expense>/withdraw"
+    ),
     "approve_expense": Call(
         "expense.approve", "POST /expenses/<submitted_expense>/approve", APPROVAL
     ),
@@ -98,14 +102,18 @@ ENTRY_CALLS = {
     "list_timesheets": Call(VIEW_TIME, "GET /timesheets"),
     "get_timesheet": Call(VIEW_TIME, "GET /timesheets/<submitted_timesheet>"),
     "submit_timesheet": Call(
-        "time.update", "POST /timesheets/submit", {"weekStart": "2026-03-02", "userId": "<actor>"}
+        "time.add or time.update",
+        "POST /timesheets/submit",
+        {"weekStart": "2026-03-02", "userId": "<actor>"},
     ),
     "discard_week_drafts": Call(
         "time.delete",
         "POST /timesheets/discard-drafts",
         {"weekStart": "2026-03-02", "userId": "<actor>"},
     ),
-    "withdraw_timesheet": Call("time.update", "POST /timesheets/<own_timesheet>/withdraw"),
+    "withdraw_timesheet": Call(
+        "time.add or time.update", "POST /timesheets/<own_timesheet>/withdraw"
+    ),
     "approve_timesheet": Call(
         "time.approve", "POST /timesheets/<submitted_timesheet>/approve", APPROVAL
     ),
@@ -113,7 +121,7 @@ ENTRY_CALLS = {
     "reopen_timesheet": Call(
         ADMINISTRATOR, "POST /timesheets/<approved_timesheet>/reopen", REOPENING
     ),
-    "get_team_week": Call("time.approve", "GET /team-weeks/2026-03-09"),
+    "get_team_week": Call("time.approve or report.view", "GET /team-weeks/2026-03-09"),
     "send_week_reminders": Call(
         "time.approve", "POST /team-weeks/2026-03-02/remind", {"userIds": ["<colleague>"]}
     ),
