@@ -56,7 +56,7 @@ test("acceptance 5: 120 km at 0.50, logged in two taps from Home, is 60.00", asy
   await organization.createProject();
   await signIn(page, member);
 
-  await getButton(page, /^(Add |Log )?mileage$/i).click();
+  await getButton(page, "Add mileage").click();
   await expect(page.getByRole("textbox", { name: "Distance" })).toBeFocused();
   await page.keyboard.type("120");
   await getButton(page, "Save").click();
@@ -95,7 +95,7 @@ test("two taps from Home log an expense that is prefilled from the last one", as
   await createExpense(member, { projectId, typeId });
   await signIn(page, member);
 
-  await getButton(page, /^(Add |Log )?expense$/i).click();
+  await getButton(page, "Add expense").click();
   await expect(page.getByRole("textbox", { name: "Amount" })).toBeFocused();
   await page.keyboard.type("12.5");
   await getButton(page, "Save").dblclick();
