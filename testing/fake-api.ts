@@ -1,6 +1,8 @@
-import { AxiosError, type AxiosAdapter } from "axios";
+import type { AxiosAdapter } from "axios";
 
 import { ApiError } from "@/api/errors";
+
+import { createHttpAdapter } from "./fake-http";
 
 interface FakeRequest {
   /** The method and the path, such as "GET /me". */
@@ -27,7 +29,7 @@ export function createRefusal(status: number, code: string, field?: string): Api
 export function createFakeApi(handlers: Record<string, RouteHandler>): FakeApi {
   const requests: FakeRequest[] = [];
 
-  const httpAdapter: AxiosAdapter = async (config) => {
+  const httpAdapter = createHttpAdapter(async (config) => {
     const request: FakeRequest = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
       params: config.params ?? {},
@@ -35,18 +37,16 @@ export function createFakeApi(handlers: Record<string, RouteHandler>): FakeApi {
       accessToken: config.headers.Authorization?.toString().replace("Bearer ", ""),
     };
     requests.push(request);
-    const response = { config, headers: {}, statusText: "" };
     try {
       const handler = handlers[request.route];
       if (!handler) throw createRefusal(404, "not_found");
-      return { ...response, status: 200, data: await handler(request) };
+      return { status: 200, data: await handler(request) };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { status, code, message, fields } = error;
-      const refusal = { ...response, status: status ?? 500, data: { code, message, fields } };
-      throw new AxiosError(message, AxiosError.ERR_BAD_REQUEST, config, null, refusal);
+      return { status: status ?? 500, data: { code, message, fields } };
     }
-  };
+  });
 
   return { handlers, requests, httpAdapter };
 }

@@ -1,0 +1,36 @@
+import { expect, expectHome, openTab, signIn, test } from "./support";
+import { pressButton } from "./support/controls";
+
+test("a screen opened from a tab stays in that tab", async ({ organization, page }) => {
+  await signIn(page, organization.administrator);
+  await openTab(page, "More");
+
+  await page.getByRole("button", { name: /Ada Lindqvist/ }).click();
+
+  await expect(page.getByRole("heading", { name: "Profile" })).toBeVisible();
+  await expect(page.getByRole("tab", { name: "More", selected: true })).toBeVisible();
+});
+
+test("a link opens its screen above Home", async ({ organization, page }) => {
+  await signIn(page, organization.administrator, "/profile");
+
+  await pressButton(page, "Back");
+
+  await expect(page.getByRole("heading", { name: "Hi, Ada" })).toBeVisible();
+});
+
+test("a tab that the role may not view is absent", async ({ organization, page }) => {
+  const member = await organization.createMember([{ entity: "expense", actions: ["view"] }]);
+
+  await signIn(page, member);
+
+  await expect(page.getByRole("tab")).toHaveText([/Home/, /Expenses/, /More/]);
+});
+
+test("an unknown link offers the way to Home", async ({ organization, page }) => {
+  await signIn(page, organization.administrator, "/no-such-screen");
+
+  await pressButton(page, "Go to Home");
+
+  await expectHome(page);
+});

@@ -1,0 +1,106 @@
+import {
+  answerDialog,
+  captureScreen,
+  createOrganization,
+  expect,
+  getDemoAccount,
+  setOffline,
+  signIn,
+  test,
+} from "../support";
+import {
+  revokePendingDevice,
+  signInAndEnableLock,
+  signInOnNewDevice,
+  submitSignUp,
+} from "../support/auth-steps";
+import { pressButton } from "../support/controls";
+import { submitSignIn } from "../support/phone";
+
+test("create an organization", async ({ page }) => {
+  await page.goto("/");
+  await captureScreen(page, "accounts/create-organization");
+  await pressButton(page, "Create organization");
+  await captureScreen(page, "accounts/create-organization-invalid");
+  await submitSignUp(page);
+  await expect(page.getByText("Save your recovery code")).toBeVisible();
+  await captureScreen(page, "accounts/recovery-code");
+});
+
+test("sign-up closed and offline", async ({ page }) => {
+  await setOffline(page, true);
+  await page.goto("/");
+  await expect(page.getByText("can't reach its server")).toBeVisible();
+  await captureScreen(page, "accounts/create-organization-offline");
+
+  await page.route("**/auth/sign-up-status", (route) =>
+    route.fulfill({ json: { isOpen: false, hasOrganization: true } }),
+  );
+  await setOffline(page, false);
+  await expect(page.getByText("already set up here")).toBeVisible();
+  await captureScreen(page, "accounts/sign-up-closed");
+});
+
+test("sign in and unlock", async ({ page }) => {
+  const account = await getDemoAccount("Maya");
+  await signInAndEnableLock(page, account);
+  await page.reload();
+  await answerDialog(page, "Other face");
+  await captureScreen(page, "accounts/locked");
+
+  await pressButton(page, "Sign out");
+  await submitSignIn(page, account.email, "wrong password");
+  await expect(page.getByText("don't match")).toBeVisible();
+  await captureScreen(page, "accounts/sign-in");
+});
+
+test("join and reset the password", async ({ page }) => {
+  await page.goto("/join?code=7KQ2-M9XD-4HTW");
+  await captureScreen(page, "accounts/join");
+  await page.goto("/forgot-password");
+  await page.getByRole("textbox", { name: "Email" }).fill("nobody@example.com");
+  await captureScreen(page, "accounts/forgot-password");
+  await pressButton(page, "Send code");
+  await expect(page.getByText("Check your email")).toBeVisible();
+  await captureScreen(page, "accounts/reset-password");
+});
+
+test("device pending", async ({ organization, page }) => {
+  await signInOnNewDevice(page, await organization.createMember());
+  await captureScreen(page, "accounts/device-pending");
+  await pressButton(page, "Use a recovery code");
+  await captureScreen(page, "accounts/device-recovery");
+  await pressButton(page, "Cancel");
+
+  await setOffline(page, true);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen(page, "accounts/device-pending-offline");
+  await setOffline(page, false);
+
+  await revokePendingDevice(organization.administrator);
+  await expect(page.getByText("Revoked")).toBeVisible();
+  await captureScreen(page, "accounts/device-revoked");
+});
+
+test("profile", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Maya"));
+  for (const name of ["profile", "name-form", "password-form", "recovery-code", "not-found"]) {
+    await page.goto(`/${name}`);
+    await captureScreen(page, `profile/${name}`);
+  }
+});
+
+test("long names and a photo", async ({ page }) => {
+  const { administrator } = await createOrganization({
+    name: "Wolfeschlegelstein & Featherstonehaugh Architectural Partners",
+    displayName: "Maximiliana Featherstonehaugh-Cholmondeley",
+  });
+  await signIn(page, administrator, "/profile");
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Add a photo");
+  await (await fileChooser).setFiles("assets/icon.png");
+  await expect(page.getByText("Photo saved")).toBeVisible();
+  await captureScreen(page, "profile/long-names");
+  await pressButton(page, "Sign out");
+  await captureScreen(page, "accounts/sign-in-long-name");
+});
