@@ -23,7 +23,6 @@ const CAUSES: Record<string, string> = {
   decimal_whole_digits: "This number is too large.",
   decimal_max_places: "This number has too many decimals.",
   string_too_long: "This text is too long.",
-  string_unicode: "This text has a character that can't be stored.",
   unknown_currency: "This isn't one of your currencies.",
   currency_mismatch: "The symbol doesn't match the currency.",
   mileage_currency: "Mileage is always in your base currency.",

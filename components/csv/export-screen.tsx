@@ -58,7 +58,7 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
   return (
     <Screen
       title={`Export ${plural}`}
-      subtitle={isAllTime ? undefined : formatDateRange(range.startDate, range.endDate)}
+      subtitle={isAllTime ? `All ${hasDates ? "dates" : plural}` : formatDateRange(range.startDate, range.endDate)}
       backLabel="Back"
       footer={
         <Button
@@ -104,8 +104,8 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
         footer="Each row has an ID. Keep it when you edit the file, and an import updates that record."
       >
         <Row
-          title={`${baseName}.csv`}
-          subtitle={exportHint}
+          title={exportHint}
+          subtitle={`${baseName}.csv`}
           leading={<IconTile icon={icon} accent={accent} />}
         />
       </RowGroup>

@@ -12,9 +12,9 @@ import { FileImportScreen } from "./file-import-screen";
 import { ProgressCard } from "./progress-card";
 
 const SOURCES: Partial<Record<CsvEntity, string>> = {
-  expense: "Exports from Harvest and Expensify work as they are.",
-  time: "Exports from Harvest, Clockify and Toggl work as they are.",
-  fxRate: "The European Central Bank's rate file works as it is.",
+  expense: "Works with Harvest and Expensify exports.",
+  time: "Works with Harvest, Clockify and Toggl exports.",
+  fxRate: "Works with the European Central Bank's rate file.",
 };
 
 function describeReadError(error: Error): string {
@@ -59,7 +59,7 @@ export function ImportScreen({ entity }: { entity: CsvEntity }): ReactNode {
       <EmptyState
         icon="upload"
         title="Choose a CSV file"
-        message={`It needs a header row, and on each line ${importHint.toLowerCase()}.`}
+        message={`Start with a header row. Each line needs ${importHint.toLowerCase()}.`}
         action={{ label: "Choose file", onPress: chooseFile, disabled: pickMutation.isPending }}
       />
       <RowGroup footer={SOURCES[entity]}>

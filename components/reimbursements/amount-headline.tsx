@@ -5,9 +5,12 @@ import { HeadlineCard, Stack, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatCount, formatMoney } from "@/libs/number-format";
 
+export function formatExpenseCount(people: PersonAmount[]): string {
+  return formatCount(people.reduce((count, person) => count + person.expenseCount, 0), "expense");
+}
+
 export function describePeople(people: PersonAmount[]): string {
-  const expenseCount = people.reduce((count, person) => count + person.expenseCount, 0);
-  const expenses = formatCount(expenseCount, "expense");
+  const expenses = formatExpenseCount(people);
   return people.length > 1
     ? `${formatCount(people.length, "person", "people")} · ${expenses}`
     : expenses;

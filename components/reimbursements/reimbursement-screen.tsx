@@ -11,8 +11,8 @@ import { formatCount } from "@/libs/number-format";
 import { AmountHeadline, describePeople } from "./amount-headline";
 import { PersonAmountRow } from "./person-amount-row";
 
-function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
-  const { id: reimbursementId, amount, people, paidOn, reference, recordedByName } = reimbursement;
+function ExportButton({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
+  const { id: reimbursementId, paidOn } = reimbursement;
   const { showSuccess, showError } = useOutcome();
   const exportMutation = useExportCsv();
 
@@ -25,6 +25,11 @@ function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement 
       },
     );
 
+  return <Button icon="share" label="Export CSV" loading={exportMutation.isPending} onPress={exportExpenses} />;
+}
+
+function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
+  const { id: reimbursementId, amount, people, paidOn, reference, recordedByName } = reimbursement;
   return (
     <>
       <AmountHeadline label="Paid" amount={amount} detail={describePeople(people)} />
@@ -51,13 +56,6 @@ function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement 
           />
         ))}
       </RowGroup>
-      <Button
-        variant="tinted"
-        icon="share"
-        label="Export CSV"
-        loading={exportMutation.isPending}
-        onPress={exportExpenses}
-      />
     </>
   );
 }
@@ -65,7 +63,7 @@ function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement 
 export function ReimbursementScreen({ id }: { id: string }): ReactNode {
   const query = useReimbursementQuery(id);
   return (
-    <Screen title="Payment" backLabel="Back" onRefresh={query.refetch}>
+    <Screen title="Payment" backLabel="Back" onRefresh={query.refetch} footer={query.data && <ExportButton reimbursement={query.data} />}>
       <QueryBoundary query={query}>
         {(reimbursement) => <ReimbursementDetails reimbursement={reimbursement} />}
       </QueryBoundary>

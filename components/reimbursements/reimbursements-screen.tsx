@@ -15,7 +15,7 @@ import { useOwedSummaryQuery, useReimbursementsQuery } from "@/hooks/use-reimbur
 import { formatDate } from "@/libs/date-format";
 import { formatMoney } from "@/libs/number-format";
 
-import { describePeople } from "./amount-headline";
+import { formatExpenseCount } from "./amount-headline";
 import { OwedSection } from "./owed-section";
 
 function ReimbursementRow({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
@@ -23,7 +23,7 @@ function ReimbursementRow({ reimbursement }: { reimbursement: Reimbursement }): 
   return (
     <Row
       title={reimbursement.reference}
-      subtitle={`${formatDate(reimbursement.paidOn)} · ${describePeople(reimbursement.people)}`}
+      subtitle={`${formatDate(reimbursement.paidOn)} · ${formatExpenseCount(reimbursement.people)}`}
       leading={<IconTile icon="check" accent="teal" />}
       figure={formatMoney(reimbursement.amount, baseCurrency)}
       onPress={() => router.push(`/reimbursements/${reimbursement.id}`)}

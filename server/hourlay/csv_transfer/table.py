@@ -23,11 +23,10 @@ BRACKETED_TEXT = re.compile(r"[(\[]([^(\[\])]*)[)\]]")
 # A number, a date, a time or an email address: no header holds one.
 DATA_CELL = re.compile(r"[^\w]*\d[\d\W]*|[^\s@]+@[^\s@]+")
 TOTALS_LABEL = re.compile(
-    r"\s*(grand |sub-? ?)?(totals?|sum|summe|gesamt)( (hours|time|amount|expenses))?\s*:?\s*",
-    re.IGNORECASE,
+    r"(grand |sub-? ?)?(totals?|sum|summe|gesamt)( (hours|time|amount|expenses))? ?:?", re.IGNORECASE
 )
-# A sum with an optional unit, or a currency code alone. A date does not match.
-TOTALS_VALUE = re.compile(r"\s*(\D{0,4}\d[\d\s.,:'’]*\D{0,7}|[A-Z]{3})?\s*")
+# A sum with an optional unit, a currency code alone, or nothing. An ISO date does not match.
+TOTALS_VALUE = re.compile(r"\D{0,4}\d[\d\s.,:'’]{0,30}\D{0,7}|[A-Z]{3}|")
 
 
 class Line(NamedTuple):
@@ -164,7 +163,7 @@ def resolve_chosen_fields(
 
 def is_totals_line(line: Line) -> bool:
     """Whether a line has a label such as "Total" and otherwise only sums."""
-    other_cells = [cell for cell in line.cells if not TOTALS_LABEL.fullmatch(cell)]
+    other_cells = [cell for cell in map(str.strip, line.cells) if not TOTALS_LABEL.fullmatch(cell)]
     return (
         len(other_cells) < len(line.cells)
         and all(TOTALS_VALUE.fullmatch(cell) for cell in other_cells)

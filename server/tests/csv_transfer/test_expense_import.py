@@ -62,7 +62,7 @@ def test_preview_shows_what_was_understood(run_import):
         ({"Tax": "60"}, "taxAmount", "tax_exceeds_amount"),
         ({"Billable": "maybe"}, "billable", "invalid_boolean"),
         ({"Note": "x" * 2001}, "note", "string_too_long"),
-        ({"Distance": "120"}, "amount", "mileage_amount_mismatch"),
+        ({"Distance": "120", "Mileage rate": "0.50"}, "amount", "mileage_amount_mismatch"),
     ],
 )
 def test_invalid_cell_is_reported(cells, expected_field, expected_code, list_import_errors):
@@ -91,6 +91,12 @@ def test_distance_imports_as_mileage(run_import, export_columns):
     assert export_columns("expense", "Type", "Amount", "Distance unit") == [
         ("Mileage", "60.00", "km")
     ]
+
+
+def test_trip_with_an_amount_keeps_the_rate_that_it_implies(run_import, export_columns):
+    run_import("expense", build_file(Distance="120", Amount="36.00"))
+
+    assert export_columns("expense", "Amount", "Mileage rate") == [("36.00", "0.30")]
 
 
 def test_miles_header_sets_the_unit(run_import, export_columns):

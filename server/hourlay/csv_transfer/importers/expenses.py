@@ -20,7 +20,7 @@ from hourlay.csv_transfer.plan import ImportPlan, PlannedRecord
 from hourlay.csv_transfer.references import References
 from hourlay.csv_transfer.rows import Row, RowError
 from hourlay.csv_transfer.stored_records import select_changed_rows
-from hourlay.expenses.amounts import build_conversion, compute_amount_columns
+from hourlay.expenses.amounts import MILEAGE_RATE_STEP, build_conversion, compute_amount_columns
 from hourlay.expenses.models import Expense
 from hourlay.expenses.schemas import ExpenseAmountInput
 from hourlay.fx_rates.resolver import RateTable, load_rate_table
@@ -137,7 +137,12 @@ def build_amount_columns(
     }
     states_amount = values.get(amount_key) and (not row.stored or amount_key in row.changed_keys)
     if is_mileage and states_amount and columns["amount"] != values[amount_key]:
-        raise RowError(amount_key, "mileage_amount_mismatch")
+        # Another tool's trip has that tool's rate, which follows from its amount and distance.
+        implied_rate = (values[amount_key] / values["distance"]).quantize(MILEAGE_RATE_STEP)
+        amount_input.rate = amount_input.rate or implied_rate
+        columns |= compute_amount_columns(amount_input, plan.organization, rate_table)
+        if columns["amount"] != values[amount_key]:
+            raise RowError(amount_key, "mileage_amount_mismatch")
 
     if plan.options.as_history and not row.stored:
         # History keeps the rate at which it was approved, and cannot be given one later.
