@@ -26,8 +26,13 @@ function getHeading(page: Page, name: string) {
 
 test.beforeEach(({ organization }) => organization.createProject());
 
-test("acceptance check 10: nine of ten expenses are imported, and row 4 is reported", async ({ page, organization }) => {
-  const lines = Array.from({ length: 10 }, (_, index) => buildExpenseLine(index + 1, index === 3 ? "XQZ" : "USD"));
+test("acceptance check 10: nine of ten expenses are imported, and row 4 is reported", async ({
+  page,
+  organization,
+}) => {
+  const lines = Array.from({ length: 10 }, (_, index) =>
+    buildExpenseLine(index + 1, index === 3 ? "XQZ" : "USD"),
+  );
   await signIn(page, organization.administrator);
   await openTab(page, "More");
   await page.getByRole("button", { name: "Import and export" }).click();
@@ -38,10 +43,15 @@ test("acceptance check 10: nine of ten expenses are imported, and row 4 is repor
 
   await expect(getHeading(page, "Imported 9 expenses")).toBeVisible();
   await expect(page.getByText("Row 4 · Currency")).toBeVisible();
-  expect((await organization.administrator.api.get<ExpensePage>("/expenses")).items).toHaveLength(9);
+  expect((await organization.administrator.api.get<ExpensePage>("/expenses")).items).toHaveLength(
+    9,
+  );
 });
 
-test("an export keeps a formula as text and imports back unchanged", async ({ page, organization }) => {
+test("an export keeps a formula as text and imports back unchanged", async ({
+  page,
+  organization,
+}) => {
   const rows = [EXPENSE_HEADER, buildExpenseLine(50, "USD", "=1+1")].map((line) => line.split(","));
   await organization.administrator.api.post("/csv/import", { entity: "expense", rows });
   await signIn(page, organization.administrator, "/export?entity=expense");
@@ -73,7 +83,9 @@ test("a retry after a lost response doubles nothing", async ({ page, organizatio
   await importButton.click();
 
   await expect(getHeading(page, "Already imported")).toBeVisible();
-  expect((await organization.administrator.api.get<ExpensePage>("/expenses")).items).toHaveLength(1);
+  expect((await organization.administrator.api.get<ExpensePage>("/expenses")).items).toHaveLength(
+    1,
+  );
 });
 
 test("50,000 rows import while the app keeps responding", async ({ page, organization }) => {
@@ -88,7 +100,9 @@ test("50,000 rows import while the app keeps responding", async ({ page, organiz
   });
 
   await chooseCsvFile(page, buildTimeFile(50_000));
-  await page.getByRole("button", { name: "Import 50,000 time entries" }).click({ timeout: 120_000 });
+  await page
+    .getByRole("button", { name: "Import 50,000 time entries" })
+    .click({ timeout: 120_000 });
 
   await expect(getHeading(page, "Imported 50,000 time entries")).toBeVisible({ timeout: 120_000 });
   console.log("LONGEST", await longestTask.evaluate(({ duration }) => duration));

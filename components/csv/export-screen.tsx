@@ -58,7 +58,11 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
   return (
     <Screen
       title={`Export ${plural}`}
-      subtitle={isAllTime ? `All ${hasDates ? "dates" : plural}` : formatDateRange(range.startDate, range.endDate)}
+      subtitle={
+        isAllTime
+          ? `All ${hasDates ? "dates" : plural}`
+          : formatDateRange(range.startDate, range.endDate)
+      }
       backLabel="Back"
       footer={
         <Button

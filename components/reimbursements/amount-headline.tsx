@@ -6,7 +6,10 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatCount, formatMoney } from "@/libs/number-format";
 
 export function formatExpenseCount(people: PersonAmount[]): string {
-  return formatCount(people.reduce((count, person) => count + person.expenseCount, 0), "expense");
+  return formatCount(
+    people.reduce((count, person) => count + person.expenseCount, 0),
+    "expense",
+  );
 }
 
 export function describePeople(people: PersonAmount[]): string {

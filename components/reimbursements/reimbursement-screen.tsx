@@ -25,7 +25,14 @@ function ExportButton({ reimbursement }: { reimbursement: Reimbursement }): Reac
       },
     );
 
-  return <Button icon="share" label="Export CSV" loading={exportMutation.isPending} onPress={exportExpenses} />;
+  return (
+    <Button
+      icon="share"
+      label="Export CSV"
+      loading={exportMutation.isPending}
+      onPress={exportExpenses}
+    />
+  );
 }
 
 function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
@@ -63,7 +70,12 @@ function ReimbursementDetails({ reimbursement }: { reimbursement: Reimbursement 
 export function ReimbursementScreen({ id }: { id: string }): ReactNode {
   const query = useReimbursementQuery(id);
   return (
-    <Screen title="Payment" backLabel="Back" onRefresh={query.refetch} footer={query.data && <ExportButton reimbursement={query.data} />}>
+    <Screen
+      title="Payment"
+      backLabel="Back"
+      onRefresh={query.refetch}
+      footer={query.data && <ExportButton reimbursement={query.data} />}
+    >
       <QueryBoundary query={query}>
         {(reimbursement) => <ReimbursementDetails reimbursement={reimbursement} />}
       </QueryBoundary>

@@ -1,4 +1,12 @@
-import { answerDialog, captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
+import {
+  answerDialog,
+  captureScreen,
+  captureStates,
+  expect,
+  getDemoAccount,
+  signIn,
+  test,
+} from "../support";
 
 test("reimbursements of the team", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/reimbursements");
@@ -7,13 +15,19 @@ test("reimbursements of the team", async ({ page }) => {
   await page.getByRole("button", { name: "Mark as paid" }).click();
   await captureScreen(page, "reimbursements/mark-as-paid");
   await page.getByRole("button", { name: "Cancel" }).click();
-  await page.getByRole("button", { name: /payroll/ }).first().click();
+  await page
+    .getByRole("button", { name: /payroll/ })
+    .first()
+    .click();
   await captureScreen(page, "reimbursements/payment");
   await captureStates(page, "reimbursements/payment", {
     screenPath: new URL(page.url()).pathname,
     apiPath: "/reimbursements",
   });
-  await captureStates(page, "reimbursements/team", { screenPath: "/reimbursements", apiPath: "/reimbursements" });
+  await captureStates(page, "reimbursements/team", {
+    screenPath: "/reimbursements",
+    apiPath: "/reimbursements",
+  });
 });
 
 test("a member's own reimbursements", async ({ page }) => {
@@ -31,7 +45,10 @@ test("no reimbursements yet", async ({ page, organization }) => {
 test("the lock date with open items", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/settings/lock-date");
   await captureScreen(page, "month-close/open-items");
-  await captureStates(page, "month-close/open-items", { screenPath: "/settings/lock-date", apiPath: "/month-close" });
+  await captureStates(page, "month-close/open-items", {
+    screenPath: "/settings/lock-date",
+    apiPath: "/month-close",
+  });
 });
 
 test("a locked period", async ({ page, organization }) => {

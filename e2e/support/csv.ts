@@ -2,9 +2,15 @@ import type { Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 import Papa from "papaparse";
 
-export async function chooseCsvFile(page: Page, content: string | Buffer, name = "march.csv"): Promise<void> {
+export async function chooseCsvFile(
+  page: Page,
+  content: string | Buffer,
+  name = "march.csv",
+): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: /^(Choose|Change|Import another).* file$|^Import another file$/ }).click();
+  await page
+    .getByRole("button", { name: /^(Choose|Change|Import another).* file$|^Import another file$/ })
+    .click();
   await (await fileChooser).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
 }
 

@@ -1,6 +1,7 @@
 """The fields of each entity's files, in the order of an export's columns."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from enum import Enum, auto
 from typing import Annotated, Any
 from uuid import UUID
@@ -63,6 +64,7 @@ NAME_RULE = TypeAdapter(Name)
 AMOUNT_RULE = TypeAdapter(Amount)
 NON_NEGATIVE_AMOUNT_RULE = TypeAdapter(NonNegativeAmount)
 DATE_RULE = TypeAdapter(CalendarDate)
+MILEAGE_RATE_RULE: TypeAdapter[Decimal] = TypeAdapter(MileageRate)
 RATE_RULE = TypeAdapter(ExchangeRate)
 ATTRIBUTE_TEXT_RULE = TypeAdapter(Annotated[str, StringConstraints(max_length=MAX_VALUE_LENGTH)])
 
@@ -104,7 +106,7 @@ EXPENSE_FIELDS = (
     Field("baseAmount", "Base amount", CellType.NUMBER, use=Use.EXPORT),
     Field("distance", "Distance", CellType.QUANTITY, TypeAdapter(Distance)),
     Field("distanceUnit", "Distance unit"),
-    Field("rate", "Mileage rate", CellType.QUANTITY, TypeAdapter(MileageRate)),
+    Field("rate", "Mileage rate", CellType.QUANTITY, MILEAGE_RATE_RULE),
     BILLABLE,
     NOTE,
     *STATE_FIELDS,

@@ -23,7 +23,8 @@ BRACKETED_TEXT = re.compile(r"[(\[]([^(\[\])]*)[)\]]")
 # A number, a date, a time or an email address: no header holds one.
 DATA_CELL = re.compile(r"[^\w]*\d[\d\W]*|[^\s@]+@[^\s@]+")
 TOTALS_LABEL = re.compile(
-    r"(grand |sub-? ?)?(totals?|sum|summe|gesamt)( (hours|time|amount|expenses))? ?:?", re.IGNORECASE
+    r"(grand |sub-? ?)?(totals?|sum|summe|gesamt)( (hours|time|amount|expenses))? ?:?",
+    re.IGNORECASE,
 )
 # A sum with an optional unit, a currency code alone, or nothing. An ISO date does not match.
 TOTALS_VALUE = re.compile(r"\D{0,4}\d[\d\s.,:'’]{0,30}\D{0,7}|[A-Z]{3}|")

@@ -1,11 +1,8 @@
 import pytest
 
+from tests.csv_transfer.files import build_expense_file
+
 pytestmark = pytest.mark.usefixtures("project")
-
-
-def build_file(**cells):
-    row = {"Date": "2026-03-10", "Project": "Harbor", "Type": "Meals", "Amount": "50.00"} | cells
-    return [list(row), list(row.values())]
 
 
 def test_only_valid_rows_are_imported(run_import):
@@ -23,14 +20,16 @@ def test_only_valid_rows_are_imported(run_import):
 
 
 def test_dry_run_stores_nothing(run_import, export_columns):
-    result = run_import("expense", build_file(), dry_run=True)
+    result = run_import("expense", build_expense_file(), dry_run=True)
 
     assert result["createdCount"] == 1
     assert export_columns("expense", "ID") == []
 
 
 def test_preview_shows_what_was_understood(run_import):
-    result = run_import("expense", build_file(Amount="€1.234,5", Merchant="Nord"), dry_run=True)
+    result = run_import(
+        "expense", build_expense_file(Amount="€1.234,5", Merchant="Nord"), dry_run=True
+    )
 
     assert result["previewRows"] == [
         {
@@ -66,7 +65,7 @@ def test_preview_shows_what_was_understood(run_import):
     ],
 )
 def test_invalid_cell_is_reported(cells, expected_field, expected_code, list_import_errors):
-    assert list_import_errors("expense", build_file(**cells)) == [
+    assert list_import_errors("expense", build_expense_file(**cells)) == [
         (1, expected_field, expected_code)
     ]
 
@@ -74,7 +73,7 @@ def test_invalid_cell_is_reported(cells, expected_field, expected_code, list_imp
 def test_foreign_amount_is_converted_at_the_stored_rate(create_fx_rate, run_import, export_columns):
     create_fx_rate(rate="1.10")
 
-    run_import("expense", build_file(Amount="€50"))
+    run_import("expense", build_expense_file(Amount="€50"))
 
     assert export_columns("expense", "Currency", "Base amount") == [("EUR", "55.00")]
 
@@ -94,7 +93,7 @@ def test_distance_imports_as_mileage(run_import, export_columns):
 
 
 def test_trip_with_an_amount_keeps_the_rate_that_it_implies(run_import, export_columns):
-    run_import("expense", build_file(Distance="120", Amount="36.00"))
+    run_import("expense", build_expense_file(Distance="120", Amount="36.00"))
 
     assert export_columns("expense", "Amount", "Mileage rate") == [("36.00", "0.30")]
 
@@ -106,7 +105,9 @@ def test_miles_header_sets_the_unit(run_import, export_columns):
 
 
 def test_chosen_type_fills_an_empty_cell(get_lookup, run_import, export_columns):
-    run_import("expense", build_file(Type=""), typeId=str(get_lookup("expenseType", "Other").id))
+    run_import(
+        "expense", build_expense_file(Type=""), typeId=str(get_lookup("expenseType", "Other").id)
+    )
 
     assert export_columns("expense", "Type") == [("Other",)]
 
@@ -116,11 +117,11 @@ def test_deactivated_type_is_reported(save, get_lookup, list_import_errors):
     meals.active = False
     save(meals)
 
-    assert list_import_errors("expense", build_file()) == [(1, "type", "lookup_inactive")]
+    assert list_import_errors("expense", build_expense_file()) == [(1, "type", "lookup_inactive")]
 
 
 def test_member_adds_a_merchant_by_naming_it(run_import, export_columns):
-    run_import("expense", build_file(Merchant="Café Müller"))
+    run_import("expense", build_expense_file(Merchant="Café Müller"))
 
     assert export_columns("expense", "Merchant") == [("Café Müller",)]
 
@@ -128,7 +129,7 @@ def test_member_adds_a_merchant_by_naming_it(run_import, export_columns):
 def test_custom_attribute_is_imported(define_attribute, run_import, export_columns):
     define_attribute("expense", "Phase", "choice", ["Design", "Build"])
 
-    run_import("expense", build_file(Phase="build"))
+    run_import("expense", build_expense_file(Phase="build"))
 
     assert export_columns("expense", "Phase") == [("Build",)]
 
@@ -136,7 +137,7 @@ def test_custom_attribute_is_imported(define_attribute, run_import, export_colum
 def test_unknown_attribute_choice_is_reported(define_attribute, list_import_errors):
     phase = define_attribute("expense", "Phase", "choice", ["Design"])
 
-    errors = list_import_errors("expense", build_file(Phase="Demolish"))
+    errors = list_import_errors("expense", build_expense_file(Phase="Demolish"))
 
     assert errors == [(1, f"attributes.{phase.id}", "invalid_choice")]
 
@@ -160,6 +161,24 @@ def test_update_keeps_the_fields_without_a_column(create_expense, run_import, ex
     assert export_columns("expense", "Amount", "Note") == [("12.00", "Lunch")]
 
 
+def test_edited_distance_reprices_the_trip(export_with_edits, run_import, export_columns):
+    run_import("expense", "Date,Project,Distance\n2026-03-10,Harbor,120")
+
+    run_import("expense", export_with_edits("expense", {"Distance": "100"}))
+
+    assert export_columns("expense", "Amount") == [("50.00",)]
+
+
+def test_edited_currency_drops_the_old_rate(
+    create_expense, export_with_edits, run_import, export_columns
+):
+    create_expense(currency="USD")
+
+    run_import("expense", export_with_edits("expense", {"Currency": "GBP"}))
+
+    assert export_columns("expense", "Exchange rate", "Base amount") == [("", "")]
+
+
 def test_update_raises_the_version(create_expense, member_client, run_import):
     expense = create_expense()
 
@@ -177,34 +196,36 @@ def test_id_repeated_in_a_file_is_reported(create_expense, list_import_errors):
 
 
 def test_same_file_imported_again_adds_nothing(run_import):
-    run_import("expense", build_file(Merchant="Nord"))
+    run_import("expense", build_expense_file(Merchant="Nord"))
 
-    result = run_import("expense", build_file(Merchant="Nord"))
+    result = run_import("expense", build_expense_file(Merchant="Nord"))
 
     assert (result["createdCount"], result["unchangedCount"]) == (0, 1)
 
 
 def test_identical_rows_in_one_file_are_both_kept(run_import):
-    header, row = build_file()
+    header, row = build_expense_file()
 
     assert run_import("expense", [header, row, row])["createdCount"] == 2
 
 
 def test_longer_version_of_an_imported_file_adds_only_the_new_row(run_import):
-    header, row = build_file()
+    header, row = build_expense_file()
     run_import("expense", [header, row])
 
     assert run_import("expense", [header, row, row])["createdCount"] == 1
 
 
 def test_edited_expense_is_not_imported_again(export_with_edits, run_import):
-    run_import("expense", build_file())
+    run_import("expense", build_expense_file())
     run_import("expense", export_with_edits("expense", {"Amount": "49.00"}))
 
-    assert run_import("expense", build_file())["createdCount"] == 0
+    assert run_import("expense", build_expense_file())["createdCount"] == 0
 
 
 def test_concurrent_repeats_import_once(run_concurrently, run_import):
-    results = run_concurrently(*[lambda: run_import("expense", build_file(Merchant="Nord"))] * 3)
+    results = run_concurrently(
+        *[lambda: run_import("expense", build_expense_file(Merchant="Nord"))] * 3
+    )
 
     assert sorted(result["createdCount"] for result in results) == [0, 0, 1]

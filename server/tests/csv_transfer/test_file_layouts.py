@@ -46,7 +46,7 @@ LAYOUTS = {
 }
 
 
-def build_expense_file(*dates_and_amounts):
+def build_meals_file(*dates_and_amounts):
     rows = [[date, "Harbor", "Meals", amount] for date, amount in dates_and_amounts]
     return [["Date", "Project", "Type", "Amount"], *rows]
 
@@ -74,7 +74,7 @@ def test_merchant_named_total_is_not_a_totals_row(run_import):
 
 
 def test_error_has_its_data_row_and_its_spreadsheet_line(run_import):
-    file = [["March"], [""], *build_expense_file(("2026-03-04", "5")), [""], ["x", "", "", "5"]]
+    file = [["March"], [""], *build_meals_file(("2026-03-04", "5")), [""], ["x", "", "", "5"]]
 
     assert run_import("expense", file)["errors"] == [
         {"rowNumber": 2, "lineNumber": 6, "field": "date", "code": "invalid_date"}
@@ -89,13 +89,13 @@ def test_row_shifted_by_an_unquoted_comma_is_reported(list_import_errors):
 
 @pytest.mark.parametrize("dates", [("04/03/2026", "25/03/2026"), ("3/4/2026", "3/25/2026")])
 def test_one_date_decides_the_order_for_the_file(dates, run_import, export_columns):
-    run_import("expense", build_expense_file(*((date, "5") for date in dates)))
+    run_import("expense", build_meals_file(*((date, "5") for date in dates)))
 
     assert export_columns("expense", "Date") == [("2026-03-04",), ("2026-03-25",)]
 
 
 def test_one_number_decides_the_separator_for_the_file(run_import, export_columns):
-    run_import("expense", build_expense_file(("2026-03-04", "1.234"), ("2026-03-05", "2,55")))
+    run_import("expense", build_meals_file(("2026-03-04", "1.234"), ("2026-03-05", "2,55")))
 
     assert export_columns("expense", "Amount") == [("1234.00",), ("2.55",)]
 
@@ -103,13 +103,13 @@ def test_one_number_decides_the_separator_for_the_file(run_import, export_column
 @pytest.mark.parametrize(
     ("entity", "file", "expected_field"),
     [
-        ("expense", build_expense_file(("03/04/2026", "5")), "options.dateOrder"),
+        ("expense", build_meals_file(("03/04/2026", "5")), "options.dateOrder"),
         (
             "expense",
-            build_expense_file(("25/03/2026", "5"), ("03/25/2026", "5")),
+            build_meals_file(("25/03/2026", "5"), ("03/25/2026", "5")),
             "options.dateOrder",
         ),
-        ("expense", build_expense_file(("2026-03-04", "1,234")), "options.decimalSeparator"),
+        ("expense", build_meals_file(("2026-03-04", "1,234")), "options.decimalSeparator"),
         ("time", build_time_file("Duration", "8", "15"), "options.durationUnit"),
     ],
 )
@@ -122,7 +122,7 @@ def test_file_with_two_readings_is_refused(entity, file, expected_field, post_im
 
 
 def test_chosen_formats_apply(run_import, export_columns):
-    file = build_expense_file(("03/04/2026", "1,234"))
+    file = build_meals_file(("03/04/2026", "1,234"))
 
     run_import("expense", file, dateOrder="dayFirst", decimalSeparator="point")
 

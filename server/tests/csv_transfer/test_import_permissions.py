@@ -2,12 +2,9 @@ import datetime as dt
 
 import pytest
 
+from tests.csv_transfer.files import build_expense_file
+
 pytestmark = pytest.mark.usefixtures("project")
-
-
-def build_file(**cells):
-    row = {"Date": "2026-03-10", "Project": "Harbor", "Type": "Meals", "Amount": "50.00"} | cells
-    return [list(row), list(row.values())]
 
 
 @pytest.fixture
@@ -20,7 +17,7 @@ def lock_through(save, organization):
 
 
 def test_viewer_cannot_import(viewer_client, post_import):
-    assert post_import("expense", build_file(), client=viewer_client).status_code == 403
+    assert post_import("expense", build_expense_file(), client=viewer_client).status_code == 403
 
 
 def test_update_needs_the_update_permission(create_client, create_expense, list_import_errors):
@@ -35,7 +32,7 @@ def test_update_needs_the_update_permission(create_client, create_expense, list_
 def test_project_of_another_branch_is_unknown(create_branch, create_project, list_import_errors):
     create_project("Lakeside", branch=create_branch())
 
-    errors = list_import_errors("expense", build_file(Project="Lakeside"))
+    errors = list_import_errors("expense", build_expense_file(Project="Lakeside"))
 
     assert errors == [(1, "project", "unknown_name")]
 
@@ -43,7 +40,7 @@ def test_project_of_another_branch_is_unknown(create_branch, create_project, lis
 def test_chosen_project_of_another_branch_is_refused(create_branch, create_project, post_import):
     project = create_project("Lakeside", branch=create_branch())
 
-    response = post_import("expense", build_file(Project=""), projectId=str(project.id))
+    response = post_import("expense", build_expense_file(Project=""), projectId=str(project.id))
 
     assert response.status_code == 403
 
@@ -51,7 +48,7 @@ def test_chosen_project_of_another_branch_is_refused(create_branch, create_proje
 def test_archived_project_takes_no_new_entry(create_project, list_import_errors):
     create_project("Bakery", status="archived")
 
-    errors = list_import_errors("expense", build_file(Project="Bakery"))
+    errors = list_import_errors("expense", build_expense_file(Project="Bakery"))
 
     assert errors == [(1, "project", "project_archived")]
 
@@ -59,7 +56,7 @@ def test_archived_project_takes_no_new_entry(create_project, list_import_errors)
 def test_name_of_two_projects_is_ambiguous(create_project, list_import_errors):
     create_project("Harbor")
 
-    assert list_import_errors("expense", build_file()) == [(1, "project", "ambiguous_name")]
+    assert list_import_errors("expense", build_expense_file()) == [(1, "project", "ambiguous_name")]
 
 
 def test_customer_tells_two_projects_apart(
@@ -67,7 +64,7 @@ def test_customer_tells_two_projects_apart(
 ):
     create_project("Harbor", customer=create_customer("Meridian"))
 
-    run_import("expense", build_file(Client="meridian"))
+    run_import("expense", build_expense_file(Client="meridian"))
 
     assert export_columns("expense", "Customer") == [("Meridian",)]
 
@@ -90,13 +87,13 @@ def test_entry_of_another_person_is_not_changed(create_expense, admin_client, li
 def test_id_of_an_invisible_record_is_reported(create_expense, create_user, list_import_errors):
     expense = create_expense(user=create_user())
 
-    assert list_import_errors("expense", build_file(ID=str(expense.id))) == [
+    assert list_import_errors("expense", build_expense_file(ID=str(expense.id))) == [
         (1, "id", "id_conflict")
     ]
 
 
 def test_member_cannot_create_drafts_for_others(create_user, list_import_errors):
-    file = build_file(Email=create_user().email)
+    file = build_expense_file(Email=create_user().email)
 
     assert list_import_errors("expense", file) == [(1, "person", "other_person_denied")]
 
@@ -104,7 +101,9 @@ def test_member_cannot_create_drafts_for_others(create_user, list_import_errors)
 def test_approver_creates_a_draft_for_another_person(
     manager_client, member_client, run_import, export_columns
 ):
-    run_import("expense", build_file(Email=member_client.user.email.upper()), client=manager_client)
+    run_import(
+        "expense", build_expense_file(Email=member_client.user.email.upper()), client=manager_client
+    )
 
     assert export_columns("expense", "Person", "State") == [("Test member", "draft")]
 
@@ -112,7 +111,7 @@ def test_approver_creates_a_draft_for_another_person(
 def test_draft_for_a_person_outside_the_branch_is_reported(
     manager_client, create_user, create_branch, list_import_errors
 ):
-    file = build_file(Email=create_user(branches=[create_branch()]).email)
+    file = build_expense_file(Email=create_user(branches=[create_branch()]).email)
 
     errors = list_import_errors("expense", file, client=manager_client)
 
@@ -120,19 +119,21 @@ def test_draft_for_a_person_outside_the_branch_is_reported(
 
 
 def test_unknown_person_is_reported(list_import_errors):
-    assert list_import_errors("expense", build_file(Person="Nobody")) == [
+    assert list_import_errors("expense", build_expense_file(Person="Nobody")) == [
         (1, "person", "unknown_person")
     ]
 
 
 def test_rows_of_unknown_people_become_the_callers_on_request(run_import, export_columns):
-    run_import("expense", build_file(Person="Nobody"), assignUnknownToCaller=True)
+    run_import("expense", build_expense_file(Person="Nobody"), assignUnknownToCaller=True)
 
     assert export_columns("expense", "Person") == [("Test member",)]
 
 
 def test_missing_records_are_offered_and_not_created(manager_client, run_import):
-    result = run_import("expense", build_file(Project="Pier 9", Type="Fees"), client=manager_client)
+    result = run_import(
+        "expense", build_expense_file(Project="Pier 9", Type="Fees"), client=manager_client
+    )
 
     assert result["createdCount"] == 0
     assert result["missingRecords"] == [
@@ -142,7 +143,7 @@ def test_missing_records_are_offered_and_not_created(manager_client, run_import)
 
 
 def test_member_cannot_create_a_missing_project(list_import_errors):
-    errors = list_import_errors("expense", build_file(Project="Pier 9"), createMissing=True)
+    errors = list_import_errors("expense", build_expense_file(Project="Pier 9"), createMissing=True)
 
     assert errors == [(1, "project", "unknown_name")]
 
@@ -150,7 +151,9 @@ def test_member_cannot_create_a_missing_project(list_import_errors):
 def test_invalid_row_creates_no_project(manager_client, lock_through, run_import, export_columns):
     lock_through("2026-03-31")
 
-    run_import("expense", build_file(Project="Pier 9"), client=manager_client, createMissing=True)
+    run_import(
+        "expense", build_expense_file(Project="Pier 9"), client=manager_client, createMissing=True
+    )
 
     assert export_columns("project", "Project", client=manager_client) == [("Harbor",)]
 
@@ -158,7 +161,9 @@ def test_invalid_row_creates_no_project(manager_client, lock_through, run_import
 def test_locked_date_takes_no_new_entry(lock_through, admin_client, list_import_errors):
     lock_through("2026-03-10")
 
-    errors = list_import_errors("expense", build_file(), client=admin_client, asHistory=True)
+    errors = list_import_errors(
+        "expense", build_expense_file(), client=admin_client, asHistory=True
+    )
 
     assert errors == [(1, "date", "period_locked")]
 
@@ -175,20 +180,20 @@ def test_draft_is_not_moved_out_of_a_locked_period(
 
 
 def test_only_an_administrator_imports_history(manager_client, post_import):
-    response = post_import("expense", build_file(), client=manager_client, asHistory=True)
+    response = post_import("expense", build_expense_file(), client=manager_client, asHistory=True)
 
     assert response.status_code == 403
 
 
 def test_history_is_approved_and_labelled_imported(admin_client, run_import):
-    run_import("expense", build_file(), client=admin_client, asHistory=True)
+    run_import("expense", build_expense_file(), client=admin_client, asHistory=True)
 
     [expense] = admin_client.get("/expenses").json()["items"]
     assert (expense["state"], expense["imported"]) == ("approved", True)
 
 
 def test_history_is_never_owed(admin_client, run_import):
-    run_import("expense", build_file(Payment="Cash"), client=admin_client, asHistory=True)
+    run_import("expense", build_expense_file(Payment="Cash"), client=admin_client, asHistory=True)
 
     assert admin_client.get("/reimbursements/owed").json()["people"] == []
 
@@ -197,7 +202,7 @@ def test_history_keeps_its_own_exchange_rate(
     admin_client, create_fx_rate, run_import, export_columns
 ):
     create_fx_rate(rate="1.10")
-    file = build_file(Currency="EUR", **{"Exchange rate": "1.20"})
+    file = build_expense_file(Currency="EUR", **{"Exchange rate": "1.20"})
 
     run_import("expense", file, client=admin_client, asHistory=True)
 
@@ -206,7 +211,7 @@ def test_history_keeps_its_own_exchange_rate(
 
 def test_history_without_an_exchange_rate_is_reported(admin_client, list_import_errors):
     errors = list_import_errors(
-        "expense", build_file(Currency="EUR"), client=admin_client, asHistory=True
+        "expense", build_expense_file(Currency="EUR"), client=admin_client, asHistory=True
     )
 
     assert errors == [(1, "currency", "history_rate_missing")]
@@ -216,6 +221,6 @@ def test_history_without_an_exchange_rate_is_reported(admin_client, list_import_
     ("as_history", "expected_action"), [(False, "data_imported"), (True, "history_imported")]
 )
 def test_import_is_logged(as_history, expected_action, admin_client, run_import, read_access_log):
-    run_import("expense", build_file(), client=admin_client, asHistory=as_history)
+    run_import("expense", build_expense_file(), client=admin_client, asHistory=as_history)
 
     assert read_access_log() == [(expected_action, "Expenses: 1 added, 0 updated")]
