@@ -1,6 +1,5 @@
 """Emailing a report that the app has printed to a PDF."""
 
-import re
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -17,9 +16,8 @@ from hourlay.reports.deliveries import (
     record_delivery,
 )
 from hourlay.reports.delivery_schemas import DeliveryCreate, ReportEmailCreate
+from hourlay.reports.file_names import build_file_name
 from hourlay.reports.models import Delivery, DeliveryKind
-
-MAX_FILE_STEM_LENGTH = 80
 
 
 def email_report(
@@ -32,8 +30,7 @@ def email_report(
     replace_attached_files(session, caller, "fileKey", [], [values.file_key], content="pdf")
 
     period = format_period(values.start_date, values.end_date)
-    file_stem = "-".join(re.findall(r"\w+", project.name))[:MAX_FILE_STEM_LENGTH] or "Report"
-    file_name = f"{file_stem}_{values.start_date}_{values.end_date}.pdf"
+    file_name = build_file_name(project, values.start_date, values.end_date)
     content = EmailContent(
         subject=f"{project.name}: report for {period}",
         heading=project.name,

@@ -191,6 +191,7 @@ class Report(ApiModel):
     type: ReportType
     start_date: dt.date
     end_date: dt.date
+    file_name: str
     currency: str
     project: ReportProject | None
     user_name: str | None

@@ -21,6 +21,7 @@ from hourlay.records import get_record, require_references
 from hourlay.reports import schemas
 from hourlay.reports.chart import DailyTotals, build_chart
 from hourlay.reports.customer_projects import find_customer
+from hourlay.reports.file_names import build_file_name
 from hourlay.reports.groups import ZERO_AMOUNT, list_groups, resolve_grouping, sum_totals
 from hourlay.reports.invoicing import get_invoice_status
 from hourlay.reports.rows import list_rows
@@ -67,6 +68,7 @@ def build_report(session: Session, caller: Caller, query: ReportQuery) -> schema
         type=query.type,
         start_date=start_date,
         end_date=end_date,
+        file_name=build_file_name(project, start_date, end_date),
         currency=organization.base_currency,
         project=describe_project(session, project) if project else None,
         user_name=user.display_name if user else None,

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ReportBuilder } from "@/components/reports/report-builder";
+import { NoPermissionState, Screen } from "@/components/ui";
+import { useCan } from "@/hooks/use-current-user";
+
+export default function ReportsScreen(): ReactNode {
+  const { projectId = null } = useLocalSearchParams<{ projectId?: string }>();
+  const can = useCan();
+  const backLabel = projectId ? "Project" : "More";
+
+  if (!can("report", "view")) {
+    return (
+      <Screen title="Reports" backLabel={backLabel}>
+        <NoPermissionState />
+      </Screen>
+    );
+  }
+  return <ReportBuilder initialProjectId={projectId} backLabel={backLabel} />;
+}

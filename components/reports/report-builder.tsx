@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { Button, CardSkeleton, QueryBoundary, Screen, SegmentedControl } from "@/components/ui";
+import { useReportTotals } from "@/hooks/use-reports";
+import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from "@/libs/report-options";
+
+import { InvoiceCard } from "./invoice-card";
+import { ReportFilterRows } from "./report-filter-rows";
+import { ReportLayoutRows } from "./report-layout-rows";
+import { ReportTotalsCard } from "./report-totals-card";
+
+const TYPE_OPTIONS = [
+  { value: "combined", label: "Combined" },
+  { value: "time", label: "Time" },
+  { value: "expense", label: "Expenses" },
+] as const;
+
+type ReportBuilderProps = { initialProjectId: string | null; backLabel: string };
+
+export function ReportBuilder({ initialProjectId, backLabel }: ReportBuilderProps): ReactNode {
+  const { range, selection, setSelection } = useDateRange("thisMonth");
+  const [choices, setChoices] = useState({
+    ...DEFAULT_REPORT_OPTIONS,
+    projectId: initialProjectId,
+  });
+  // Without dates, the server reports from the first entry to the last.
+  const options = selection === "allTime" ? choices : { ...choices, ...range };
+  const totalsQuery = useReportTotals(options);
+  const report = totalsQuery.data;
+
+  const changeOptions = (change: Partial<ReportOptions>): void =>
+    setChoices((current) => ({ ...current, ...change }));
+  const openPreview = (): void =>
+    router.push({ pathname: "/reports/preview", params: { options: JSON.stringify(options) } });
+
+  return (
+    <Screen
+      title="Reports"
+      backLabel={backLabel}
+      onRefresh={totalsQuery.refetch}
+      footer={<Button label="Preview" icon="file-text" disabled={!report} onPress={openPreview} />}
+    >
+      <SegmentedControl
+        options={TYPE_OPTIONS}
+        value={options.type}
+        onChange={(type) => changeOptions({ type })}
+      />
+      <DateRangeChips allowsAllTime selection={selection} onChange={setSelection} />
+      <QueryBoundary query={totalsQuery} skeleton={<CardSkeleton height={168} />}>
+        {(totals) => (
+          <>
+            <ReportTotalsCard report={totals} isOutdated={totalsQuery.isPlaceholderData} />
+            <InvoiceCard
+              report={totals}
+              options={options}
+              isOutdated={totalsQuery.isPlaceholderData}
+            />
+          </>
+        )}
+      </QueryBoundary>
+      <ReportFilterRows options={options} onChange={changeOptions} />
+      <ReportLayoutRows
+        options={options}
+        rowLimit={report && report.entryCount > report.maxRowCount ? report.maxRowCount : null}
+        onChange={changeOptions}
+      />
+    </Screen>
+  );
+}

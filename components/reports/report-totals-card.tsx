@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import type { Report } from "@/api/generated/types.gen";
+import { Banner, HeadlineCard, Stack, Text } from "@/components/ui";
+import { formatDateRange } from "@/libs/date-format";
+import { formatDuration } from "@/libs/duration-format";
+import { getReportSubject, listHeadlineFigures } from "@/libs/report-document/summary";
+import { useTheme } from "@/theme";
+
+type ReportTotalsCardProps = { report: Report; isOutdated: boolean };
+
+export function ReportTotalsCard({ report, isOutdated }: ReportTotalsCardProps): ReactNode {
+  const { colors } = useTheme();
+  const unratedMinutes = report.time?.totals.unratedMinutes ?? 0;
+  return (
+    <>
+      <HeadlineCard>
+        <Stack direction="row" align="center">
+          <Text variant="captionStrong" color="onHeadline" style={styles.caption}>
+            {getReportSubject(report)} · {formatDateRange(report.startDate, report.endDate)}
+          </Text>
+          {isOutdated && (
+            <ActivityIndicator aria-label="Loading" size={16} color={colors.onHeadline} />
+          )}
+        </Stack>
+        <Stack direction="row" wrap>
+          {listHeadlineFigures(report).map(({ label, value }) => (
+            <View key={label} style={styles.figure}>
+              <Text variant="caption" color="onHeadlineSecondary">
+                {label}
+              </Text>
+              <Text variant="heading" color="onHeadline" tabular>
+                {value}
+              </Text>
+            </View>
+          ))}
+        </Stack>
+      </HeadlineCard>
+      {report.entryCount === 0 && (
+        <Banner message="No entries match. Try another period, or include submitted entries." />
+      )}
+      {report.invoiceStatus && unratedMinutes > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatDuration(unratedMinutes)} of billable time had no hourly rate, so it has no amount.`}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flex: 1 },
+  figure: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+});

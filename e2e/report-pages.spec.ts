@@ -1,0 +1,139 @@
+import type { ReportFont } from "@/api/generated/types.gen";
+import { buildExpenseRow, buildReport, buildTimeRow } from "@/testing/report-factory";
+
+import { expect, signIn, test } from "./support";
+import {
+  buildLongNoteReport,
+  previewReport,
+  readPageTexts,
+  renderPage,
+  runPoppler,
+  sharePdf,
+  type PageImage,
+} from "./support/reports";
+
+const BRANDING = {
+  font: "inter",
+  primaryColor: "#0F766E",
+  headerText: "12 Harbor Road",
+  footerText: "Registered in Oregon",
+};
+const MARGIN_POINTS = 24;
+
+function countInkInMargins({ width, height, colors }: PageImage): number {
+  return colors.filter((color, index) => {
+    const [x, y] = [index % width, Math.floor(index / width)];
+    return color !== "#FFFFFF" && Math.min(x, y, width - 1 - x, height - 1 - y) < MARGIN_POINTS;
+  }).length;
+}
+
+/** A page that overflowed would push its footer onto a sheet of its own. */
+function expectHeaderAndFooterOnEveryPage(pageTexts: string[]): void {
+  for (const [index, text] of pageTexts.entries()) {
+    const lines = text.trim().split("\n");
+    expect(lines[0]).toContain("12 Harbor Road");
+    expect(lines.at(-1)).toMatch(
+      new RegExp(`Registered in Oregon +Page ${index + 1} of ${pageTexts.length}$`),
+    );
+  }
+}
+
+function listMarkers(text: string, name: "start" | "end"): string[] {
+  return [...text.matchAll(new RegExp(`${name}_(\\d+)`, "g"))].map((match) => match[1]!);
+}
+
+test.beforeEach(async ({ page, organization }) => {
+  await organization.administrator.api.put("/branding", BRANDING);
+  await signIn(page, organization.administrator);
+});
+
+for (const rowCount of [0, 3]) {
+  test(`a report of ${rowCount} rows is one page`, async ({ page }) => {
+    await previewReport(page, buildLongNoteReport(rowCount));
+
+    expect(readPageTexts(await sharePdf(page))).toHaveLength(1);
+  });
+}
+
+test.describe("a report of 120 rows", () => {
+  let pdfPath: string;
+
+  test.beforeEach(async ({ page }) => {
+    await previewReport(page, buildLongNoteReport(120));
+    pdfPath = await sharePdf(page);
+  });
+
+  test("has the header, the footer and the page number on every page", () => {
+    const pageTexts = readPageTexts(pdfPath);
+
+    expect(pageTexts.length).toBeGreaterThan(4);
+    expectHeaderAndFooterOnEveryPage(pageTexts);
+  });
+
+  test("leaves the margins of every page empty", () => {
+    const inkCounts = readPageTexts(pdfPath).map((_, index) =>
+      countInkInMargins(renderPage(pdfPath, index + 1)),
+    );
+
+    expect(new Set(inkCounts)).toEqual(new Set([0]));
+  });
+
+  test("prints each row once and whole", () => {
+    const pageTexts = readPageTexts(pdfPath);
+    const startsByPage = pageTexts.map((text) => listMarkers(text, "start"));
+
+    expect(startsByPage.flat()).toHaveLength(120);
+    expect(pageTexts.map((text) => listMarkers(text, "end"))).toEqual(startsByPage);
+  });
+
+  test("ends on the page with the last total", () => {
+    expect(readPageTexts(pdfPath).at(-1)).toMatch(/Total expenses +\$1,650\.00/);
+  });
+});
+
+test("no page of a 2,000-row report overflows", async ({ page }) => {
+  test.slow();
+  await previewReport(page, buildLongNoteReport(2000));
+
+  const pageTexts = readPageTexts(await sharePdf(page));
+
+  expect(listMarkers(pageTexts.join(), "end")).toHaveLength(2000);
+  expectHeaderAndFooterOnEveryPage(pageTexts);
+});
+
+const FONT_NAMES: Record<ReportFont, string> = {
+  inter: "Inter",
+  dmSans: "DMSans",
+  sourceSerif: "SourceSerif",
+};
+
+for (const [font, fontName] of Object.entries(FONT_NAMES)) {
+  test(`no page overflows with the widest text in ${fontName}`, async ({ page, organization }) => {
+    await organization.administrator.api.put("/branding", { ...BRANDING, font });
+    const samples = ["W", "MOD ", "mow ", "bdgq ", "0", "東", "Жю ", "🧾", "a\n"];
+    const rows = samples.flatMap((sample) => {
+      const fillText = (length: number) => sample.repeat(length / [...sample].length);
+      const columns = { userName: fillText(200), note: fillText(sample === "🧾" ? 1000 : 2000) };
+      return [
+        buildTimeRow({ ...columns, taskTitle: fillText(200) }),
+        buildExpenseRow({ ...columns, merchantName: fillText(200), baseAmount: "999999999999.99" }),
+      ];
+    });
+    await previewReport(page, buildReport(rows));
+
+    const pdfPath = await sharePdf(page);
+
+    expect(runPoppler("pdffonts", pdfPath).toString()).toContain(fontName);
+    expectHeaderAndFooterOnEveryPage(readPageTexts(pdfPath));
+  });
+}
+
+test.describe("on a German phone", () => {
+  test.use({ locale: "de-DE" });
+
+  test("the paper is A4", async ({ page }) => {
+    await previewReport(page, buildLongNoteReport(3));
+
+    expect(runPoppler("pdfinfo", await sharePdf(page)).toString()).toContain("(A4)");
+  });
+});

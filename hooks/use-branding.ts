@@ -1,0 +1,44 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { useAdapters } from "@/adapters/adapters-context";
+import type { Branding, BrandingInput, ReportFont } from "@/api/generated/types.gen";
+import { loadBrandAssets } from "@/api/report-assets";
+import { getBranding, updateBranding } from "@/api/reports";
+import type { BrandAssets } from "@/libs/report-document/brand";
+
+import { useApiClient } from "./use-api-client";
+import { useOnlineMutation } from "./use-online-mutation";
+
+export function useBranding(): UseQueryResult<Branding> {
+  const api = useApiClient();
+  return useQuery({ queryKey: ["branding"], queryFn: () => getBranding(api) });
+}
+
+export function useUpdateBranding(): UseMutationResult<Branding, Error, BrandingInput> {
+  const api = useApiClient();
+  return useOnlineMutation({
+    mutationFn: (branding: BrandingInput) => updateBranding(api, branding),
+    invalidates: ["branding"],
+  });
+}
+
+export function useBrandAssets(
+  font: ReportFont,
+  logoKey: string | null,
+): UseQueryResult<BrandAssets> {
+  const api = useApiClient();
+  const { files } = useAdapters();
+  return useQuery({
+    queryKey: ["files", logoKey, "brandAssets", font],
+    queryFn: () => loadBrandAssets(api, files, font, logoKey),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+}

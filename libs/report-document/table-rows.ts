@@ -1,0 +1,100 @@
+import type { ReportTotals } from "@/api/generated/types.gen";
+
+import {
+  buildText,
+  joinCells,
+  padBlock,
+  stackBlocks,
+  TEXT_STYLES,
+  type Block,
+  type TextStyleName,
+} from "./blocks";
+import type { Column, ReportRow } from "./columns";
+import { markup } from "./markup";
+import { estimateTextWidth } from "./text-metrics";
+
+export type SizedColumn<Row> = Column<Row> & { width: number };
+
+const COLUMN_GAP = 14;
+const COLUMN_PADDING = 6;
+const ROW_PADDING = 10;
+const BORDER_WIDTH = 1;
+
+/** Gives the columns widths that, with the gaps between them, fill `tableWidth`. */
+export function sizeColumns<Row>(
+  columns: Column<Row>[],
+  rows: Row[],
+  totals: ReportTotals,
+  tableWidth: number,
+): SizedColumn<Row>[] {
+  const contentWidths = columns.map(({ title, weight, getText, getTotal }) => {
+    if (weight) return 0;
+    const texts = new Set([title, getTotal?.(totals) ?? "", ...rows.map(getText)]);
+    const widths = [...texts].map((text) => estimateTextWidth(text, TEXT_STYLES.body.fontSize));
+    return Math.ceil(Math.max(...widths)) + COLUMN_PADDING;
+  });
+  const fixedWidth = contentWidths.reduce((sum, width) => sum + width + COLUMN_GAP, -COLUMN_GAP);
+  const freeWidth = tableWidth - 2 * ROW_PADDING - fixedWidth;
+  const totalWeight = columns.reduce((sum, { weight = 0 }) => sum + weight, 0);
+  return columns.map((column, index) => ({
+    ...column,
+    width: column.weight ? (freeWidth * column.weight) / totalWeight : (contentWidths[index] ?? 0),
+  }));
+}
+
+function measureSpan(columns: { width: number }[]): number {
+  return columns.reduce((sum, { width }) => sum + width + COLUMN_GAP, -COLUMN_GAP);
+}
+
+function padRow(content: Block, verticalPadding: number, className: string): Block {
+  const row = padBlock(content, verticalPadding, ROW_PADDING, className);
+  return { ...row, height: row.height + BORDER_WIDTH };
+}
+
+export function buildTitleRow<Row>(columns: SizedColumn<Row>[]): Block {
+  const cells = columns.map(({ title, width, isFigure }) => ({
+    width,
+    block: buildText(title, "label", width, isFigure ? "muted figure" : "muted"),
+  }));
+  return padRow(joinCells(cells), 6, "");
+}
+
+/** The label spans the columns before the first one that has a total. */
+export function buildTotalsRow<Row>(
+  columns: SizedColumn<Row>[],
+  label: string,
+  totals: ReportTotals | null,
+  variant: "group" | "row" | "total",
+): Block {
+  const styleName: TextStyleName = variant === "row" ? "body" : "strong";
+  const firstTotalIndex = columns.findIndex((column) => column.getTotal);
+  const labelWidth = measureSpan(columns.slice(0, firstTotalIndex));
+  const figureCells = columns.slice(firstTotalIndex).map(({ width, getTotal }) => ({
+    width,
+    block: buildText((totals && getTotal?.(totals)) ?? "", styleName, width, "figure"),
+  }));
+  const labelCell = { width: labelWidth, block: buildText(label, styleName, labelWidth) };
+  return padRow(joinCells([labelCell, ...figureCells]), variant === "total" ? 9 : 5, variant);
+}
+
+/** Runs from the column that has the detail to the table's right edge, under the other cells. */
+function buildSecondLine<Row extends ReportRow>(columns: SizedColumn<Row>[], row: Row): Block {
+  const spannedColumns = columns.slice(columns.findIndex((column) => column.getDetail));
+  const width = measureSpan(spannedColumns);
+  const mark = row.isSubmitted ? "Submitted" : "";
+  const text = [mark, spannedColumns[0]?.getDetail?.(row), row.note].filter(Boolean).join(" · ");
+  const markedText = markup`<span class="label warning">${mark}</span>${text.slice(mark.length)}`;
+  const block = {
+    height: buildText(text, "caption", width).height,
+    content: markup`<div class="caption muted">${markedText}</div>`,
+  };
+  return joinCells([{ width, block }], "trailing");
+}
+
+export function buildEntryRow<Row extends ReportRow>(columns: SizedColumn<Row>[], row: Row): Block {
+  const cells = columns.map(({ width, isFigure, getText }) => ({
+    width,
+    block: buildText(getText(row), "body", width, isFigure ? "figure" : ""),
+  }));
+  return padRow(stackBlocks([joinCells(cells), buildSecondLine(columns, row)]), 6, "row");
+}
