@@ -10,16 +10,9 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import type { BudgetLabel } from "@/libs/budget-text";
 import { formatWeekday } from "@/libs/date-format";
 import { formatClockDuration, formatDuration } from "@/libs/duration-format";
-import { formatDecimal, formatMoney } from "@/libs/number-format";
+import { formatTrip } from "@/libs/expenses/text";
+import { formatMoney } from "@/libs/number-format";
 import { getAccent, spacing, useTheme } from "@/theme";
-
-function describeQuantity(expense: Expense, baseCurrency: string): string | null {
-  const { distance, distanceUnit, rate, amount, currency } = expense;
-  if (distance && rate) {
-    return `${formatDecimal(distance)} ${distanceUnit} at ${formatMoney(rate, baseCurrency)}`;
-  }
-  return currency === baseCurrency ? null : formatMoney(amount, currency);
-}
 
 type ExpenseDetailsProps = { expense: Expense; budgetLabels: BudgetLabel[] };
 
@@ -30,7 +23,8 @@ export function ExpenseDetails({ expense, budgetLabels }: ExpenseDetailsProps): 
   const facts = [
     expense.projectName,
     expense.paymentTypeName,
-    describeQuantity(expense, baseCurrency),
+    formatTrip(expense),
+    expense.currency !== baseCurrency && formatMoney(expense.amount, expense.currency),
   ];
   return (
     <Stack direction="row" align="center">

@@ -9,7 +9,7 @@ import { listItemBudgetLabels } from "@/libs/approval-flags";
 import { addCalendarDays } from "@/libs/calendar";
 import { formatDate, formatDateRange } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
-import { formatMoney } from "@/libs/number-format";
+import { formatExpenseAmount } from "@/libs/expenses/text";
 import { spacing } from "@/theme";
 
 import { ExpenseDetails, TimesheetDetails } from "./approval-card-details";
@@ -19,9 +19,9 @@ type Heading = { userId: string; userName: string; subtitle: string; figure: str
 
 function buildHeading({ expense, timesheet }: ApprovalItem, baseCurrency: string): Heading | null {
   if (expense) {
-    const { userId, userName, isMileage, typeName, date, baseAmount } = expense;
+    const { userId, userName, isMileage, typeName, date } = expense;
     const subtitle = `${isMileage ? "Mileage" : typeName} · ${formatDate(date)}`;
-    return { userId, userName, subtitle, figure: formatMoney(baseAmount ?? 0, baseCurrency) };
+    return { userId, userName, subtitle, figure: formatExpenseAmount(expense, baseCurrency) };
   }
   if (timesheet) {
     const { userId, userName, isFollowUp, weekStart, totalMinutes } = timesheet;

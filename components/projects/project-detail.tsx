@@ -12,6 +12,7 @@ import { invalidateResources } from "@/sync/resources";
 import { describeProject } from "./describe-project";
 import { ProjectFigures } from "./project-figures";
 import { ProjectMenu } from "./project-menu";
+import { ProjectTabs } from "./project-tabs";
 
 const FIGURES_SKELETON = <CardSkeleton height={260} />;
 
@@ -21,6 +22,7 @@ function ProjectSections({ project }: { project: Project }): ReactNode {
     router.push({ pathname: "/reports", params: { projectId: project.id } });
   return (
     <>
+      <ProjectTabs project={project} />
       <AttributeRows entity="project" values={project.attributes} />
       {can("report", "view") && (
         <Button variant="tinted" icon="file-text" label="Run report" onPress={openReport} />

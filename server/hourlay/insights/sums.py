@@ -23,7 +23,7 @@ def sum_shares(
 
 
 def sum_periods(
-    daily_values: Iterable[tuple[dt.date, Decimal]], periods: Sequence[Period]
+    daily_values: Iterable[tuple[dt.date, Decimal | int]], periods: Sequence[Period]
 ) -> dict[Period, Decimal]:
     totals = dict.fromkeys(periods, ZERO)
     end_dates = [period.end_date for period in periods]

@@ -1,0 +1,24 @@
+import { captureScreen, captureStates, getDemoAccount, signIn, test } from "../support";
+import { submitExpense } from "../support/approvals";
+
+test("approval queue", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Maya"), "/approvals");
+  await page.getByRole("button", { name: "Approve all without flags" }).waitFor();
+  await captureScreen(page, "approvals/queue");
+  await page.getByRole("button", { name: /^Deny/ }).first().click();
+  await page.getByRole("dialog").getByRole("button", { name: "Deny" }).click();
+  await captureScreen(page, "approvals/deny");
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await page.getByRole("button", { name: "Select", exact: true }).click();
+  await page.getByRole("checkbox").first().click();
+  await captureScreen(page, "approvals/selection");
+  await captureStates(page, "approvals/queue", { screenPath: "/approvals", apiPath: "/approvals" });
+});
+
+test("no other approver", async ({ page, organization }) => {
+  const { administrator } = organization;
+  await submitExpense(administrator, { projectId: (await organization.createProject()).id });
+  await signIn(page, administrator, "/approvals");
+  await page.getByText("Nobody else can approve").waitFor();
+  await captureScreen(page, "approvals/queue-empty");
+});
