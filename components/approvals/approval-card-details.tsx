@@ -73,9 +73,16 @@ export function TimesheetDetails({ timesheet, budgetLabels }: TimesheetDetailsPr
           color: accents[accent].solid,
         }))}
       />
-      <Text variant="caption" color="secondaryText">
-        {shares.map(({ name, minutes }) => `${name} ${formatDuration(minutes)}`).join(" · ")}
-      </Text>
+      <View style={styles.legend}>
+        {shares.map(({ name, minutes, accent }, index) => (
+          <View key={index} style={styles.legendItem}>
+            <View style={[styles.legendDot, { backgroundColor: accents[accent].solid }]} />
+            <Text variant="caption" color="secondaryText" style={styles.legendText}>
+              {name} {formatDuration(minutes)}
+            </Text>
+          </View>
+        ))}
+      </View>
       <Stack direction="row" gap={0} justify="space-between" wrap>
         {workedDays.map(({ date, minutes }) => (
           <View key={date} style={styles.day}>
@@ -100,5 +107,9 @@ export function TimesheetDetails({ timesheet, budgetLabels }: TimesheetDetailsPr
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   badges: { paddingTop: spacing.xs },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: 2 },
+  legendItem: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  legendDot: { width: 8, height: 8, borderRadius: 4 },
+  legendText: { flexShrink: 1 },
   day: { flexGrow: 1 },
 });

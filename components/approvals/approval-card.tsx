@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ApprovalItem, BudgetUsage } from "@/api/generated/types.gen";
-import { Avatar, Card, CheckMark, Stack, Text, Touchable } from "@/components/ui";
+import { PersonAvatar } from "@/components/people/person-avatar";
+import { Card, CheckMark, Stack, Text, Touchable } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { usePeople } from "@/hooks/use-people";
 import { listItemBudgetLabels } from "@/libs/approval-flags";
 import { addCalendarDays } from "@/libs/calendar";
 import { formatDate, formatDateRange } from "@/libs/date-format";
@@ -42,6 +44,7 @@ type ApprovalCardProps = {
 export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;
   const heading = buildHeading(item, baseCurrency);
+  const photoKey = usePeople().data?.find(({ id }) => id === heading?.userId)?.photoKey ?? null;
   if (!heading) return null;
 
   const budgetLabels = listItemBudgetLabels(item, budgets);
@@ -56,9 +59,9 @@ export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): R
         onPress={selection?.onToggle ?? openDetail}
         style={styles.content}
       >
-        <Stack direction="row" align="center">
+        <Stack direction="row" align="center" wrap>
           {selection && <CheckMark checked={selection.isSelected} />}
-          <Avatar id={heading.userId} name={heading.userName} />
+          <PersonAvatar person={{ id: heading.userId, displayName: heading.userName, photoKey }} />
           <View style={styles.names}>
             <Text variant="rowTitle" numberOfLines={2}>
               {heading.userName}
@@ -67,7 +70,7 @@ export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): R
               {heading.subtitle}
             </Text>
           </View>
-          <Text variant="section" align="right" tabular style={styles.figure}>
+          <Text variant="section" tabular>
             {heading.figure}
           </Text>
         </Stack>
@@ -90,6 +93,6 @@ export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): R
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  names: { flex: 1, gap: 2 },
-  figure: { maxWidth: "50%" },
+  // With a minimum width, a very long figure moves below the names and does not squeeze them.
+  names: { flex: 1, minWidth: 96, gap: 2 },
 });

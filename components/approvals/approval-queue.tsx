@@ -9,6 +9,7 @@ import {
   ChoiceChips,
   EmptyState,
   ListScreen,
+  Stack,
   TextButton,
   type Choice,
 } from "@/components/ui";
@@ -20,6 +21,7 @@ import {
 import { useCan } from "@/hooks/use-current-user";
 import { isFlagged } from "@/libs/approval-flags";
 import { formatCount, formatInteger } from "@/libs/number-format";
+import { spacing } from "@/theme";
 
 import { ApprovalCard } from "./approval-card";
 import { NoApproverBanner } from "./no-approver-banner";
@@ -75,13 +77,13 @@ export function ApprovalQueue(): ReactNode {
   };
 
   const selectionActions = (
-    <>
+    <Stack direction="row" gap={spacing.lg}>
       <TextButton
         label={isAllSelected ? "Clear" : "Select all"}
         onPress={() => selectItems(isAllSelected ? [] : items)}
       />
       <TextButton strong label="Done" onPress={() => setSelectedKeys(null)} />
-    </>
+    </Stack>
   );
   const selectButton = items.length > 1 && (
     <TextButton strong label="Select" onPress={() => selectItems([])} />
@@ -155,9 +157,7 @@ export function ApprovalQueue(): ReactNode {
         />
       )}
       <SyncBanner />
-      {undecidableCount > 0 && (
-        <NoApproverBanner subject={`your ${formatCount(undecidableCount, "submitted item")}`} />
-      )}
+      {undecidableCount > 0 && <NoApproverBanner subject="what you submitted" />}
     </ListScreen>
   );
 }

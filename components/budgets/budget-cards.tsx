@@ -60,7 +60,9 @@ export function SpendCard({ summary }: { summary: ProjectSummary }): ReactNode {
           variant="figure"
           figure={formatAmount(summary.expenseAmount)}
         />
-        <Caption>The budget also counts billable time, which your role can’t see in money.</Caption>
+        <Caption>
+          The budget also counts billable time. Only people who can view reports see that total.
+        </Caption>
       </Card>
     );
   }

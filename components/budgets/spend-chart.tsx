@@ -14,7 +14,7 @@ const POINT_RADIUS = 4.5;
 const LABEL_WIDTH = 80;
 const LABEL_HEIGHT = 16;
 /** LineChart draws its plot this far below its own top edge. */
-const PLOT_TOP = 10;
+const PLOT_TOP = 4;
 
 type SpendChartProps = { points: SpendPoint[]; budget: string | null; runOutDate: string | null };
 
@@ -123,6 +123,10 @@ export function SpendChart({ points, budget, runOutDate }: SpendChartProps): Rea
 }
 
 const styles = StyleSheet.create({
-  chart: { height: PLOT_TOP + PLOT_HEIGHT + LABEL_HEIGHT + 6, marginTop: 6, pointerEvents: "none" },
+  chart: {
+    height: PLOT_TOP + PLOT_HEIGHT + LABEL_HEIGHT + 10,
+    marginTop: 14,
+    pointerEvents: "none",
+  },
   label: { position: "absolute", width: LABEL_WIDTH, fontSize: 12, lineHeight: LABEL_HEIGHT },
 });

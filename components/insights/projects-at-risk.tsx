@@ -22,6 +22,7 @@ export function ProjectsAtRisk({ budgets }: { budgets: BudgetUsage[] }): ReactNo
           key={budget.projectId}
           projectId={budget.projectId}
           name={budget.projectName}
+          icon="trending-up"
           budget={budget}
         />
       ))}

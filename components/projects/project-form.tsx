@@ -40,7 +40,10 @@ export function ProjectForm({ title, project, onSave }: ProjectFormProps): React
     project ? buildProjectValues(project) : buildNewProjectValues(branchOptions[0]?.value ?? null),
   );
   const { control } = form;
-  const [type, budget] = useWatch({ control, name: ["type", "budget"] });
+  const [type, budget, budgetHours] = useWatch({
+    control,
+    name: ["type", "budget", "budgetHours"],
+  });
   // The server lets only those who may see hourly rates change a budget that includes time.
   const canViewRates = can("report", "view");
   const lockedBudget = project?.budgetIncludesTime && !canViewRates ? project.budget : null;
@@ -73,8 +76,8 @@ export function ProjectForm({ title, project, onSave }: ProjectFormProps): React
             control={control}
             name="budget"
             label="Budget"
-            placeholder="None"
-            suffix={baseCurrency}
+            placeholder="No limit"
+            suffix={budget === "" ? undefined : baseCurrency}
           />
         )}
         {canViewRates && budget !== "" && (
@@ -90,8 +93,8 @@ export function ProjectForm({ title, project, onSave }: ProjectFormProps): React
           control={control}
           name="budgetHours"
           label="Hours budget"
-          placeholder="None"
-          suffix="hours"
+          placeholder="No limit"
+          suffix={budgetHours === "" ? undefined : "hours"}
         />
       </RowGroup>
       <AttributeFields control={control} name="attributes" entity="project" />

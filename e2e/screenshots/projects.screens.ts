@@ -2,16 +2,19 @@ import type { Page } from "@playwright/test";
 
 import type { ProjectPage } from "@/api/generated/types.gen";
 
-import { captureScreen, captureStates, getDemoAccount, signIn, test } from "../support";
+import { captureScreen, captureStates, getDemoAccount, openTab, signIn, test } from "../support";
 import { submitExpense } from "../support/approvals";
 
+/** Opens the project from the Projects tab, and returns its id. */
 async function openProject(page: Page, firstName: string, projectName: string): Promise<string> {
   const account = await getDemoAccount(firstName);
   const { items } = await account.api.get<ProjectPage>("/projects");
-  const projectId = items.find(({ name }) => name === projectName)!.id;
-  await signIn(page, account, "/projects");
-  await page.goto(`/projects/${projectId}`);
-  return projectId;
+  const { id, status } = items.find(({ name }) => name === projectName)!;
+  await signIn(page, account);
+  await openTab(page, "Projects");
+  if (status === "archived") await page.getByRole("radio", { name: "Archived" }).click();
+  await page.getByRole("button", { name: projectName }).click();
+  return id;
 }
 
 async function chooseProjectAction(page: Page, name: string): Promise<void> {
