@@ -62,7 +62,7 @@ test("acceptance 5: 120 km at 0.50, logged in two taps from Home, is 60.00", asy
   await getButton(page, "Save").click();
 
   await openTab(page, "Expenses");
-  await expect(getButton(page, /120 km at \$0\.50.*\$60\.00/)).toBeVisible();
+  await expect(getButton(page, /\$60\.00.*120 km at \$0\.50/)).toBeVisible();
   await expect.poll(() => listExpenses(member)).toMatchObject([{ amount: "60.00" }]);
 });
 
@@ -197,5 +197,5 @@ test("an entered rate converts a draft that had none", async ({ page, organizati
   await expect(getButton(page, /^EUR to USD.*1\.10/)).toBeVisible();
 
   await openTab(page, "Expenses");
-  await expect(getButton(page, /^Meals.*€50\.00.*\$55\.00/)).toBeVisible();
+  await expect(getButton(page, /^Meals.*\$55\.00.*€50\.00/)).toBeVisible();
 });

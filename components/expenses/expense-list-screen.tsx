@@ -9,6 +9,7 @@ import {
   IconButton,
   ListScreen,
   NoResultsState,
+  Stack,
   TextButton,
   useDebouncedValue,
 } from "@/components/ui";
@@ -16,6 +17,7 @@ import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useExpenseList } from "@/hooks/use-expenses";
 import { getExpenseAbilities } from "@/libs/expenses/abilities";
 import { listChangedKeys, type ExpenseFilter } from "@/libs/expenses/filter";
+import { spacing } from "@/theme";
 
 import { ExpenseFilters } from "./expense-filters";
 import { ExpenseRow } from "./expense-row";
@@ -80,10 +82,10 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
   });
 
   const selectingActions = (
-    <>
+    <Stack direction="row" gap={spacing.lg}>
       <TextButton label="Select all" onPress={() => setSelectedIds(items.map(({ id }) => id))} />
       <TextButton strong label="Done" onPress={() => setSelectedIds(null)} />
-    </>
+    </Stack>
   );
   const browsingActions = (
     <>

@@ -1,82 +1,55 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import type { CurrentUser, Expense } from "@/api/generated/types.gen";
+import type { Expense } from "@/api/generated/types.gen";
 import { getLookupIcon } from "@/components/lookups/lookup-icon";
 import { ReceiptThumbnail } from "@/components/receipts/receipt-thumbnail";
-import { IconTile, Row, RowMenu, Text } from "@/components/ui";
+import { CheckMark, IconTile, RowMenu, Text, Touchable } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import type { ListedExpense } from "@/hooks/use-expenses";
-import { getToday, getWeekStart } from "@/libs/calendar";
-import { formatDate, formatWeekday } from "@/libs/date-format";
-import { FLAG_TEXTS, formatExpenseAmount, formatTrip, getExpenseTitle } from "@/libs/expenses/text";
-import { formatMoney } from "@/libs/number-format";
+import { describeRowContext, listRowWarnings } from "@/libs/expenses/row-text";
+import { formatExpenseAmount, getExpenseTitle } from "@/libs/expenses/text";
+import { spacing } from "@/theme";
 
 import { ExpenseBadge } from "./expense-badge";
 import { useExpenseActions } from "./use-expense-actions";
 
 const THUMBNAIL_SIZE = 38;
+/** On a narrower screen the text needs the menu's room. The detail screen has every action too. */
+const MINIMUM_WIDTH_FOR_MENU = 350;
 
-function formatDay(date: string, weekStartDay: number): string | null {
-  const today = getToday();
-  if (date === today) return null;
-  const isThisWeek = date < today && date >= getWeekStart(today, weekStartDay);
-  return isThisWeek ? formatWeekday(date, "short") : formatDate(date);
-}
-
-function formatContext(expense: Expense, currentUser: CurrentUser, hidesProject: boolean): string {
-  const { baseCurrency, weekStartDay } = currentUser.organization;
-  const isConverted = expense.currency !== baseCurrency && expense.baseAmount !== null;
-  return [
-    expense.userId !== currentUser.user.id && expense.userName,
-    formatTrip(expense) ?? (hidesProject ? expense.typeName : expense.projectName),
-    isConverted && formatMoney(expense.amount, expense.currency),
-    formatDay(expense.date, weekStartDay),
-  ]
-    .filter(Boolean)
-    .join(" · ");
-}
-
-function formatWarnings(expense: Expense): string {
-  const labels = expense.flags.map((flag) => FLAG_TEXTS[flag].label);
-  return (expense.baseAmount === null ? ["Needs a rate", ...labels] : labels).join(" · ");
-}
-
-function Subtitle({
-  expense,
-  hidesProject,
-}: {
-  expense: Expense;
-  hidesProject: boolean;
-}): ReactNode {
-  const currentUser = useCurrentUser();
+function ContextLine({ expense, hidesProject = false }: ExpenseRowProps): ReactNode {
+  const { subject, details } = describeRowContext(expense, useCurrentUser(), hidesProject);
   if (expense.reason) {
     return (
-      <Text variant="caption" color="danger">
+      <Text variant="caption" color="danger" numberOfLines={2} style={styles.lineStart}>
         “{expense.reason}”
       </Text>
     );
   }
-  const warnings = formatWarnings(expense);
+  // Two texts, so that a long subject is cut off and the details stay readable.
   return (
-    <>
-      {formatContext(expense, currentUser, hidesProject)}
-      {warnings !== "" && (
-        <Text variant="caption" color="warning">
-          {`\n${warnings}`}
-        </Text>
-      )}
-    </>
+    <View style={[styles.lineStart, styles.context]}>
+      <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.subject}>
+        {subject}
+      </Text>
+      <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.details}>
+        {details.map((detail) => `\u00A0· ${detail}`).join("")}
+      </Text>
+    </View>
   );
 }
 
 function ExpenseMenu({ expense }: { expense: Expense }): ReactNode {
   const { edit, submit, withdraw, duplicate, saveFavorite, remove } = useExpenseActions(expense);
   return (
-    <RowMenu
-      label={`Actions for ${getExpenseTitle(expense)}`}
-      actions={[edit, submit, withdraw, duplicate, saveFavorite, remove]}
-    />
+    <View style={styles.menu}>
+      <RowMenu
+        label={`Actions for ${getExpenseTitle(expense)}`}
+        actions={[edit, submit, withdraw, duplicate, saveFavorite, remove]}
+      />
+    </View>
   );
 }
 
@@ -87,28 +60,69 @@ type ExpenseRowProps = {
   selection?: { isSelected: boolean; onToggle: () => void };
 };
 
-export function ExpenseRow({
-  expense,
-  hidesProject = false,
-  selection,
-}: ExpenseRowProps): ReactNode {
+export function ExpenseRow({ expense, hidesProject, selection }: ExpenseRowProps): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;
+  const { width, fontScale } = useWindowDimensions();
   const [receiptKey] = expense.receiptKeys;
-  const picture = receiptKey ? (
-    <ReceiptThumbnail receiptKey={receiptKey} size={THUMBNAIL_SIZE} />
-  ) : (
-    <IconTile {...getLookupIcon(expense.typeIcon)} />
-  );
+  const warnings = listRowWarnings(expense);
   return (
-    <Row
-      title={getExpenseTitle(expense)}
-      subtitle={<Subtitle expense={expense} hidesProject={hidesProject} />}
-      leading={picture}
-      figure={formatExpenseAmount(expense, baseCurrency)}
-      badge={<ExpenseBadge expense={expense} />}
-      selected={selection?.isSelected}
-      trailing={!selection && <ExpenseMenu expense={expense} />}
-      onPress={selection?.onToggle ?? (() => router.push(`/expenses/${expense.id}`))}
-    />
+    <View style={styles.row}>
+      <Touchable
+        role={selection ? "checkbox" : "button"}
+        aria-checked={selection?.isSelected}
+        onPress={selection?.onToggle ?? (() => router.push(`/expenses/${expense.id}`))}
+        style={styles.body}
+      >
+        {selection && <CheckMark checked={selection.isSelected} />}
+        {receiptKey ? (
+          <ReceiptThumbnail receiptKey={receiptKey} size={THUMBNAIL_SIZE} />
+        ) : (
+          <IconTile {...getLookupIcon(expense.typeIcon)} />
+        )}
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text variant="rowTitle" numberOfLines={2} style={styles.lineStart}>
+              {getExpenseTitle(expense)}
+            </Text>
+            <Text variant="rowTitle" tabular>
+              {formatExpenseAmount(expense, baseCurrency)}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <ContextLine expense={expense} hidesProject={hidesProject} />
+            <ExpenseBadge expense={expense} />
+          </View>
+          {warnings.length > 0 && (
+            <Text variant="caption" color="warning">
+              {warnings.join(" · ")}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {!selection && width / fontScale >= MINIMUM_WIDTH_FOR_MENU && (
+        <ExpenseMenu expense={expense} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  lines: { flex: 1, gap: 2 },
+  // A very long amount or large text moves the end of a line onto a line of its own.
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  lineStart: { flexGrow: 1, flexBasis: 88 },
+  context: { flexDirection: "row" },
+  subject: { flexShrink: 1 },
+  details: { flexShrink: 0, maxWidth: "75%" },
+  // The trigger is wider than its icon, and takes the place of the body's padding.
+  menu: { marginLeft: -spacing.lg, minWidth: spacing.lg },
+});

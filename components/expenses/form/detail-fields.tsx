@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
-import { DateField, InlineTextField, PickerField, SwitchField } from "@/components/form";
+import { DateField, InlineTextField, PickerField } from "@/components/form";
 import { ProjectField } from "@/components/projects/project-field";
 import { RowGroup } from "@/components/ui";
 import { addCalendarDays } from "@/libs/calendar";
@@ -93,26 +93,6 @@ export function DetailFields({ form, context, onTypePrefill }: DetailFieldsProps
         />
       )}
       <NamedLookupField form={form} context={context} kind="location" label="Location" />
-    </RowGroup>
-  );
-}
-
-export function BillingFields({ form }: Pick<ExpenseFormSectionProps, "form">): ReactNode {
-  const { control } = form;
-  const [kind, currency] = useWatch({ control, name: ["kind", "currency"] });
-  return (
-    <RowGroup>
-      {kind === "expense" && (
-        <InlineTextField
-          decimal
-          control={control}
-          name="taxAmount"
-          label="Tax included"
-          placeholder="0"
-          suffix={currency}
-        />
-      )}
-      <SwitchField control={control} name="billable" label="Billable" />
     </RowGroup>
   );
 }

@@ -6,7 +6,8 @@ import { AttributeFields } from "@/components/attributes/attribute-fields";
 import { ChipsField, FormSheet, NoteField, SegmentedField, useZodForm } from "@/components/form";
 import { ReceiptField } from "@/components/receipts/receipt-field";
 
-import { BillingFields, DetailFields } from "./detail-fields";
+import { BillingFields } from "./billing-fields";
+import { DetailFields } from "./detail-fields";
 import type { ExpenseFormContext } from "./form-context";
 import { buildExpenseSchema, type ExpenseFormValues, type ExpenseKind } from "./form-schema";
 import { getDefaultTypeId } from "./initial-values";

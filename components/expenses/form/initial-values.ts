@@ -2,7 +2,7 @@ import Big from "big.js";
 
 import type { Expense, ExpensePreset } from "@/api/generated/types.gen";
 import { getToday } from "@/libs/calendar";
-import { getDefaultMileageRate } from "@/libs/expenses/mileage";
+import { getDefaultMileageRate, toRateText } from "@/libs/expenses/mileage";
 import { roundMoney } from "@/libs/money";
 
 import {
@@ -101,7 +101,7 @@ export function buildPresetValues(
     paymentTypeId: findActiveLookup(context, preset.paymentTypeId)?.id ?? null,
     distance: toDecimalText(preset.distance),
     distanceUnit,
-    rate: toDecimalText(
+    rate: toRateText(
       preset.rate ?? getDefaultMileageRate(context.currentUser.organization, distanceUnit),
     ),
     typeId: findActiveLookup(context, preset.typeId)?.id ?? null,

@@ -7,7 +7,7 @@ import { useStoredFxRate } from "@/hooks/use-fx-rates";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { formatFxRate } from "@/libs/expenses/text";
 import { multiplyMoney } from "@/libs/money";
-import { formatMoney } from "@/libs/number-format";
+import { formatMoney, getCurrencySymbol } from "@/libs/number-format";
 
 import { typedRateTextSchema, type ExpenseFormSectionProps } from "./form-schema";
 import { buildCurrencyOptions } from "./lookup-options";
@@ -40,8 +40,9 @@ export function PurchaseFigure({ form, context, autoFocus }: PurchaseFigureProps
 
   const amount = amountTextSchema.safeParse(amountText).data ?? "0";
   const rate = storedRate?.rate ?? typedRateTextSchema.safeParse(rateText).data;
+  const baseAmount = rate && formatMoney(multiplyMoney(amount, rate), baseCurrency);
   const caption = rate
-    ? `${formatMoney(multiplyMoney(amount, rate), baseCurrency)} ${formatFxRate(rate, storedRate?.date ?? null)}`
+    ? `${baseAmount} ${formatFxRate(rate, storedRate?.date ?? null)}`
     : undefined;
 
   return (
@@ -50,7 +51,8 @@ export function PurchaseFigure({ form, context, autoFocus }: PurchaseFigureProps
         control={control}
         name="amount"
         label="Amount"
-        currency={currency}
+        // The chip beside the figure already shows the code of a currency without a symbol.
+        currency={getCurrencySymbol(currency) === currency ? undefined : currency}
         caption={caption}
         autoFocus={autoFocus}
         trailing={

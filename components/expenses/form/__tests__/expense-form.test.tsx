@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Expense, ResolvedFxRate } from "@/api/generated/types.gen";
+import { getMessageForCode } from "@/libs/error-messages";
 import { buildCurrentUser, buildOrganization } from "@/testing/account-factories";
 import { buildExpense, HARBOR_PROJECT, LOOKUPS } from "@/testing/expense-factories";
 import { createFakeAdapters } from "@/testing/fake-adapters";
@@ -89,6 +90,7 @@ test.each([
 ])("amount %j with tax %j is refused", async (amount, tax, expectedMessage) => {
   const api = await renderForm();
   typeInto("Amount", amount);
+  await pressButton("Add tax");
   typeInto("Tax included", tax);
 
   await pressButton("Save");
@@ -104,7 +106,7 @@ test("a date in the locked period is refused", async () => {
 
   await pressButton("Save");
 
-  expect(screen.getByText(/locked/)).toBeOnTheScreen();
+  expect(screen.getByText(getMessageForCode("period_locked"))).toBeOnTheScreen();
   expect(listSentBodies(api)).toEqual([]);
 });
 
@@ -113,7 +115,7 @@ test("a foreign amount is converted at the latest rate while offline", async () 
   const handlers = { "GET /fx-rates/latest": () => ({ items: [EURO_RATE] }) };
   await renderForm({ adapters, handlers });
   await advanceTime(0);
-  adapters.network.setConnected(false);
+  act(() => adapters.network.setConnected(false));
 
   await chooseOption("Currency, USD", "EUR");
   typeInto("Amount", "50");

@@ -33,7 +33,7 @@ test("a first expense starts with an open project, a type and the base currency"
 test("a first trip starts with the mileage type and the organization's rate", () => {
   expect(buildNewValues(buildContext({}), "mileage")).toMatchObject({
     typeId: LOOKUPS.mileage.id,
-    rate: "0.5",
+    rate: "0.50",
   });
 });
 
@@ -76,7 +76,7 @@ test("a favorite trip follows a later change of the organization's rate", () => 
   const trip = buildExpense({ isMileage: true, distance: "10", distanceUnit: "km", rate: "0.40" });
   const preset = buildExpensePreset(trip, buildOrganization({ mileageRate: "0.40" }));
 
-  expect(buildPresetValues(buildContext(), preset).rate).toBe("0.5");
+  expect(buildPresetValues(buildContext(), preset).rate).toBe("0.50");
 });
 
 test("an edit keeps an archived project and an inactive type", () => {
