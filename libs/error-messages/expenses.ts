@@ -5,5 +5,11 @@ export const expenseErrorMessages: Record<string, string> = {
   mileage_amount_out_of_range:
     "That distance and rate give an amount that's too small or too large.",
   already_paid: "This expense has been paid, so it can't be reopened.",
+  period_locked: "That date is in a locked period.",
+  read_only: "This was submitted or approved, so it can't be changed.",
+  invalid_state: "This has moved on since you opened it. Check where it stands now.",
+  not_owner: "Only its owner can do that.",
+  lookup_inactive: "One of the choices is no longer in use. Choose another.",
+  unknown_currency: "That currency isn't in use here. Choose another.",
   same_currency: "Choose two different currencies.",
 };

@@ -30,6 +30,11 @@ from hourlay.workflow.models import ApprovalState
 from hourlay.workflow.service import list_history
 
 USAGE_SAMPLE_SIZE = 200
+# Offers every declared index. Without FORCE, MariaDB ignores an upper bound on the date, such as a
+# cursor's, and reads from the newest row down to it.
+LIST_INDEX_HINT = "FORCE INDEX ({})".format(
+    ", ".join(sorted(str(index.name) for index in Expense.metadata.tables["expenses"].indexes))
+)
 
 ExpenseType, Merchant, PaymentType, Location = (aliased(Lookup) for _ in range(4))
 
@@ -60,8 +65,10 @@ def list_expenses(
 ) -> schemas.ExpensePage:
     require_expense_reader(caller)
     # Paging without joins lets MySQL read an index in order and stop at the limit.
-    statement = select(Expense.date, Expense.id).where(
-        build_expense_scope(caller), *build_filter_conditions(session, caller, query)
+    statement = (
+        select(Expense.date, Expense.id)
+        .where(build_expense_scope(caller), *build_filter_conditions(session, caller, query))
+        .with_hint(Expense, LIST_INDEX_HINT)
     )
     rows, next_cursor = fetch_page(
         session, statement, query, [Expense.date, Expense.id], descending=True
