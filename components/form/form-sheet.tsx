@@ -78,25 +78,21 @@ function useFormSheet<Input extends FieldValues, Output, Result>(
     title,
     action: { label: saveLabel, onPress: submit, loading: isSubmitting },
     pinned: errorMessage && <Banner tone="danger" message={errorMessage} />,
-    children: (
-      <>
-        {props.children}
-        {footerAction && (
-          <Button
-            label={footerAction.label}
-            variant={footerAction.variant}
-            disabled={isSubmitting}
-            onPress={() =>
-              submitWith((values) =>
-                saveOnce(
-                  () => footerAction.onSave(values),
-                  () => closeSheet(),
-                ),
-              )
-            }
-          />
-        )}
-      </>
+    children: props.children,
+    footer: footerAction && (
+      <Button
+        label={footerAction.label}
+        variant={footerAction.variant}
+        disabled={isSubmitting}
+        onPress={() =>
+          submitWith((values) =>
+            saveOnce(
+              () => footerAction.onSave(values),
+              () => closeSheet(),
+            ),
+          )
+        }
+      />
     ),
   };
   return { sheetProps, hasChanges, confirmClose };

@@ -3,8 +3,8 @@ import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { distanceUnitSchema } from "@/api/generated/zod.gen";
+import { mileageRateTextSchema } from "@/components/expenses/form/form-schema";
 import {
-  decimalTextSchema,
   FormSheet,
   InlineTextField,
   nameSchema,
@@ -18,6 +18,7 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import { useLookupOptions } from "@/hooks/use-lookups";
 import { useTimeZoneOptions, useUpdateOrganization } from "@/hooks/use-organization";
 import { getWeekdayOptions } from "@/libs/date-format";
+import { trimDecimal } from "@/libs/decimal-input";
 
 const UNIT_OPTIONS = [
   { value: "km", label: "Kilometers" },
@@ -30,7 +31,7 @@ const organizationFormSchema = z.object({
   timeZone: z.string(),
   weekStartDay: z.string().transform(Number),
   distanceUnit: distanceUnitSchema,
-  mileageRate: decimalTextSchema({ maxDecimals: 4 }),
+  mileageRate: mileageRateTextSchema,
   receiptThreshold: optionalDecimalTextSchema({ maxDecimals: 2, allowZero: true }),
 });
 
@@ -42,6 +43,7 @@ export function OrganizationForm(): ReactNode {
   const { showSuccess } = useOutcome();
   const form = useZodForm(organizationFormSchema, {
     ...organization,
+    mileageRate: trimDecimal(organization.mileageRate, 2),
     weekStartDay: String(organization.weekStartDay),
     receiptThreshold: organization.receiptThreshold ?? "",
   });

@@ -26,15 +26,19 @@ export function RowMenu({ label, actions, prominent = false }: RowMenuProps): Re
   if (items.length === 0) return null;
 
   return (
-    <Menu label={label} items={items}>
-      <View style={styles.trigger}>
-        <Icon name="more-horizontal" size={22} color={prominent ? "primary" : "secondaryText"} />
-      </View>
-    </Menu>
+    <View style={!prominent && styles.inRow}>
+      <Menu label={label} items={items}>
+        <View style={styles.trigger}>
+          <Icon name="more-horizontal" size={22} color={prominent ? "primary" : "secondaryText"} />
+        </View>
+      </Menu>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The glyph is half as wide as its touch target, so the target takes some of the row's padding.
+  inRow: { marginRight: -8 },
   trigger: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "@/theme";
 
@@ -7,6 +7,9 @@ import { CheckMark } from "./check-mark";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+
+/** With less room than this for the title, the figure and badge move to a line of their own. */
+const MINIMUM_TEXT_WIDTH = 76;
 
 type RowContentProps = {
   title: string;
@@ -41,43 +44,54 @@ type RowProps = RowContentProps & {
 function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, leading, value, figure, badge, chevron, plain, destructive, selected } =
     props;
+  const minimumTextWidth = MINIMUM_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <>
       {selected !== undefined && <CheckMark checked={selected} />}
       {leading}
-      <View style={value ? styles.textBesideValue : styles.text}>
-        <Text
-          variant={plain ? "label" : "rowTitle"}
-          color={destructive ? "danger" : "text"}
-          numberOfLines={2}
+      <View style={styles.columns}>
+        <View
+          style={value ? styles.textBesideValue : [styles.text, { flexBasis: minimumTextWidth }]}
         >
-          {title}
-        </Text>
-        {subtitle ? (
           <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={props.subtitleLineLimit ?? 3}
+            variant={plain ? "label" : "rowTitle"}
+            color={destructive ? "danger" : "text"}
+            numberOfLines={2}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {value ? (
-        <Text variant="label" color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {figure || badge ? (
-        <View style={styles.figures}>
-          {figure ? (
-            <Text variant="rowTitle" align="right" tabular>
-              {figure}
+          {subtitle ? (
+            <Text
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={props.subtitleLineLimit ?? 3}
+            >
+              {subtitle}
             </Text>
           ) : null}
-          {badge}
         </View>
-      ) : null}
+        {value ? (
+          <Text
+            variant="label"
+            color="secondaryText"
+            align="right"
+            numberOfLines={chevron ? 2 : undefined}
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        ) : null}
+        {figure || badge ? (
+          <View style={styles.figures}>
+            {figure ? (
+              <Text variant="rowTitle" align="right" tabular>
+                {figure}
+              </Text>
+            ) : null}
+            {badge}
+          </View>
+        ) : null}
+      </View>
       {chevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={18} color="muted" />
@@ -149,9 +163,17 @@ const styles = StyleSheet.create({
   beforeControl: { paddingRight: spacing.xs },
   leadingControl: { paddingLeft: 5 },
   trailing: { flexDirection: "row", alignItems: "center", paddingRight: 11 },
-  text: { flex: 1, gap: 2 },
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   textBesideValue: { maxWidth: "60%", gap: 2 },
   value: { flex: 1 },
-  figures: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
+  figures: { alignItems: "flex-end", gap: 2, maxWidth: "100%", marginLeft: "auto" },
   chevron: { marginLeft: -2, marginRight: -2 },
 });

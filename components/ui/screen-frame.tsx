@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing, TOUCH_TARGET, useTheme } from "@/theme";
+import { spacing, TOUCH_TARGET, useTheme, type TextVariant } from "@/theme";
 
 import { Icon } from "./icon";
 import { goBack } from "./navigation";
@@ -10,6 +10,7 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 const FLOATING_ACTION_CLEARANCE = 72;
+const LONG_TITLE_LENGTH = 28;
 
 export type ScreenLayoutProps = {
   title: string;
@@ -33,6 +34,11 @@ export function useContentPadding({ footer, floatingAction }: ScreenLayoutProps)
   return { paddingHorizontal: spacing.lg, paddingBottom: bottomClearance + spacing.xl };
 }
 
+function getTitleVariant({ title, subtitle, backLabel }: ScreenLayoutProps): TextVariant {
+  if (title.length > LONG_TITLE_LENGTH) return "heading";
+  return backLabel && subtitle ? "title" : "pageTitle";
+}
+
 export function ScreenHeading({ layout }: LayoutProp): ReactNode {
   const { title, eyebrow, subtitle, backLabel, actions } = layout;
   return (
@@ -43,11 +49,7 @@ export function ScreenHeading({ layout }: LayoutProp): ReactNode {
             {eyebrow}
           </Text>
         ) : null}
-        <Text
-          role="heading"
-          variant={backLabel && subtitle ? "title" : "pageTitle"}
-          numberOfLines={3}
-        >
+        <Text role="heading" variant={getTitleVariant(layout)}>
           {title}
         </Text>
         {subtitle ? (

@@ -19,6 +19,8 @@ type SheetProps = {
   action?: Action;
   /** Stays in view between the header and the content. */
   pinned?: ReactNode;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scrolls?: boolean;
   children: ReactNode;
@@ -31,6 +33,7 @@ export function Sheet({
   onClose = goBack,
   action,
   pinned,
+  footer,
   scrolls = true,
   children,
 }: SheetProps): ReactNode {
@@ -68,6 +71,9 @@ export function Sheet({
       ) : (
         children
       )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+      ) : null}
     </View>
   );
 }
@@ -112,5 +118,6 @@ const styles = StyleSheet.create({
   headerEnd: { minWidth: 64, alignItems: "flex-end" },
   title: { flex: 1 },
   pinned: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });
