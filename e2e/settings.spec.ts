@@ -201,6 +201,7 @@ test("an attribute filters the expense list", async ({ page, organization }) => 
   await signIn(page, organization.administrator, "/expenses");
   await expect(page.getByText("City Rail")).toBeVisible();
 
+  await pressButton(page, "Show filters");
   await pressButton(page, "Purchase order");
   await page.getByRole("textbox", { name: "Purchase order" }).fill("77");
   await pressButton(page, "Apply");
