@@ -32,6 +32,8 @@ interface RenderedApp {
   relaunch(url?: string): Promise<void>;
 }
 
+const LAUNCH_ROUND_COUNT = 3;
+
 // A socket that never opens leaves the app polling.
 const openSocket = () => ({ send() {}, close() {} }) as unknown as WebSocket;
 
@@ -65,7 +67,8 @@ async function renderRoutes(
 
   async function launch(initialUrl = "/"): Promise<void> {
     renderRouter(routes, { initialUrl, wrapper: Wrapper });
-    await advanceTime(0);
+    // React renders when an act ends: first the restored session, then each query's result.
+    for (let round = 0; round < LAUNCH_ROUND_COUNT; round += 1) await advanceTime(0);
   }
 
   await launch(options.url);

@@ -14,7 +14,7 @@ export function RecoveryCodeStep({ session }: { session: SignUpSession }): React
     <AuthScreen
       mark={<IconMark icon="shield" />}
       title="Save your recovery code"
-      subtitle="Every new phone needs an administrator's approval. If you lose this one, the code lets you back in."
+      subtitle="If you lose this phone, the code lets you authorize a new one."
     >
       <RecoveryCodeCard recoveryCode={session.recoveryCode} />
       <Button

@@ -28,8 +28,9 @@ test("create an organization", async ({ page }) => {
 });
 
 test("sign-up closed and offline", async ({ page }) => {
-  await setOffline(page, true);
   await page.goto("/");
+  await setOffline(page, true);
+  await page.reload();
   await expect(page.getByText("can't reach its server")).toBeVisible();
   await captureScreen(page, "accounts/create-organization-offline");
 

@@ -5,7 +5,7 @@ import { DEVICE_KEY_STORAGE_KEY } from "@/sync/device-key";
 
 import type { Account } from "./accounts";
 import { emulateSafeArea, exposePdfRenderer } from "./browser";
-import { getApiUrl, getPreviewUrl } from "./environment";
+import { getApiUrl } from "./environment";
 
 async function storeBeforeLoad(page: Page, key: string, value: string): Promise<void> {
   await page.addInitScript(
@@ -27,6 +27,10 @@ export async function setPreviewSetting<Name extends keyof PreviewSettings>(
 
 export async function preparePhone(page: Page): Promise<void> {
   await setPreviewSetting(page, "apiUrl", getApiUrl());
+  await page.addInitScript(() => {
+    const get = () => localStorage.getItem("connection") !== "offline";
+    Object.defineProperty(navigator, "onLine", { get });
+  });
   await emulateSafeArea(page);
   await exposePdfRenderer(page.context());
 }
@@ -71,18 +75,22 @@ export async function answerDialog(page: Page, buttonLabel: string): Promise<voi
   await page.getByRole("alertdialog").getByRole("button", { name: buttonLabel }).click();
 }
 
-/** Switches airplane mode. The app's own files keep loading, as they do on a phone. */
+function isApiUrl(url: URL): boolean {
+  return url.href.startsWith(getApiUrl());
+}
+
+/**
+ * Switches airplane mode. The app's own files keep loading, as they do on a phone. Chromium's offline
+ * emulation is not used, because `navigator.onLine` is true again after a reload.
+ */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
-  const previewPattern = `${getPreviewUrl()}/**`;
-  await page.unroute(previewPattern);
-  if (isOffline) {
-    await page.route(previewPattern, async (route) => {
-      const response = await fetch(route.request().url());
-      await route.fulfill({
-        contentType: response.headers.get("Content-Type") ?? undefined,
-        body: Buffer.from(await response.arrayBuffer()),
-      });
-    });
-  }
-  await page.context().setOffline(isOffline);
+  await page.unroute(isApiUrl);
+  if (isOffline) await page.route(isApiUrl, (route) => route.abort("internetdisconnected"));
+  await page.evaluate(
+    (state) => {
+      localStorage.setItem("connection", state);
+      window.dispatchEvent(new Event(state));
+    },
+    isOffline ? "offline" : "online",
+  );
 }
