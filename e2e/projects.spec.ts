@@ -1,13 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { answerDialog, expect, openTab, signIn, test, waitForEmail } from "./support";
 import { approveExpense, submitExpense } from "./support/approvals";
+import { chooseMenuItem } from "./support/controls";
 import { createExpense } from "./support/expenses";
-
-async function chooseProjectAction(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name: "Project actions" }).click();
-  await page.getByRole("menuitem", { name }).click();
-}
 
 test("acceptance 8: submitting 60 on top of 850 of 1000 shows the budget warning", async ({
   page,
@@ -63,7 +57,7 @@ test("an archived project moves to the Archived list", async ({ page, organizati
   await signIn(page, organization.administrator, "/projects");
   await page.getByRole("button", { name: /^Harbor Office/ }).click();
 
-  await chooseProjectAction(page, "Archive");
+  await chooseMenuItem(page, "Project actions", "Archive");
   await answerDialog(page, "Archive");
   await page.getByRole("button", { name: "Back" }).click();
 
@@ -78,7 +72,7 @@ test("an empty project is deleted", async ({ page, organization }) => {
   await page.getByRole("button", { name: /^Harbor Office/ }).click();
   await page.getByText("Tasks done").waitFor();
 
-  await chooseProjectAction(page, "Delete");
+  await chooseMenuItem(page, "Project actions", "Delete");
   await answerDialog(page, "Delete");
 
   await expect(page.getByText("No projects yet")).toBeVisible();
@@ -88,7 +82,7 @@ test("a project rate is set for a person", async ({ page, organization }) => {
   const project = await organization.createProject();
   await signIn(page, organization.administrator, `/projects/${project.id}`);
 
-  await chooseProjectAction(page, "Hourly rates");
+  await chooseMenuItem(page, "Project actions", "Hourly rates");
   await page.getByRole("button", { name: /Ada Lindqvist/ }).click();
   await page.getByRole("textbox", { name: "Hourly rate on this project" }).fill("95.5");
   await page.getByRole("button", { name: "Save" }).click();

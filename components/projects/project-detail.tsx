@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 
 import type { Project } from "@/api/generated/types.gen";
 import { AttributeRows } from "@/components/attributes/attribute-rows";
+import { ProjectDeliveries } from "@/components/reports/project-deliveries";
 import { Banner, Button, CardSkeleton, QueryBoundary, Screen } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 import { useProjectQuery, useProjectSummaryQuery } from "@/hooks/use-projects";
@@ -27,6 +28,7 @@ function ProjectSections({ project }: { project: Project }): ReactNode {
       {can("report", "view") && (
         <Button variant="tinted" icon="file-text" label="Run report" onPress={openReport} />
       )}
+      <ProjectDeliveries project={project} />
     </>
   );
 }

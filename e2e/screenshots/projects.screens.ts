@@ -4,6 +4,7 @@ import type { ProjectPage } from "@/api/generated/types.gen";
 
 import { captureScreen, captureStates, getDemoAccount, openTab, signIn, test } from "../support";
 import { submitExpense } from "../support/approvals";
+import { chooseMenuItem } from "../support/controls";
 
 /** Opens the project from the Projects tab, and returns its id. */
 async function openProject(page: Page, firstName: string, projectName: string): Promise<string> {
@@ -15,11 +16,6 @@ async function openProject(page: Page, firstName: string, projectName: string): 
   if (status === "archived") await page.getByRole("radio", { name: "Archived" }).click();
   await page.getByRole("button", { name: projectName }).click();
   return id;
-}
-
-async function chooseProjectAction(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name: "Project actions" }).click();
-  await page.getByRole("menuitem", { name }).click();
 }
 
 test("project list", async ({ page }) => {
@@ -46,11 +42,11 @@ test("project detail", async ({ page }) => {
 test("budget with time and hours", async ({ page }) => {
   const projectId = await openProject(page, "Maya", "Alder Street Clinic");
   await captureScreen(page, "projects/detail-with-time");
-  await chooseProjectAction(page, "Edit");
+  await chooseMenuItem(page, "Project actions", "Edit");
   await page.getByRole("textbox", { name: "Name" }).waitFor();
   await captureScreen(page, "projects/form-edit");
   await page.getByRole("button", { name: "Cancel" }).click();
-  await chooseProjectAction(page, "Hourly rates");
+  await chooseMenuItem(page, "Project actions", "Hourly rates");
   await captureScreen(page, "projects/rates");
   await page.getByRole("button", { name: /Priya/ }).click();
   await captureScreen(page, "projects/rate-form");
