@@ -12,7 +12,7 @@ import { ReportPreview } from "../report-preview";
 
 const EMAIL_ROUTE = `POST /projects/${REPORT_PROJECT_ID}/report-emails`;
 const RECORD_ROUTE = `POST /projects/${REPORT_PROJECT_ID}/deliveries`;
-const PDF = { uri: "file:///report.pdf", name: "report.pdf", mimeType: "application/pdf" };
+const PDF = { uri: "file:///cache/report.pdf", name: "report.pdf", mimeType: "application/pdf" };
 const BRANDING = {
   font: "inter",
   headerText: "",
@@ -23,14 +23,16 @@ const BRANDING = {
 
 async function renderPreview(actions: ("view" | "add")[] = ["view", "add"]) {
   const adapters = createFakeAdapters();
-  jest.mocked(adapters.print.createPdf).mockResolvedValue(PDF);
+  jest
+    .mocked(adapters.print.createPdf)
+    .mockImplementation(() => adapters.files.writeTemporaryFile(PDF.name, PDF.mimeType, "%PDF-"));
   const { api } = await renderScreen(<ReportPreview options={DEFAULT_REPORT_OPTIONS} />, {
     adapters,
     currentUser: buildCurrentUser({ permissions: [{ entity: "report", actions }] }),
     handlers: {
       "GET /reports": () => buildReport([buildTimeRow()]),
       "GET /branding": () => BRANDING,
-      "POST /receipts": () => ({ key: REPORT_PROJECT_ID }),
+      "POST /receipts": ({ body }) => ({ key: body.get("key") }),
     },
   });
   await screen.findByRole("button", { name: "Share" });
