@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo_logins import read_demo_logins
+from dev.seed.administration import seed_administration
 from dev.seed.budgets import seed_budgets
 from dev.seed.expenses import seed_expenses
 from dev.seed.favorites import seed_favorites
@@ -30,6 +31,7 @@ SEED_STEPS = [
     seed_reimbursements,
     seed_reports,
     seed_favorites,
+    seed_administration,
 ]
 
 
