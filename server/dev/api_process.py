@@ -59,6 +59,7 @@ class ApiProcess:
             *(sys.executable, "-m", "uvicorn", "--factory", "hourlay.main:create_production_app"),
             *("--port", str(self.port), "--workers", str(self.worker_count)),
             *("--no-access-log", "--log-level", "warning"),
+            *("--ws-max-size", "4096", "--ws-per-message-deflate", "false"),
         ]
         with (self.settings.make_directory("logs") / "api.log").open("w") as log_file:
             self.process = subprocess.Popen(
