@@ -28,7 +28,7 @@ function WeekRow({ week }: { week: UnsubmittedWeek }): ReactNode {
       icon={isDenied ? "x-circle" : "clock"}
       accent={isDenied ? "pink" : "violet"}
       title={isDenied ? "Timesheet denied" : "Week not submitted"}
-      subtitle={`${dates} · ${reason ? `“${reason}”` : formatDuration(minutes)}`}
+      subtitle={reason ? `${dates}\n“${reason}”` : `${dates} · ${formatDuration(minutes)}`}
       href={{ pathname: "/time", params: { weekStart } }}
     />
   );

@@ -42,6 +42,20 @@ export function ReaderShortcuts(): ReactNode {
         subtitle="Who has submitted their time"
         href="/team-week"
       />
+      <ShortcutRow
+        icon="dollar-sign"
+        accent="orange"
+        title="Reimbursements"
+        subtitle="What each person is owed"
+        href="/reimbursements"
+      />
+      <ShortcutRow
+        icon="download"
+        accent="pink"
+        title="Export"
+        subtitle="Time and expenses as CSV files"
+        href="/import-export"
+      />
     </RowGroup>
   );
 }

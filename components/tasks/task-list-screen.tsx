@@ -84,8 +84,12 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
         params: { projectId: choices.projectId ?? undefined },
       }),
   };
-  const describeTask = ({ assigneeName, loggedMinutes }: Task): string =>
-    [!choices.assigneeId && assigneeName, loggedMinutes > 0 && formatDuration(loggedMinutes)]
+  const describeTask = ({ statusName, assigneeName, loggedMinutes }: Task): string =>
+    [
+      statusName,
+      !choices.assigneeId && (assigneeName ?? "Unassigned"),
+      loggedMinutes > 0 && `${formatDuration(loggedMinutes)} logged`,
+    ]
       .filter(Boolean)
       .join(" · ");
 

@@ -18,7 +18,7 @@ type TaskRowProps = {
   task: TaskSummary;
   today: string;
   timerControls: TimerControls;
-  /** Follows the project and the due date in the subtitle. */
+  /** A second line of the subtitle. */
   detail?: string;
 };
 
@@ -33,7 +33,7 @@ export function TaskRow({ task, today, timerControls, detail }: TaskRowProps): R
   return (
     <Row
       title={task.title}
-      subtitle={<TaskSubtitle task={task} today={today} before={task.projectName} after={detail} />}
+      subtitle={<><TaskSubtitle task={task} today={today} before={task.projectName} />{detail ? `\n${detail}` : null}</>}
       leadingControl={
         <Touchable
           role="checkbox"

@@ -7,7 +7,6 @@ import { ChipRow, EmptyState, ListScreen, NoResultsState } from "@/components/ui
 import { useToday } from "@/hooks/use-clock";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import type { AttributeValues } from "@/libs/attribute-values";
-import { describeWork } from "@/libs/time-entries";
 
 import { formatDayTitle } from "./day-title";
 import type { EntryFilter } from "./entry-filter";
@@ -56,7 +55,7 @@ export function EntryListScreen({ initialFilter }: { initialFilter: EntryFilter 
         <TimeEntryRow
           showsState
           entry={entry}
-          subtitle={isOwnList ? undefined : `${entry.userName} · ${describeWork(entry)}`}
+          subtitle={isOwnList ? undefined : `${entry.userName} · ${entry.projectName}`}
           isRejected={rejectedIds.has(entry.id)}
           onStartTimer={isOwnList ? start : undefined}
         />

@@ -88,7 +88,7 @@ export function MemberWeekRow({ member, weekStart, onRemind }: MemberWeekRowProp
   const remindButton = canRemind && (
     <Button
       compact
-      variant="tinted"
+      variant="plain"
       label="Remind"
       accessibilityLabel={`Remind ${userName}`}
       onPress={onRemind}

@@ -32,7 +32,7 @@ OPEN_TASKS = [
     OpenTask("alder", "Accessibility review", "jonas", "To do", 12),
     OpenTask("studio", "Update price list", "maya", "To do", None),
     OpenTask("studio", "Team planning", "elena", "In progress", None),
-    OpenTask("lakeside", "Kitchen joinery drawings", "leo", "In progress", -2),
+    OpenTask("lakeside", "Reception joinery", "leo", "In progress", -2),
     OpenTask("lakeside", "Fabric selection", "elena", "To do", 8),
     OpenTask("showroom", "Spring window display", "leo", "To do", 15),
 ]
@@ -56,7 +56,7 @@ FINISHED_TITLES = {
     ],
     "alder": ["Client brief", "Hygiene requirements", "Concept sketches"],
     "studio": ["Portfolio photography", "Supplier review"],
-    "lakeside": ["First visit", "Color scheme", "Bathroom tiles"],
+    "lakeside": ["First visit", "Color scheme", "Floor tiles"],
     "showroom": ["Stock count", "Winter window display"],
     "bakery": ["Counter design", "Shopfront lettering"],
 }

@@ -1,0 +1,99 @@
+import type { Page } from "@playwright/test";
+
+import type { TimeEntryPage, TimesheetPage } from "@/api/generated/types.gen";
+
+import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
+
+const HOUR_MS = 3_600_000;
+
+async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("button", { name, exact: true }).first().click();
+}
+
+test("week and timer", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Maya"), "/time");
+  await captureScreen(page, "time/week");
+
+  await pressButton(page, /^Start timer/);
+  await expect(page.getByRole("timer")).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 1.2 * HOUR_MS);
+  await captureScreen(page, "time/week-timer-running");
+
+  await page.getByRole("timer").click();
+  await captureScreen(page, "time/timer-form");
+  await pressButton(page, "Cancel");
+
+  await pressButton(page, "Previous week");
+  await captureScreen(page, "time/week-approved");
+
+  await page.clock.setSystemTime(Date.now() + 26 * HOUR_MS);
+  await pressButton(page, /^Stop timer/);
+  await captureScreen(page, "time/timer-review");
+});
+
+test("denied and submitted weeks", async ({ page, secondPage }) => {
+  await signIn(page, await getDemoAccount("Leo"));
+  await pressButton(page, /^Timesheet denied/);
+  await captureScreen(page, "time/week-denied");
+
+  await signIn(secondPage, await getDemoAccount("Priya"), "/time");
+  await pressButton(secondPage, "Previous week");
+  await captureScreen(secondPage, "time/week-submitted");
+});
+
+test("time form", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Maya"));
+  await pressButton(page, "Add time");
+  await page.getByRole("textbox", { name: "Duration" }).fill("1:30");
+  await captureScreen(page, "time/form");
+
+  await page.getByRole("textbox", { name: "Duration" }).fill("1500");
+  await page.getByRole("tab", { name: "Personal" }).click();
+  await pressButton(page, "Save");
+  await captureScreen(page, "time/form-invalid");
+
+  await page.goto("/time-form");
+  await page.getByRole("tab", { name: "Timer" }).click();
+  await captureScreen(page, "time/form-timer");
+});
+
+test("entries, timesheet and team week", async ({ page }) => {
+  const maya = await getDemoAccount("Maya");
+  const [timesheet] = (await maya.api.get<TimesheetPage>("/timesheets?state=submitted")).items;
+  const [entry] = (await maya.api.get<TimeEntryPage>("/time-entries?state=approved&billable=true"))
+    .items;
+
+  await signIn(page, maya, "/time-entries");
+  await captureScreen(page, "time/entries");
+  await page.goto(`/time-entries/${entry!.id}`);
+  await captureScreen(page, "time/entry");
+  await page.goto(`/timesheets/${timesheet!.id}`);
+  await captureScreen(page, "time/timesheet");
+  await page.goto("/team-week");
+  await captureScreen(page, "time/team-week");
+  await pressButton(page, "Previous week");
+  await captureScreen(page, "time/team-week-previous");
+});
+
+test("no time", async ({ page, organization }) => {
+  await signIn(page, organization.administrator, "/time");
+  await captureScreen(page, "time/week-empty");
+  await page.goto("/time-entries");
+  await captureScreen(page, "time/entries-empty");
+});
+
+const UNUSED_ID = "01900000-0000-7000-8000-000000000000";
+const STATE_SCREENS = {
+  week: { screenPath: "/time", apiPath: "/weeks" },
+  entries: { screenPath: "/time-entries", apiPath: "/time-entries" },
+  entry: { screenPath: `/time-entries/${UNUSED_ID}`, apiPath: "/time-entries" },
+  timesheet: { screenPath: `/timesheets/${UNUSED_ID}`, apiPath: "/timesheets" },
+  "team-week": { screenPath: "/team-week", apiPath: "/team-weeks" },
+};
+
+for (const [name, options] of Object.entries(STATE_SCREENS)) {
+  test(`${name} states`, async ({ page }) => {
+    await signIn(page, await getDemoAccount("Maya"));
+    await captureStates(page, `time/${name}`, options);
+  });
+}
