@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select, update
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller, require_permission
+from hourlay.access.caller import Caller, require_permission, require_submit_permission
 from hourlay.changes import Resource, mark_changed
 from hourlay.errors import InvalidFieldError
 from hourlay.projects.scope import select_project_ids
@@ -33,13 +33,8 @@ class Submission:
     skipped_locked_count: int
 
 
-def require_time_submitter(caller: Caller) -> None:
-    if not caller.has_permission(Entity.TIME, Action.ADD):
-        require_permission(caller, Entity.TIME, Action.UPDATE)
-
-
 def submit_week(session: Session, caller: Caller, selection: schemas.WeekSelection) -> Submission:
-    require_time_submitter(caller)
+    require_submit_permission(caller, Entity.TIME)
     owner_id = lock_week_owner(session, caller, selection)
     week_timesheets = lock_week_timesheets(session, owner_id, selection.week_start)
     drafts = list_week_drafts(session, caller, owner_id, selection.week_start)

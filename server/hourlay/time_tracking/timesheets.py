@@ -5,13 +5,12 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller, require_permission, require_unlocked_date
+from hourlay.access.caller import Caller, require_permission, require_submit_permission, require_unlocked_date
 from hourlay.changes import Resource, mark_changed
 from hourlay.errors import ForbiddenError, NotFoundError
 from hourlay.time_tracking.models import TimeEntry, Timesheet
 from hourlay.time_tracking.owner_lock import lock_owners
 from hourlay.time_tracking.scope import build_branch_coverage_condition
-from hourlay.time_tracking.submission import require_time_submitter
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import EDITABLE_STATES
 from hourlay.workflow.schemas import Approval, Denial, Reopening
@@ -37,7 +36,7 @@ def deny_timesheet(
 
 
 def withdraw_timesheet(session: Session, caller: Caller, timesheet_id: UUID) -> Timesheet:
-    require_time_submitter(caller)
+    require_submit_permission(caller, Entity.TIME)
     # Submission locks the owner before the timesheet. The same order here prevents a deadlock.
     lock_owners(session, [caller.user_id])
     timesheet = get_timesheet_for_update(session, caller, timesheet_id)
