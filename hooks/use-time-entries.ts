@@ -94,7 +94,7 @@ export function useTimeEntryQuery(id: string): TimeEntryQuery {
   const queryKey = ["time", "entry", id];
   const dataUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
   const draft = useQueuedDrafts("time", dataUpdatedAt).find((queued) => queued.id === id);
-  const isUnsent = draft !== undefined && draft.status !== "synced";
+  const isUnsent = useQueuedDrafts("time", Infinity).some((queued) => queued.id === id);
   const { data, error, isPaused, refetch } = useQuery({
     queryKey,
     queryFn: () => getTimeEntry(api, id),

@@ -4,5 +4,5 @@ import { TimerBoundary } from "@/components/timer/timer-boundary";
 import { TimerForm } from "@/components/timer/timer-form";
 
 export default function TimerFormRoute(): ReactNode {
-  return <TimerBoundary>{(timer) => <TimerForm timer={timer} />}</TimerBoundary>;
+  return <TimerBoundary Content={TimerForm} />;
 }

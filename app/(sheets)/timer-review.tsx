@@ -4,5 +4,5 @@ import { TimerBoundary } from "@/components/timer/timer-boundary";
 import { TimerReview } from "@/components/timer/timer-review";
 
 export default function TimerReviewRoute(): ReactNode {
-  return <TimerBoundary>{(timer) => <TimerReview timer={timer} />}</TimerBoundary>;
+  return <TimerBoundary Content={TimerReview} />;
 }

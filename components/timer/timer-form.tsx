@@ -4,19 +4,16 @@ import { FormSheet, useZodForm } from "@/components/form";
 import { timeFormSchema } from "@/components/time/time-form-values";
 import { useWorkResolver } from "@/components/time/use-work-resolver";
 import { WorkFields } from "@/components/time/work-fields";
-import { Button, goBack } from "@/components/ui";
 import { useTimerActions } from "@/hooks/use-timer";
 import { getToday } from "@/libs/calendar";
 import { formatInstant } from "@/libs/date-format";
-import type { Timer } from "@/state/timer";
 
+import type { TimerSheetProps } from "./timer-boundary";
 import { TimerFigure } from "./timer-figure";
-import { useTimerControls } from "./use-timer-controls";
 
 /** Changes what the running timer is for. */
-export function TimerForm({ timer }: { timer: Timer }): ReactNode {
+export function TimerForm({ timer, discardButton }: TimerSheetProps): ReactNode {
   const { changeTimerWork } = useTimerActions();
-  const { discard } = useTimerControls();
   const resolveWork = useWorkResolver(timer.work);
   const form = useZodForm(timeFormSchema, {
     ...timer.work,
@@ -32,11 +29,7 @@ export function TimerForm({ timer }: { timer: Timer }): ReactNode {
         caption={`Started ${formatInstant(new Date(timer.startedAt).toISOString())}`}
       />
       <WorkFields form={form} taskTitle={timer.work.taskTitle} />
-      <Button
-        variant="danger"
-        label="Discard timer"
-        onPress={async () => (await discard()) && goBack()}
-      />
+      {discardButton}
     </FormSheet>
   );
 }

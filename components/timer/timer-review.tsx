@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import { FormSheet, InlineTextField, useZodForm } from "@/components/form";
 import { findDurationProblem } from "@/components/time/duration-rules";
-import { Banner, Button, goBack, Row, RowGroup, useOutcome } from "@/components/ui";
+import { Banner, Button, Row, RowGroup, useOutcome } from "@/components/ui";
 import { useHomeEntries } from "@/hooks/use-time-entries";
 import { useTimerActions } from "@/hooks/use-timer";
 import { formatInstant, formatLongDate } from "@/libs/date-format";
@@ -12,9 +12,8 @@ import { formatDuration } from "@/libs/duration-format";
 import { parseDuration } from "@/libs/duration-parse";
 import { getWorkTitle, sumDayMinutes, sumMinutes, type DayMinutes } from "@/libs/time-entries";
 import { isLongTimer, splitStoppedTimer } from "@/libs/timer";
-import type { Timer } from "@/state/timer";
 
-import { useTimerControls } from "./use-timer-controls";
+import type { TimerSheetProps } from "./timer-boundary";
 
 type ReviewValues = { days: { date: string; duration: string }[] };
 
@@ -36,9 +35,8 @@ function parseDays(days: ReviewValues["days"]): DayMinutes[] {
 }
 
 /** Confirms or corrects a timer that ran very long or does not fit its day. Cancel keeps it running. */
-export function TimerReview({ timer }: { timer: Timer }): ReactNode {
+export function TimerReview({ timer, discardButton }: TimerSheetProps): ReactNode {
   const { finishTimer } = useTimerActions();
-  const { discard } = useTimerControls();
   const { showSuccess } = useOutcome();
   const { entries, rejectedIds } = useHomeEntries();
   const [timedDays] = useState(() => splitStoppedTimer(timer.startedAt, Date.now()));
@@ -49,7 +47,10 @@ export function TimerReview({ timer }: { timer: Timer }): ReactNode {
 
   async function saveDays({ days }: ReviewValues): Promise<void | false> {
     const confirmedDays = parseDays(days);
-    if (confirmedDays.length === 0) return (await discard()) ? undefined : false;
+    if (confirmedDays.length === 0) {
+      form.setError("days.0.duration", { message: "Enter a duration, or discard the timer." });
+      return false;
+    }
     await finishTimer(confirmedDays);
     showSuccess(`${formatDuration(sumMinutes(confirmedDays))} saved`);
   }
@@ -89,11 +90,7 @@ export function TimerReview({ timer }: { timer: Timer }): ReactNode {
       {correctedDays.length > 1 && (
         <Button variant="tinted" label="Keep only the first day" onPress={clearLaterDays} />
       )}
-      <Button
-        variant="danger"
-        label="Discard timer"
-        onPress={async () => (await discard()) && goBack()}
-      />
+      {discardButton}
     </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { useConfirm, useOutcome } from "@/components/ui";
+import { useOutcome } from "@/components/ui";
 import { useTimerActions, type TimerOutcome } from "@/hooks/use-timer";
 import { formatDuration } from "@/libs/duration-format";
 import type { Work } from "@/libs/time-entries";
@@ -9,16 +9,13 @@ import type { Work } from "@/libs/time-entries";
 export interface TimerControls {
   start(work: Work): Promise<void>;
   stop(): Promise<void>;
-  /** Resolves to whether the user confirmed. */
-  discard(): Promise<boolean>;
 }
 
 /** The timer's actions, with their feedback and the review of a doubtful duration. */
 export function useTimerControls(): TimerControls {
-  const { startTimer, stopTimer, finishTimer } = useTimerActions();
+  const { startTimer, stopTimer } = useTimerActions();
   const { haptics } = useAdapters();
   const { showSuccess, showError } = useOutcome();
-  const confirm = useConfirm();
 
   function showOutcome({ needsReview, savedMinutes }: TimerOutcome): void {
     if (needsReview) router.navigate("/timer-review");
@@ -29,15 +26,5 @@ export function useTimerControls(): TimerControls {
   return {
     start: (work) => startTimer(work).then(showOutcome, showError),
     stop: () => stopTimer().then(showOutcome, showError),
-    async discard() {
-      const isConfirmed = await confirm({
-        title: "Discard this timer?",
-        message: "Its time won't be saved.",
-        confirmLabel: "Discard",
-        destructive: true,
-      });
-      if (isConfirmed) await finishTimer([]).catch(showError);
-      return isConfirmed;
-    },
   };
 }

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildCurrentUser } from "@/testing/account-factories";
-import { advanceTime } from "@/testing/render";
-import { renderLoadedScreen } from "@/testing/render-loaded";
+import { advanceTime, renderScreen } from "@/testing/render";
 import {
   buildTask,
   buildTimeEntry,
@@ -16,7 +15,7 @@ import { HomeScreen } from "../home-screen";
 beforeEach(() => setLocalTime("2026-03-04T09:00"));
 
 test("a new organization is asked to create its first project", async () => {
-  await renderLoadedScreen(<HomeScreen />, {
+  await renderScreen(<HomeScreen />, {
     handlers: buildTimeHandlers({ home: { hasProjects: false } }),
   });
 
@@ -29,14 +28,14 @@ test("the totals separate today from the rest of the week", async () => {
     buildTimeEntry({ id: "01900000-0000-7000-8000-000000000999", date: "2026-03-02" }),
   ];
 
-  await renderLoadedScreen(<HomeScreen />, { handlers: buildTimeHandlers({ entries }) });
+  await renderScreen(<HomeScreen />, { handlers: buildTimeHandlers({ entries }) });
 
   expect(screen.getByRole("button", { name: "Today 1h 30m, this week 2h 30m" })).toBeOnTheScreen();
 });
 
 test("today's total starts again at midnight", async () => {
   setLocalTime("2026-03-04T23:59:58");
-  await renderLoadedScreen(<HomeScreen />, {
+  await renderScreen(<HomeScreen />, {
     handlers: buildTimeHandlers({ entries: [buildTimeEntry()] }),
   });
 
@@ -48,7 +47,7 @@ test("today's total starts again at midnight", async () => {
 test("the approval row counts expenses and timesheets", async () => {
   const approvals = { expenseCount: 2, timesheetCount: 2, expenseAmount: "486.20" };
 
-  await renderLoadedScreen(<HomeScreen />, { handlers: buildTimeHandlers({ home: { approvals } }) });
+  await renderScreen(<HomeScreen />, { handlers: buildTimeHandlers({ home: { approvals } }) });
 
   expect(screen.getByRole("button", { name: /4 waiting for your approval/ })).toHaveTextContent(
     /2 timesheets · \$486\.20 in expenses/,
@@ -58,14 +57,14 @@ test("the approval row counts expenses and timesheets", async () => {
 test("a role that may only view expenses has no quick-add buttons", async () => {
   const currentUser = buildCurrentUser({ permissions: [{ entity: "expense", actions: ["view"] }] });
 
-  await renderLoadedScreen(<HomeScreen />, { currentUser, handlers: buildTimeHandlers() });
+  await renderScreen(<HomeScreen />, { currentUser, handlers: buildTimeHandlers() });
 
   expect(screen.getByText("Nothing to log")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Add / })).toBeNull();
 });
 
 test("checking a task closes it", async () => {
-  const { api } = await renderLoadedScreen(<HomeScreen />, { handlers: buildTimeHandlers() });
+  const { api } = await renderScreen(<HomeScreen />, { handlers: buildTimeHandlers() });
 
   fireEvent.press(screen.getByRole("checkbox", { name: "Done, Lighting plan" }));
   await advanceTime(0);

@@ -2,8 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildCurrentUser, buildOrganization } from "@/testing/account-factories";
 import { pressButton } from "@/testing/interactions";
-import { advanceTime } from "@/testing/render";
-import { renderLoadedScreen } from "@/testing/render-loaded";
+import { advanceTime, renderScreen } from "@/testing/render";
 import {
   buildTask,
   buildTimeEntry,
@@ -29,7 +28,7 @@ async function chooseTask(): Promise<void> {
 beforeEach(() => setLocalTime("2026-03-04T09:00"));
 
 test("the form shows what it understood", async () => {
-  await renderLoadedScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
+  await renderScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
 
   fireEvent.changeText(screen.getByLabelText("Duration"), "1.5h");
 
@@ -38,7 +37,7 @@ test("the form shows what it understood", async () => {
 
 test("a duration past the daily limit says how much fits", async () => {
   const handlers = buildTimeHandlers({ entries: [buildTimeEntry({ minutes: 1380 })] });
-  await renderLoadedScreen(<TimeFormScreen />, { handlers });
+  await renderScreen(<TimeFormScreen />, { handlers });
 
   await saveDuration("2h");
 
@@ -49,7 +48,7 @@ test("an edit does not count the entry's own minutes against the limit", async (
   const entry = buildTimeEntry({ minutes: 1380 });
   const handlers = buildTimeHandlers({ entries: [entry] });
   handlers[`GET /time-entries/${entry.id}`] = () => ({ ...entry, userActive: true, invoicedAt: null });
-  const { api } = await renderLoadedScreen(<TimeFormScreen id={entry.id} />, { handlers });
+  const { api } = await renderScreen(<TimeFormScreen id={entry.id} />, { handlers });
 
   await saveDuration("24h");
 
@@ -58,7 +57,7 @@ test("an edit does not count the entry's own minutes against the limit", async (
 
 test("a locked date is refused before it is queued", async () => {
   const organization = buildOrganization({ lockDate: "2026-03-02" });
-  const { api } = await renderLoadedScreen(<TimeFormScreen date="2026-03-02" />, {
+  const { api } = await renderScreen(<TimeFormScreen date="2026-03-02" />, {
     currentUser: buildCurrentUser({ organization }),
     handlers: buildTimeHandlers(),
   });
@@ -70,7 +69,7 @@ test("a locked date is refused before it is queued", async () => {
 });
 
 test("choosing a billable task makes the entry billable", async () => {
-  const { api } = await renderLoadedScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
+  const { api } = await renderScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
 
   await chooseTask();
   await saveDuration("30");
@@ -81,7 +80,7 @@ test("choosing a billable task makes the entry billable", async () => {
 });
 
 test("personal time is not billable", async () => {
-  const { api } = await renderLoadedScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
+  const { api } = await renderScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
   await chooseTask();
 
   fireEvent.press(screen.getByRole("tab", { name: "Personal" }));
@@ -91,7 +90,7 @@ test("personal time is not billable", async () => {
 });
 
 test("two taps on Save make one entry", async () => {
-  const { api } = await renderLoadedScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
+  const { api } = await renderScreen(<TimeFormScreen />, { handlers: buildTimeHandlers() });
   fireEvent.changeText(screen.getByLabelText("Duration"), "30");
 
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
@@ -105,7 +104,7 @@ test("a duplicate keeps the work and takes today's date", async () => {
   const entry = buildTimeEntry({ date: "2026-02-10", minutes: 45, state: "approved" });
   const handlers = buildTimeHandlers();
   handlers[`GET /time-entries/${entry.id}`] = () => ({ ...entry, userActive: true, invoicedAt: null });
-  const { api } = await renderLoadedScreen(<TimeFormScreen duplicateId={entry.id} />, { handlers });
+  const { api } = await renderScreen(<TimeFormScreen duplicateId={entry.id} />, { handlers });
 
   await pressButton("Save");
 

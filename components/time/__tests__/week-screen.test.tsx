@@ -3,8 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { buildCurrentUser, buildOrganization } from "@/testing/account-factories";
 import { createFakeAdapters } from "@/testing/fake-adapters";
 import { pressButton } from "@/testing/interactions";
-import { advanceTime } from "@/testing/render";
-import { renderLoadedScreen } from "@/testing/render-loaded";
+import { advanceTime, renderScreen } from "@/testing/render";
 import {
   buildTimeEntry,
   buildTimeHandlers,
@@ -20,7 +19,7 @@ beforeEach(() => setLocalTime("2026-03-04T09:00"));
 
 test("the previous week of Sunday 15 July 2018 is 2 to 8 July", async () => {
   setLocalTime("2018-07-15T12:00");
-  await renderLoadedScreen(<WeekScreen />, { handlers: buildTimeHandlers() });
+  await renderScreen(<WeekScreen />, { handlers: buildTimeHandlers() });
 
   await pressButton("Previous week");
 
@@ -30,7 +29,7 @@ test("the previous week of Sunday 15 July 2018 is 2 to 8 July", async () => {
 test("the summary separates billable time", async () => {
   const entries = [buildTimeEntry({ billable: true }), buildTimeEntry({ id: OTHER_ID, minutes: 30 })];
 
-  await renderLoadedScreen(<WeekScreen />, { handlers: buildTimeHandlers({ entries }) });
+  await renderScreen(<WeekScreen />, { handlers: buildTimeHandlers({ entries }) });
 
   expect(screen.getByText("1h 30m · 1h billable")).toBeOnTheScreen();
 });
@@ -38,7 +37,7 @@ test("the summary separates billable time", async () => {
 test("a denied week shows the reason", async () => {
   const timesheets = [buildTimesheet({ state: "denied", reason: "Wrong project" })];
 
-  await renderLoadedScreen(<WeekScreen />, { handlers: buildTimeHandlers({ timesheets }) });
+  await renderScreen(<WeekScreen />, { handlers: buildTimeHandlers({ timesheets }) });
 
   expect(screen.getByText("Denied: “Wrong project”")).toBeOnTheScreen();
 });
@@ -46,7 +45,7 @@ test("a denied week shows the reason", async () => {
 test("imported history is labelled", async () => {
   const entries = [buildTimeEntry({ state: "approved", imported: true })];
 
-  await renderLoadedScreen(<WeekScreen />, { handlers: buildTimeHandlers({ entries }) });
+  await renderScreen(<WeekScreen />, { handlers: buildTimeHandlers({ entries }) });
 
   expect(screen.getByText("Imported")).toBeOnTheScreen();
 });
@@ -56,7 +55,7 @@ test("submitting says that locked drafts were skipped", async () => {
   const submission = { ...buildTimesheet(), skippedLockedCount: 1, budgetWarnings: [] };
   const adapters = createFakeAdapters();
   jest.mocked(adapters.dialog.requestConfirmation).mockResolvedValue(true);
-  await renderLoadedScreen(<WeekScreen />, {
+  await renderScreen(<WeekScreen />, {
     adapters,
     currentUser: buildCurrentUser({ organization: buildOrganization({ lockDate: "2026-03-02" }) }),
     handlers: { ...buildTimeHandlers({ entries }), "POST /timesheets/submit": () => submission },
@@ -71,7 +70,7 @@ test("submitting says that locked drafts were skipped", async () => {
 test("submitting offline says so without asking first", async () => {
   const adapters = createFakeAdapters();
   const handlers = buildTimeHandlers({ entries: [buildTimeEntry()] });
-  await renderLoadedScreen(<WeekScreen />, { adapters, handlers });
+  await renderScreen(<WeekScreen />, { adapters, handlers });
   act(() => adapters.network.setConnected(false));
 
   await pressButton("Submit week");

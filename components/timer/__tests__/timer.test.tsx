@@ -5,8 +5,7 @@ import { HomeScreen } from "@/components/home/home-screen";
 import { formatDuration } from "@/libs/duration-format";
 import { createFakeAdapters } from "@/testing/fake-adapters";
 import { pressButton } from "@/testing/interactions";
-import { advanceTime } from "@/testing/render";
-import { renderLoadedScreen } from "@/testing/render-loaded";
+import { advanceTime, renderScreen } from "@/testing/render";
 import {
   buildTask,
   buildTimeEntry,
@@ -41,7 +40,7 @@ async function pressStop(): Promise<void> {
 }
 
 async function startTimerOnHome(handlers = buildTimeHandlers(), adapters = createFakeAdapters()) {
-  const app = await renderLoadedScreen(<HomeScreen />, { handlers, adapters });
+  const app = await renderScreen(<HomeScreen />, { handlers, adapters });
   await pressButton(START);
   return app;
 }
@@ -70,7 +69,7 @@ test("two taps on Stop save one entry", async () => {
 });
 
 test("two taps on Start save nothing", async () => {
-  const { api } = await renderLoadedScreen(<HomeScreen />, { handlers: buildTimeHandlers() });
+  const { api } = await renderScreen(<HomeScreen />, { handlers: buildTimeHandlers() });
 
   fireEvent.press(screen.getByRole("button", { name: START }));
   await pressButton(START);
@@ -133,8 +132,8 @@ test("the review saves the corrected first day of a forgotten timer", async () =
   await startTimerOnHome(handlers, adapters);
   await jumpTo("2026-03-05T08:00");
   screen.unmount();
-  const review = <TimerBoundary>{(timer) => <TimerReview timer={timer} />}</TimerBoundary>;
-  const { api } = await renderLoadedScreen(review, { handlers, adapters });
+  const review = <TimerBoundary Content={TimerReview} />;
+  const { api } = await renderScreen(review, { handlers, adapters });
 
   await pressButton("Keep only the first day");
   fireEvent.changeText(screen.getByLabelText("Wednesday, Mar 4"), "7.5h");

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { MemberWeek } from "@/api/generated/types.gen";
 import { pressButton } from "@/testing/interactions";
-import { renderLoadedScreen } from "@/testing/render-loaded";
+import { renderScreen } from "@/testing/render";
 import { listRequestBodies, setLocalTime, WEEK_START } from "@/testing/time-factories";
 
 import { TeamWeekScreen } from "../team-week-screen";
@@ -26,7 +26,7 @@ function buildMember(index: number, overrides?: Partial<MemberWeek>): MemberWeek
 function renderTeamWeek(members: MemberWeek[]) {
   setLocalTime("2026-03-04T09:00");
   const handlers = { [`GET /team-weeks/${WEEK_START}`]: () => ({ weekStart: WEEK_START, members }) };
-  return renderLoadedScreen(<TeamWeekScreen />, { handlers });
+  return renderScreen(<TeamWeekScreen />, { handlers });
 }
 
 const submittedMember = buildMember(3, {

@@ -24,6 +24,12 @@ MAX_TASK_OPTIONS = 2000
 
 TaskRow = Row[*tuple[Any, ...]]
 
+SORT_COLUMNS = (Task.sort_date, Task.id)
+TASK_KEYS = (
+    select(*SORT_COLUMNS)
+    .join(Project, Project.id == Task.project_id)
+    .join(TaskStatus, TaskStatus.id == Task.status_id)
+)
 TASK_SUMMARIES = (
     select(
         Task.id,
@@ -38,7 +44,6 @@ TASK_SUMMARIES = (
         TaskStatus.closed,
         Task.billable,
         Task.due_date,
-        Task.sort_date,
         Task.attributes,
     )
     .select_from(Task)
@@ -81,8 +86,17 @@ def list_task_rows(
         conditions.append(TaskStatus.closed == query.closed)
     if query.search:
         conditions.append(Task.title_key.contains(normalize_name(query.search), autoescape=True))
-    statement = TASK_SUMMARIES.where(build_project_scope(caller), *conditions)
-    return fetch_page(session, statement, query, [Task.sort_date, Task.id])
+    # Sorting keys from an index, and reading rows only for the page, keeps a long list fast.
+    keys, next_cursor = fetch_page(
+        session,
+        TASK_KEYS.where(build_project_scope(caller), *conditions),
+        query,
+        SORT_COLUMNS,
+    )
+    rows = session.execute(
+        TASK_SUMMARIES.where(Task.id.in_([key.id for key in keys])).order_by(*SORT_COLUMNS)
+    )
+    return rows.all(), next_cursor
 
 
 def list_task_options(session: Session, caller: Caller) -> schemas.TaskOptionList:

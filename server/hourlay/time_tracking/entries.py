@@ -1,9 +1,7 @@
 """Writes of draft time entries."""
 
-import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission, require_unlocked_date
@@ -11,21 +9,16 @@ from hourlay.changes import Resource, mark_changed
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import validate_attributes
 from hourlay.errors import ConflictError, InvalidFieldError
-from hourlay.projects.models import Project
-from hourlay.projects.scope import get_open_project, get_writable_project
+from hourlay.projects.scope import get_writable_project, require_open_project
 from hourlay.records import find_record, find_repeated_create, get_record
-from hourlay.tasks.models import Task
 from hourlay.time_tracking import schemas
+from hourlay.time_tracking.entry_target import EntryTarget, load_entry_target
 from hourlay.time_tracking.models import TimeEntry, Timesheet
 from hourlay.time_tracking.owner_lock import lock_owners
 from hourlay.time_tracking.rules import get_week_end, require_within_daily_limit, resolve_billable
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import ApprovalState
 from hourlay.workflow.service import require_editable, require_owner, require_owner_or_custodian
-
-DAY_TOTAL = select(func.coalesce(func.sum(TimeEntry.minutes), 0)).where(
-    TimeEntry.user_id == bindparam("user_id"), TimeEntry.date == bindparam("date")
-)
 
 
 def create_entry(
@@ -36,16 +29,16 @@ def create_entry(
     if entry := find_repeated_create(session, TimeEntry, caller.organization_id, values.id):
         if entry.user_id != caller.user_id:
             raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")
-        task = session.get(Task, entry.task_id) if entry.task_id else None
-        return describe_own_entry(caller, entry, session.get_one(Project, entry.project_id), task)
-    project = get_open_project(session, caller, values.project_id)
-    task = get_project_task(session, project, values.task_id)
+        target = load_entry_target(session, caller, entry.project_id, entry.task_id, entry.date)
+        return describe_own_entry(caller, entry, target)
+    target = load_entry_target(session, caller, values.project_id, values.task_id, values.date)
+    require_open_project(caller, target.project)
     entry = TimeEntry(id=values.id, organization_id=caller.organization_id, user_id=caller.user_id)
-    apply_values(session, caller, entry, values, task)
+    apply_values(session, caller, entry, values, target)
     session.add(entry)
     session.flush()
     mark_changed(session, caller.organization_id, Resource.TIME)
-    return describe_own_entry(caller, entry, project, task)
+    return describe_own_entry(caller, entry, target)
 
 
 def update_entry(
@@ -55,16 +48,16 @@ def update_entry(
     lock_owners(session, [caller.user_id])
     entry = get_record(session, TimeEntry, caller.organization_id, entry_id)
     require_owner(caller, entry.user_id)
-    project = get_writable_project(session, caller, entry.project_id)
+    get_writable_project(session, caller, entry.project_id)
     require_editable(entry.state)
     require_unlocked_date(caller, entry.date)
+    target = load_entry_target(session, caller, values.project_id, values.task_id, values.date)
     if values.project_id != entry.project_id:
-        project = get_open_project(session, caller, values.project_id)
-    task = get_project_task(session, project, values.task_id)
-    apply_values(session, caller, entry, values, task)
+        require_open_project(caller, target.project)
+    apply_values(session, caller, entry, values, target)
     detach_if_outside_week(session, entry)
     mark_changed(session, caller.organization_id, Resource.TIME)
-    return describe_own_entry(caller, entry, project, task)
+    return describe_own_entry(caller, entry, target)
 
 
 def delete_entry(session: Session, caller: Caller, entry_id: UUID) -> None:
@@ -84,28 +77,22 @@ def delete_entry(session: Session, caller: Caller, entry_id: UUID) -> None:
     mark_changed(session, caller.organization_id, Resource.TIME)
 
 
-def get_project_task(session: Session, project: Project, task_id: UUID | None) -> Task | None:
-    if task_id is None:
-        return None
-    task = session.get(Task, task_id)
-    if task is None or task.project_id != project.id:
-        raise InvalidFieldError(
-            "taskId", "task_not_in_project", f"taskId {task_id} is not in project {project.id}."
-        )
-    return task
-
-
 def apply_values(
     session: Session,
     caller: Caller,
     entry: TimeEntry,
     values: schemas.TimeEntryUpdate,
-    task: Task | None,
+    target: EntryTarget,
 ) -> None:
+    if values.task_id is not None and target.task_title is None:
+        raise InvalidFieldError(
+            "taskId",
+            "task_not_in_project",
+            f"taskId {values.task_id} is not in project {values.project_id}.",
+        )
     require_unlocked_date(caller, values.date)
     replaced_minutes = entry.minutes if entry.date == values.date else 0
-    logged_minutes = sum_day_minutes(session, entry.user_id, values.date) - replaced_minutes
-    require_within_daily_limit(values.date, logged_minutes, values.minutes)
+    require_within_daily_limit(values.date, target.day_minutes - replaced_minutes, values.minutes)
     entry.attributes = validate_attributes(
         session, caller.organization_id, AttributeEntity.TIME, values.attributes, entry.attributes
     )
@@ -114,12 +101,8 @@ def apply_values(
     entry.date = values.date
     entry.minutes = values.minutes
     entry.kind = values.kind
-    entry.billable = resolve_billable(values.kind, values.billable, task.billable if task else None)
+    entry.billable = resolve_billable(values.kind, values.billable, target.task_billable)
     entry.note = values.note
-
-
-def sum_day_minutes(session: Session, user_id: UUID, date: dt.date) -> int:
-    return int(session.execute(DAY_TOTAL, {"user_id": user_id, "date": date}).scalar_one())
 
 
 def detach_if_outside_week(session: Session, entry: TimeEntry) -> None:
@@ -132,19 +115,17 @@ def detach_if_outside_week(session: Session, entry: TimeEntry) -> None:
         entry.state = ApprovalState.DRAFT
 
 
-def describe_own_entry(
-    caller: Caller, entry: TimeEntry, project: Project, task: Task | None
-) -> schemas.TimeEntry:
+def describe_own_entry(caller: Caller, entry: TimeEntry, target: EntryTarget) -> schemas.TimeEntry:
     """Build the response from records already loaded, which saves every write a query."""
     includes_rates = caller.has_permission(Entity.REPORT, Action.VIEW)
     return schemas.TimeEntry(
         id=entry.id,
         user_id=entry.user_id,
         user_name=caller.display_name,
-        project_id=project.id,
-        project_name=project.name,
+        project_id=entry.project_id,
+        project_name=target.project.name,
         task_id=entry.task_id,
-        task_title=task.title if task else None,
+        task_title=target.task_title,
         date=entry.date,
         minutes=entry.minutes,
         kind=entry.kind,

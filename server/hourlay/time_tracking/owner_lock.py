@@ -1,10 +1,15 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from hourlay.users.models import User
+
+# Ordered, so that two transactions lock the same users in the same order.
+LOCK_USERS = (
+    select(User.id).where(User.id.in_(bindparam("user_ids"))).order_by(User.id).with_for_update()
+)
 
 
 def lock_owners(session: Session, user_ids: Collection[UUID]) -> None:
@@ -12,6 +17,4 @@ def lock_owners(session: Session, user_ids: Collection[UUID]) -> None:
 
     Call it before reading what the write depends on: a day's total, or an entry's state.
     """
-    session.execute(
-        select(User.id).where(User.id.in_(user_ids)).order_by(User.id).with_for_update()
-    )
+    session.execute(LOCK_USERS, {"user_ids": list(user_ids)})

@@ -82,9 +82,12 @@ def can_send_reminder(
 ) -> bool:
     if not caller.has_permission(Entity.TIME, Action.APPROVE):
         return False
-    if caller.is_date_locked(get_week_end(week_start)):
+    now = get_current_instant()
+    # The extra day covers time zones in which the week begins before it does in UTC.
+    has_begun = week_start <= now.date() + dt.timedelta(days=1)
+    if not has_begun or caller.is_date_locked(get_week_end(week_start)):
         return False
-    return last_sent_at is None or get_current_instant() - last_sent_at >= MIN_REMINDER_INTERVAL
+    return last_sent_at is None or now - last_sent_at >= MIN_REMINDER_INTERVAL
 
 
 def list_expected_user_ids(session: Session, caller: Caller) -> set[UUID]:
@@ -100,10 +103,12 @@ def list_expected_user_ids(session: Session, caller: Caller) -> set[UUID]:
 def sum_minutes_by_state(
     session: Session, caller: Caller, week_start: dt.date
 ) -> defaultdict[UUID, Counter[ApprovalState]]:
+    # With literal ids MySQL reads one week of each project. With a subquery it reads all weeks.
+    project_ids = session.scalars(select_project_ids(caller)).all()
     rows = session.execute(
         select(TimeEntry.user_id, TimeEntry.state, func.sum(TimeEntry.minutes))
         .where(
-            TimeEntry.project_id.in_(select_project_ids(caller)),
+            TimeEntry.project_id.in_(project_ids),
             TimeEntry.date.between(week_start, get_week_end(week_start)),
         )
         .group_by(TimeEntry.user_id, TimeEntry.state)

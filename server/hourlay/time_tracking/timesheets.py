@@ -5,7 +5,12 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller, require_permission, require_submit_permission, require_unlocked_date
+from hourlay.access.caller import (
+    Caller,
+    require_permission,
+    require_submit_permission,
+    require_unlocked_date,
+)
 from hourlay.changes import Resource, mark_changed
 from hourlay.errors import ForbiddenError, NotFoundError
 from hourlay.time_tracking.models import TimeEntry, Timesheet

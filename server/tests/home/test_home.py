@@ -97,4 +97,4 @@ def test_query_count_does_not_grow_with_content(
     with record_queries() as statements:
         get_home(manager_client)
 
-    assert len(statements) == 9
+    assert len(statements) == 10

@@ -91,7 +91,7 @@ def test_logged_minutes_leave_out_personal_time_and_drafts_of_others(
     assert manager_client.get(f"/tasks/{task.id}").json()["loggedMinutes"] == 30
 
 
-def test_list_runs_three_queries_for_many_tasks(
+def test_list_runs_four_queries_for_many_tasks(
     member_client, create_task, create_user, record_queries
 ):
     for _ in range(5):
@@ -100,4 +100,4 @@ def test_list_runs_three_queries_for_many_tasks(
     with record_queries() as statements:
         member_client.get("/tasks")
 
-    assert len(statements) == 3
+    assert len(statements) == 4

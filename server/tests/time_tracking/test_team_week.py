@@ -83,6 +83,12 @@ def test_locked_week_sends_no_reminder(manager_client, create_user, lock_through
     assert remind(manager_client, create_user()).json()["sentCount"] == 0
 
 
+def test_future_week_sends_no_reminder(manager_client, create_user):
+    body = {"userIds": [str(create_user().id)]}
+
+    assert manager_client.post("/team-weeks/2099-01-05/remind", json=body).json()["sentCount"] == 0
+
+
 def test_viewer_cannot_remind(viewer_client, create_user):
     assert remind(viewer_client, create_user()).status_code == 403
 
@@ -96,4 +102,4 @@ def test_query_count_does_not_grow_with_team(
     with record_queries() as statements:
         manager_client.get(f"/team-weeks/{MONDAY}")
 
-    assert len(statements) == 5
+    assert len(statements) == 6
