@@ -12,7 +12,7 @@ import {
   type Account,
   type TestOrganization,
 } from "./support";
-import { goOffline } from "./support/drafts";
+import { getVisibleText, goOffline } from "./support/drafts";
 
 const WEDNESDAY = "2026-03-04";
 
@@ -35,12 +35,13 @@ async function signInAt(page: Page, account: Account, instant: string): Promise<
   await signIn(page, account);
 }
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+/** Home can show the same timer button twice: on the headline card and on the task. */
+async function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole("button", { name, exact: true }).last().click();
 }
 
 async function startTimer(page: Page): Promise<void> {
-  await pressButton(page, "Start timer, Lighting plan");
+  await pressLastButton(page, "Start timer, Lighting plan");
   await expect(page.getByRole("timer")).toBeVisible();
 }
 
@@ -48,7 +49,7 @@ async function runTimer(page: Page, startInstant: string, stopInstant: string): 
   await page.clock.setSystemTime(startInstant);
   await startTimer(page);
   await page.clock.setSystemTime(stopInstant);
-  await pressButton(page, "Stop timer, Lighting plan");
+  await pressLastButton(page, "Stop timer, Lighting plan");
 }
 
 async function expectStoredDays(account: Account, expected: [string, number][]): Promise<void> {
@@ -59,10 +60,6 @@ async function expectStoredDays(account: Account, expected: [string, number][]):
   await expect.poll(listDays).toEqual(expected);
 }
 
-async function expectText(page: Page, text: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
 test("acceptance 6: an entry of 1500 minutes shows a validation error", async ({
   page,
   organization,
@@ -70,11 +67,11 @@ test("acceptance 6: an entry of 1500 minutes shows a validation error", async ({
   const { member } = await createTeam(organization);
   await signIn(page, member);
 
-  await pressButton(page, "Add time");
+  await pressLastButton(page, "Add time");
   await page.getByRole("textbox", { name: "Duration" }).fill("1500");
-  await pressButton(page, "Save");
+  await pressLastButton(page, "Save");
 
-  await expectText(page, "Enter between 1 minute and 24 hours.");
+  await expect(getVisibleText(page, "Enter between 1 minute and 24 hours.")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Duration" })).toHaveValue("1500");
   await expectStoredDays(member, []);
 });
@@ -95,29 +92,29 @@ test("timed work is submitted, denied, edited, resubmitted and approved", async 
 
   await test.step("three taps submit the week", async () => {
     await openTab(page, "Time");
-    await pressButton(page, "Submit week");
+    await pressLastButton(page, "Submit week");
     await answerDialog(page, "Submit");
     await expect(page.getByRole("button", { name: "Withdraw" })).toBeVisible();
   });
 
   await test.step("the approver denies it", async () => {
-    await pressButton(secondPage, /1 waiting for your approval/);
-    await pressButton(secondPage, /^Deny Ben Carter/);
+    await pressLastButton(secondPage, /1 waiting for your approval/);
+    await pressLastButton(secondPage, /^Deny Ben Carter/);
     await secondPage.getByRole("textbox", { name: "Reason" }).fill("That was 90 minutes");
-    await pressButton(secondPage, "Deny");
-    await expectText(page, "Denied: “That was 90 minutes”");
+    await pressLastButton(secondPage, "Deny");
+    await expect(getVisibleText(page, "Denied: “That was 90 minutes”")).toBeVisible();
   });
 
   await test.step("the owner edits and resubmits it", async () => {
-    await pressButton(page, /^Lighting plan/);
+    await pressLastButton(page, /^Lighting plan/);
     await page.getByRole("textbox", { name: "Duration" }).fill("1:30");
-    await pressButton(page, "Save");
-    await pressButton(page, "Resubmit week");
+    await pressLastButton(page, "Save");
+    await pressLastButton(page, "Resubmit week");
     await answerDialog(page, "Submit");
   });
 
   await test.step("the approver approves it", async () => {
-    await pressButton(secondPage, "Approve Ben Carter, 1h 30m");
+    await pressLastButton(secondPage, "Approve Ben Carter, 1h 30m");
     await expect(page.getByRole("button", { name: /^Timesheet.*1h 30m.*Approved/ })).toBeVisible();
   });
 });
@@ -128,11 +125,11 @@ test("a late entry is submitted as a follow-up timesheet", async ({ page, organi
   await member.api.post("/timesheets/submit", { weekStart: "2026-03-02" });
   await signInAt(page, member, `${WEDNESDAY}T09:00:00Z`);
 
-  await pressButton(page, "Add time");
+  await pressLastButton(page, "Add time");
   await page.getByRole("textbox", { name: "Duration" }).fill("45");
-  await pressButton(page, "Save");
+  await pressLastButton(page, "Save");
   await openTab(page, "Time");
-  await pressButton(page, "Submit follow-up");
+  await pressLastButton(page, "Submit follow-up");
   await answerDialog(page, "Submit");
 
   await expect(
@@ -151,7 +148,7 @@ test("a timer survives an offline restart, and its entry syncs later", async ({
   await page.reload();
 
   await page.clock.setSystemTime(`${WEDNESDAY}T09:45:00Z`);
-  await pressButton(page, "Stop timer, Lighting plan");
+  await pressLastButton(page, "Stop timer, Lighting plan");
   await expect(page.getByRole("button", { name: "Today 45m, this week 45m" })).toBeVisible();
   await setOffline(page, false);
 
@@ -171,12 +168,14 @@ test("a timer from 23:00 to 01:00 is 60 + 60 minutes on Home, the week and a rep
   await openTab(page, "Time");
   await expect(page.getByRole("button", { name: /^Tuesday, Mar 3, 1h\./ })).toBeVisible();
   await expect(page.getByRole("button", { name: /^Wednesday, Mar 4, 1h\./ })).toBeVisible();
-  await pressButton(page, "Submit week");
+  await pressLastButton(page, "Submit week");
   await answerDialog(page, "Submit");
-  await expectText(page, "Week submitted");
+  await expect(getVisibleText(page, "Week submitted")).toBeVisible();
   for (const date of ["2026-03-03", "2026-03-04"]) {
     const reportPath = `/reports?type=time&includeSubmitted=true&startDate=${date}&endDate=${date}`;
-    expect(await organization.administrator.api.get(reportPath)).toMatchObject({ totalMinutes: 60 });
+    expect(await organization.administrator.api.get(reportPath)).toMatchObject({
+      totalMinutes: 60,
+    });
   }
 });
 
@@ -191,9 +190,9 @@ test("a timer from Sunday 23:50 to Monday 00:10 is 10 minutes in each week", asy
 
   await expect(page.getByRole("button", { name: "Today 10m, this week 10m" })).toBeVisible();
   await openTab(page, "Time");
-  await pressButton(page, "Previous week");
-  await expectText(page, "Mar 2 – 8");
-  await expectText(page, "10m · 10m billable");
+  await pressLastButton(page, "Previous week");
+  await expect(getVisibleText(page, "Mar 2 – 8")).toBeVisible();
+  await expect(getVisibleText(page, "10m · 10m billable")).toBeVisible();
 });
 
 test.describe("in Helsinki", () => {
@@ -222,7 +221,7 @@ test("a timer that would pass 24 hours in a day is corrected before it is saved"
   await runTimer(page, `${WEDNESDAY}T09:00:00Z`, `${WEDNESDAY}T10:00:00Z`);
 
   await page.getByRole("textbox", { name: "Wednesday, Mar 4" }).fill("40");
-  await pressButton(page, "Save");
+  await pressLastButton(page, "Save");
 
   await expectStoredDays(member, [
     [WEDNESDAY, 1400],
@@ -234,10 +233,13 @@ test("an edited timer is discarded with one confirmation", async ({ page, organi
   const { member } = await createTeam(organization);
   await signIn(page, member);
   await startTimer(page);
-  await page.getByRole("button", { name: /^Lighting plan/ }).first().click();
+  await page
+    .getByRole("button", { name: /^Lighting plan/ })
+    .first()
+    .click();
   await page.getByRole("textbox", { name: "Note" }).fill("Started by mistake");
 
-  await pressButton(page, "Discard timer");
+  await pressLastButton(page, "Discard timer");
   await answerDialog(page, "Discard");
 
   await expect(page.getByRole("button", { name: "Start timer, Lighting plan" })).toBeVisible();
@@ -250,17 +252,20 @@ test("an entry that the server refuses is corrected from Needs attention", async
 }) => {
   const { member, projectId } = await createTeam(organization);
   await signInAt(page, member, `${WEDNESDAY}T09:00:00Z`);
-  await pressButton(page, "Add time");
+  await pressLastButton(page, "Add time");
   await page.getByRole("textbox", { name: "Duration" }).fill("2h");
   await setOffline(page, true);
-  await pressButton(page, "Save");
+  await pressLastButton(page, "Save");
   await member.api.post("/time-entries", { projectId, date: WEDNESDAY, minutes: 1400 });
   await setOffline(page, false);
 
-  await pressButton(page, "Review");
-  await pressButton(page, /^Edit/);
+  await pressLastButton(page, "Review");
+  await pressLastButton(page, /^Edit/);
   await page.getByRole("textbox", { name: "Duration" }).fill("30");
-  await pressButton(page, "Save");
+  await pressLastButton(page, "Save");
 
-  await expectStoredDays(member, [[WEDNESDAY, 1400], [WEDNESDAY, 30]]);
+  await expectStoredDays(member, [
+    [WEDNESDAY, 1400],
+    [WEDNESDAY, 30],
+  ]);
 });

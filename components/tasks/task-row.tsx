@@ -33,7 +33,12 @@ export function TaskRow({ task, today, timerControls, detail }: TaskRowProps): R
   return (
     <Row
       title={task.title}
-      subtitle={<><TaskSubtitle task={task} today={today} before={task.projectName} />{detail ? `\n${detail}` : null}</>}
+      subtitle={
+        <>
+          <TaskSubtitle task={task} today={today} before={task.projectName} />
+          {detail ? `\n${detail}` : null}
+        </>
+      }
       leadingControl={
         <Touchable
           role="checkbox"

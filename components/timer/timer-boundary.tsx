@@ -1,6 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
 
-import { Button, EmptyState, goBack, ListSkeleton, Sheet, useConfirmedAction } from "@/components/ui";
+import {
+  Button,
+  EmptyState,
+  goBack,
+  ListSkeleton,
+  Sheet,
+  useConfirmedAction,
+} from "@/components/ui";
 import { useRunningTimer, useTimerActions } from "@/hooks/use-timer";
 import type { Timer } from "@/state/timer";
 

@@ -49,5 +49,9 @@ test("Home with long names", async ({ page, organization }) => {
 test("Home states", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"));
   const states = ["loading", "error", "offline"] as const;
-  await captureStates(page, "home/home", { screenPath: "/", apiPath: "/home", states: [...states] });
+  await captureStates(page, "home/home", {
+    screenPath: "/",
+    apiPath: "/home",
+    states: [...states],
+  });
 });

@@ -33,5 +33,8 @@ test("task states", async ({ page }) => {
   const [task] = (await maya.api.get<TaskPage>("/tasks")).items;
   await signIn(page, maya);
   await captureStates(page, "tasks/list", { screenPath: "/tasks", apiPath: "/tasks" });
-  await captureStates(page, "tasks/detail", { screenPath: `/tasks/${task!.id}`, apiPath: "/tasks" });
+  await captureStates(page, "tasks/detail", {
+    screenPath: `/tasks/${task!.id}`,
+    apiPath: "/tasks",
+  });
 });

@@ -6,7 +6,7 @@ import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } fr
 
 const HOUR_MS = 3_600_000;
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+async function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole("button", { name, exact: true }).first().click();
 }
 
@@ -14,42 +14,42 @@ test("week and timer", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/time");
   await captureScreen(page, "time/week");
 
-  await pressButton(page, /^Start timer/);
+  await pressFirstButton(page, /^Start timer/);
   await expect(page.getByRole("timer")).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 1.2 * HOUR_MS);
   await captureScreen(page, "time/week-timer-running");
 
   await page.getByRole("timer").click();
   await captureScreen(page, "time/timer-form");
-  await pressButton(page, "Cancel");
+  await pressFirstButton(page, "Cancel");
 
-  await pressButton(page, "Previous week");
+  await pressFirstButton(page, "Previous week");
   await captureScreen(page, "time/week-approved");
 
   await page.clock.setSystemTime(Date.now() + 26 * HOUR_MS);
-  await pressButton(page, /^Stop timer/);
+  await pressFirstButton(page, /^Stop timer/);
   await captureScreen(page, "time/timer-review");
 });
 
 test("denied and submitted weeks", async ({ page, secondPage }) => {
   await signIn(page, await getDemoAccount("Leo"));
-  await pressButton(page, /^Timesheet denied/);
+  await pressFirstButton(page, /^Timesheet denied/);
   await captureScreen(page, "time/week-denied");
 
   await signIn(secondPage, await getDemoAccount("Priya"), "/time");
-  await pressButton(secondPage, "Previous week");
+  await pressFirstButton(secondPage, "Previous week");
   await captureScreen(secondPage, "time/week-submitted");
 });
 
 test("time form", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"));
-  await pressButton(page, "Add time");
+  await pressFirstButton(page, "Add time");
   await page.getByRole("textbox", { name: "Duration" }).fill("1:30");
   await captureScreen(page, "time/form");
 
   await page.getByRole("textbox", { name: "Duration" }).fill("1500");
   await page.getByRole("tab", { name: "Personal" }).click();
-  await pressButton(page, "Save");
+  await pressFirstButton(page, "Save");
   await captureScreen(page, "time/form-invalid");
 
   await page.goto("/time-form");
@@ -71,7 +71,7 @@ test("entries, timesheet and team week", async ({ page }) => {
   await captureScreen(page, "time/timesheet");
   await page.goto("/team-week");
   await captureScreen(page, "time/team-week");
-  await pressButton(page, "Previous week");
+  await pressFirstButton(page, "Previous week");
   await captureScreen(page, "time/team-week-previous");
 });
 

@@ -47,12 +47,18 @@ test("a duration past the daily limit says how much fits", async () => {
 test("an edit does not count the entry's own minutes against the limit", async () => {
   const entry = buildTimeEntry({ minutes: 1380 });
   const handlers = buildTimeHandlers({ entries: [entry] });
-  handlers[`GET /time-entries/${entry.id}`] = () => ({ ...entry, userActive: true, invoicedAt: null });
+  handlers[`GET /time-entries/${entry.id}`] = () => ({
+    ...entry,
+    userActive: true,
+    invoicedAt: null,
+  });
   const { api } = await renderScreen(<TimeFormScreen id={entry.id} />, { handlers });
 
   await saveDuration("24h");
 
-  expect(listRequestBodies(api, `PUT /time-entries/${entry.id}`)).toMatchObject([{ minutes: 1440 }]);
+  expect(listRequestBodies(api, `PUT /time-entries/${entry.id}`)).toMatchObject([
+    { minutes: 1440 },
+  ]);
 });
 
 test("a locked date is refused before it is queued", async () => {
@@ -86,7 +92,9 @@ test("personal time is not billable", async () => {
   fireEvent.press(screen.getByRole("tab", { name: "Personal" }));
   await saveDuration("30");
 
-  expect(listRequestBodies(api, CREATE_ROUTE)).toMatchObject([{ kind: "personal", billable: false }]);
+  expect(listRequestBodies(api, CREATE_ROUTE)).toMatchObject([
+    { kind: "personal", billable: false },
+  ]);
 });
 
 test("two taps on Save make one entry", async () => {
@@ -103,7 +111,11 @@ test("two taps on Save make one entry", async () => {
 test("a duplicate keeps the work and takes today's date", async () => {
   const entry = buildTimeEntry({ date: "2026-02-10", minutes: 45, state: "approved" });
   const handlers = buildTimeHandlers();
-  handlers[`GET /time-entries/${entry.id}`] = () => ({ ...entry, userActive: true, invoicedAt: null });
+  handlers[`GET /time-entries/${entry.id}`] = () => ({
+    ...entry,
+    userActive: true,
+    invoicedAt: null,
+  });
   const { api } = await renderScreen(<TimeFormScreen duplicateId={entry.id} />, { handlers });
 
   await pressButton("Save");

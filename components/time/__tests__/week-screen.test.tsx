@@ -27,7 +27,10 @@ test("the previous week of Sunday 15 July 2018 is 2 to 8 July", async () => {
 });
 
 test("the summary separates billable time", async () => {
-  const entries = [buildTimeEntry({ billable: true }), buildTimeEntry({ id: OTHER_ID, minutes: 30 })];
+  const entries = [
+    buildTimeEntry({ billable: true }),
+    buildTimeEntry({ id: OTHER_ID, minutes: 30 }),
+  ];
 
   await renderScreen(<WeekScreen />, { handlers: buildTimeHandlers({ entries }) });
 

@@ -25,7 +25,9 @@ function buildMember(index: number, overrides?: Partial<MemberWeek>): MemberWeek
 
 function renderTeamWeek(members: MemberWeek[]) {
   setLocalTime("2026-03-04T09:00");
-  const handlers = { [`GET /team-weeks/${WEEK_START}`]: () => ({ weekStart: WEEK_START, members }) };
+  const handlers = {
+    [`GET /team-weeks/${WEEK_START}`]: () => ({ weekStart: WEEK_START, members }),
+  };
   return renderScreen(<TeamWeekScreen />, { handlers });
 }
 
