@@ -75,7 +75,8 @@ def select_time_entries(caller: Caller, query: ExportQuery) -> ExportSelect:
             case((is_note_private, ""), else_=TimeEntry.note).label("note"),
         )
         .outerjoin(Task, Task.id == TimeEntry.task_id)
-        .where(build_time_entry_scope(caller))
+        # The scope implies the organization. Naming it lets MySQL read a period from its index.
+        .where(TimeEntry.organization_id == caller.organization_id, build_time_entry_scope(caller))
     )
     if not caller.has_permission(Entity.REPORT, Action.VIEW):
         return statement
