@@ -18,11 +18,11 @@ async function createDraft(organization: TestOrganization, owner: Account): Prom
 
 /** Waits out the refetch that follows connecting, so that only a pushed change can update the page. */
 async function openConnected(page: Page, account: Account, path: string): Promise<void> {
-  await signIn(page, account);
-  const isReady = page
-    .waitForEvent("websocket")
-    .then((socket) => socket.waitForEvent("framereceived"));
-  await page.goto(path);
+  await signIn(page, account, path);
+  const isReady = new Promise((resolve) => {
+    page.on("websocket", (socket) => socket.on("framereceived", resolve));
+  });
+  await page.reload();
   await isReady;
   await page.waitForTimeout(1_500);
 }

@@ -21,10 +21,10 @@ test("a cold start in airplane mode opens Home, and the forms work", async ({
 
   await page.goto("/");
   await expectHome(page);
-  await page.getByRole("button", { name: /mileage/i }).click();
+  await page.getByRole("button", { name: "Add mileage" }).click();
   await page.getByRole("textbox", { name: "Distance" }).fill("120");
   await saveForm(page);
-  await page.getByRole("button", { name: /^(add |log )?time$/i }).click();
+  await page.getByRole("button", { name: "Add time" }).click();
   await page.getByRole("textbox", { name: "Duration" }).fill("1:30");
   await saveForm(page);
   await expect(getVisibleText(page, "You're offline. 2 drafts will sync later.")).toBeVisible();
