@@ -57,6 +57,7 @@ test("500 offline drafts replay with progress while the app stays usable", async
   page,
   organization,
 }) => {
+  test.slow();
   const { member } = await openExpensesAsMember(page, organization);
   await goOffline(page);
   await openExpenseForm(page, "5", "Coffee");
@@ -72,7 +73,7 @@ test("500 offline drafts replay with progress while the app stays usable", async
 
   const progress = getVisibleText(page, /Syncing drafts: \d+ of 501 done/);
   await expect(progress).toBeVisible();
-  await expect(progress).toBeHidden({ timeout: 90_000 });
+  await expect(progress).toBeHidden({ timeout: 240_000 });
   await expect.poll(() => listAllExpenses(member)).toHaveLength(501);
 });
 

@@ -2,15 +2,9 @@ import { useAtomValue } from "jotai";
 import { useMemo } from "react";
 
 import type { Expense, ExpenseUpdate, TimeEntry, TimeEntryUpdate } from "@/api/generated/types.gen";
-import {
-  localReceiptsAtom,
-  queuedWritesAtom,
-  syncedWritesAtom,
-  type DraftResource,
-} from "@/state/queue";
+import type { DraftResource } from "@/state/queue";
 import type { DraftChange } from "@/sync/draft-queue";
-import { buildQueuedDrafts, type QueuedDraft } from "@/sync/queued-drafts";
-import { getReceiptKeys } from "@/sync/send-write";
+import { createQueuedDraftsAtom, type QueuedDraft } from "@/sync/queued-drafts";
 
 import { useSessionManager } from "./use-session-manager";
 
@@ -42,21 +36,15 @@ export function useDraftActions<T extends DraftResource>(resource: T): DraftActi
   );
 }
 
-/** The drafts to apply to a query's data. `dataUpdatedAt` is that query's. */
+/** The drafts to apply to a query's data. With `Infinity` for its `dataUpdatedAt`, the unsent ones. */
 export function useQueuedDrafts<T extends DraftResource>(
   resource: T,
   dataUpdatedAt: number,
 ): QueuedDraft<InputOf<T>, RecordOf<T>>[] {
-  const queuedWrites = useAtomValue(queuedWritesAtom);
-  const syncedWrites = useAtomValue(syncedWritesAtom);
-  const localReceipts = useAtomValue(localReceiptsAtom);
-  return useMemo(() => {
-    const unseenWrites = syncedWrites.filter((write) => write.syncedAt >= dataUpdatedAt);
-    const drafts = buildQueuedDrafts(
-      [...unseenWrites, ...queuedWrites].filter((write) => write.resource === resource),
-      (write) => getReceiptKeys(write).some((key) => localReceipts.has(key)),
-    );
-    // `useDraftActions` accepts only these types for `resource`.
-    return drafts as QueuedDraft<InputOf<T>, RecordOf<T>>[];
-  }, [resource, dataUpdatedAt, queuedWrites, syncedWrites, localReceipts]);
+  const draftsAtom = useMemo(
+    () => createQueuedDraftsAtom(resource, dataUpdatedAt),
+    [resource, dataUpdatedAt],
+  );
+  // `useDraftActions` accepts only these types for `resource`.
+  return useAtomValue(draftsAtom) as QueuedDraft<InputOf<T>, RecordOf<T>>[];
 }

@@ -11,7 +11,12 @@ import {
 import type { QueueContext } from "./queue-context";
 import { openReceiptQueue } from "./receipt-queue";
 import { openWriteLog } from "./write-log";
-import { createWriteReplay, removeUnusedReceipts, removeWrite } from "./write-replay";
+import {
+  createWriteReplay,
+  removeUnusedReceipts,
+  removeWrite,
+  type ReplayListener,
+} from "./write-replay";
 
 const NEW_WRITE_STATE = { isAwaitingReceipts: false, rejectionCode: null };
 
@@ -41,12 +46,12 @@ export interface DraftQueue {
 
 export async function openDraftQueue(
   context: QueueContext,
-  onWriteSynced: (resource: DraftResource) => void,
+  listener: ReplayListener,
 ): Promise<DraftQueue> {
   const { store } = context;
   const log = await openWriteLog(context);
   const receipts = await openReceiptQueue(context, () => void replay.run());
-  const replay = createWriteReplay({ context, log, receipts, onWriteSynced });
+  const replay = createWriteReplay({ context, log, receipts, listener });
   // What remains of forms that were closed without saving.
   await removeUnusedReceipts(log, receipts, receipts.getKeys());
   let lastChange: Promise<unknown> = Promise.resolve();

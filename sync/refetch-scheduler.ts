@@ -31,7 +31,7 @@ export function createRefetchScheduler(
   signal.addEventListener("abort", clearTimers);
 
   return (resources) => {
-    if (signal.aborted) return;
+    if (signal.aborted || resources.length === 0) return;
     resources.forEach((resource) => changedResources.add(resource));
     clearTimeout(debounceTimer);
     debounceTimer = setTimeout(refetchChangedResources, DEBOUNCE_MS);

@@ -6,8 +6,8 @@ import { restoreCache, startCachePersistence } from "./cache-persistence";
 import { openDraftQueue, type DraftQueue } from "./draft-queue";
 import { startLiveUpdates, type OpenSocket } from "./live-updates";
 import type { QueueContext } from "./queue-context";
-import { createRefetchScheduler } from "./refetch-scheduler";
-import { cancelRefetches, resourceSchema } from "./resources";
+import { createRefetchScheduler, type ScheduleRefetch } from "./refetch-scheduler";
+import { cancelRefetches, resourceSchema, type Resource } from "./resources";
 
 interface UserSyncOptions extends QueueContext {
   apiUrl: string;
@@ -20,11 +20,21 @@ interface UserSyncOptions extends QueueContext {
 export async function startUserSync(options: UserSyncOptions): Promise<DraftQueue> {
   const { userId, storage, queryClient, store, signal } = options;
   signal.addEventListener("abort", () => store.set(resetQueuesAtom));
-  const scheduleRefetch = createRefetchScheduler(queryClient, signal);
+  const scheduleAnyRefetch = createRefetchScheduler(queryClient, signal);
+  // Screens already show the writes of a replay, so their resources are refetched once, at its end.
+  const replayedResources = new Set<Resource>();
+  const scheduleRefetch: ScheduleRefetch = (resources) =>
+    scheduleAnyRefetch(resources.filter((resource) => !replayedResources.has(resource)));
   await restoreCache(queryClient, storage, userId);
-  const draftQueue = await openDraftQueue(options, (resource) => {
-    void cancelRefetches(queryClient, resource);
-    scheduleRefetch([resource]);
+  const draftQueue = await openDraftQueue(options, {
+    onWriteSynced(resource) {
+      replayedResources.add(resource);
+      void cancelRefetches(queryClient, resource);
+    },
+    onReplayEnd() {
+      scheduleAnyRefetch([...replayedResources]);
+      replayedResources.clear();
+    },
   });
   if (signal.aborted) return draftQueue;
   startCachePersistence(queryClient, storage, userId, signal);

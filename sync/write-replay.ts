@@ -7,16 +7,22 @@ import { isUploadPending, type ReceiptQueue } from "./receipt-queue";
 import { getReceiptKeys, sendWrite } from "./send-write";
 import type { WriteLog } from "./write-log";
 
+export interface ReplayListener {
+  onWriteSynced(resource: DraftResource): void;
+  /** Nothing more can be sent for now. */
+  onReplayEnd(): void;
+}
+
 interface WriteReplayOptions {
   context: QueueContext;
   log: WriteLog;
   receipts: ReceiptQueue;
-  onWriteSynced: (resource: DraftResource) => void;
+  listener: ReplayListener;
 }
 
 /** Sends the queued writes in order. A write that cannot be sent delays only its own record. */
 export function createWriteReplay(options: WriteReplayOptions): QueueRunner {
-  const { context, log, receipts, onWriteSynced } = options;
+  const { context, log, receipts, listener } = options;
 
   function isOnHold(write: QueuedWrite): boolean {
     const hasPendingUpload = getReceiptKeys(write).some((key) =>
@@ -59,7 +65,7 @@ export function createWriteReplay(options: WriteReplayOptions): QueueRunner {
     log.markSynced(write);
     if (withheldKeys.length === 0) await removeWrite(log, receipts, write);
     else await holdForReceipts(write, withheldKeys);
-    onWriteSynced(write.resource);
+    listener.onWriteSynced(write.resource);
   }
 
   /** Keeps the write as an update that attaches the receipts, or reports why one was refused. */
@@ -77,7 +83,10 @@ export function createWriteReplay(options: WriteReplayOptions): QueueRunner {
   return createQueueRunner({
     findNextJob,
     signal: context.signal,
-    onRunEnd: (hasFailed) => context.store.set(isReplayDelayedAtom, hasFailed),
+    onRunEnd: (hasFailed) => {
+      context.store.set(isReplayDelayedAtom, hasFailed);
+      listener.onReplayEnd();
+    },
   });
 }
 

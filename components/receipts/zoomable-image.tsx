@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui";
 import { spacing } from "@/theme";
 
 const MAX_SCALE = 6;
-const TOGGLED_SCALE = 2.5;
+const TOGGLED_SCALE = 2;
 
 type ZoomableImageProps = { uri: string; label: string };
 

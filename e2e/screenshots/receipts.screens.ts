@@ -66,6 +66,7 @@ test("offline banner and Needs attention", async ({ page, organization }) => {
   await saveForm(page);
   await openExpenseForm(page, "1284.90", "Courier for the reception desk and the acoustic panels");
   await saveForm(page);
+  await page.reload();
   await captureScreen(page, "sync/offline");
   await organization.administrator.api.post(`/projects/${project.id}/archive`);
   await setOffline(page, false);

@@ -57,7 +57,8 @@ export async function launchFakePhone() {
     const storage = addLatency(adapters.storage, signal);
     const files = addLatency(adapters.files, signal);
     const context = { userId, api, storage, files, images: adapters.images, store, signal };
-    const queue = await advanceUntilSettled(openDraftQueue(context, () => undefined));
+    const listener = { onWriteSynced: () => undefined, onReplayEnd: () => undefined };
+    const queue = await advanceUntilSettled(openDraftQueue(context, listener));
     void queue.flush();
     return { controller, store, queue };
   }

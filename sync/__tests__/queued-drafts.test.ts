@@ -1,6 +1,8 @@
-import type { QueuedWrite } from "@/state/queue";
+import { createStore } from "jotai";
 
-import { applyQueuedDrafts, buildQueuedDrafts } from "../queued-drafts";
+import { queuedWritesAtom, syncedWritesAtom, type QueuedWrite } from "@/state/queue";
+
+import { applyQueuedDrafts, createQueuedDraftsAtom } from "../queued-drafts";
 
 const SERVER_RECORD = { id: "a", amount: "10.00" };
 
@@ -18,11 +20,14 @@ function buildWrite(overrides: Partial<QueuedWrite>): QueuedWrite {
   };
 }
 
+function getDrafts(writes: QueuedWrite[]) {
+  const store = createStore();
+  store.set(queuedWritesAtom, writes);
+  return store.get(createQueuedDraftsAtom("expenses", 0));
+}
+
 function applyWrites(...writes: QueuedWrite[]) {
-  return applyQueuedDrafts(
-    [SERVER_RECORD],
-    buildQueuedDrafts(writes, () => false),
-  );
+  return applyQueuedDrafts([SERVER_RECORD], getDrafts(writes));
 }
 
 it("puts a queued create before the server's records", () => {
@@ -55,5 +60,28 @@ it("reports what the server has as the previous record of several edits", () => 
   const firstEdit = { id: "a", amount: "12.00" };
   const writes = [buildWrite({ record: firstEdit }), buildWrite({ previous: firstEdit })];
 
-  expect(buildQueuedDrafts(writes, () => false)).toMatchObject([{ previous: SERVER_RECORD }]);
+  expect(getDrafts(writes)).toMatchObject([{ previous: SERVER_RECORD }]);
+});
+
+it.each([
+  [999, 1],
+  [1_001, 0],
+])("applies a write acknowledged at 1000 to data fetched at %i: %i drafts", (fetchedAt, count) => {
+  const store = createStore();
+  store.set(syncedWritesAtom, [{ ...buildWrite({}), syncedAt: 1_000 }]);
+
+  expect(store.get(createQueuedDraftsAtom("expenses", fetchedAt))).toHaveLength(count);
+});
+
+it("does not notify screens when a write is merely acknowledged", () => {
+  const store = createStore();
+  const write = buildWrite({});
+  store.set(queuedWritesAtom, [write]);
+  const listener = jest.fn();
+  store.sub(createQueuedDraftsAtom("expenses", 0), listener);
+
+  store.set(syncedWritesAtom, [{ ...write, syncedAt: 1_000 }]);
+  store.set(queuedWritesAtom, []);
+
+  expect(listener).not.toHaveBeenCalled();
 });

@@ -10,9 +10,7 @@ export default function NeedsAttentionScreen(): ReactNode {
     <ListScreen
       title="Needs attention"
       subtitle={
-        rejectedWrites.length > 0
-          ? "These stay on this phone until you fix or discard them."
-          : undefined
+        rejectedWrites.length > 0 ? "Kept on this phone until you fix or discard them." : undefined
       }
       backLabel="Back"
       // The list is read from the phone, so it never loads or fails.

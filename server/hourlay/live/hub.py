@@ -35,7 +35,8 @@ class ChangeListener:
     async def wait_for_changes(self, timeout_seconds: float) -> set[str]:
         """Return the resources that changed since the last call, or none after the timeout."""
         with suppress(TimeoutError):
-            await asyncio.wait_for(self.wakeup.wait(), timeout_seconds)
+            async with asyncio.timeout(timeout_seconds):
+                await self.wakeup.wait()
         if self.is_subscription_lost:
             raise SubscriptionLostError
         self.wakeup.clear()

@@ -21,6 +21,7 @@ from hourlay.schemas import ApiModel
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 25
+CANCEL_INTERVAL_SECONDS = 0.1
 ACCESS_REFUSED_CLOSE_CODE = 4401
 # A change to one of these may have revoked a device, deactivated a user or ended a session.
 ACCESS_RESOURCES = {Resource.ACCOUNT, Resource.DEVICES, Resource.PEOPLE}
@@ -35,8 +36,9 @@ async def run_change_hub(app: FastAPI) -> AsyncIterator[None]:
     app.state.change_hub = ChangeHub(app.state.settings.redis_url)
     subscription = asyncio.create_task(app.state.change_hub.keep_subscribed())
     yield
-    subscription.cancel()
-    await asyncio.wait([subscription])
+    # On Python 3.11, `wait_for` inside redis-py can swallow a cancellation while it connects.
+    while subscription.cancel():
+        await asyncio.wait([subscription], timeout=CANCEL_INTERVAL_SECONDS)
 
 
 router = APIRouter(lifespan=run_change_hub)
@@ -75,7 +77,8 @@ async def serve_socket(websocket: WebSocket) -> None:
 
 async def receive_auth_session_id(websocket: WebSocket) -> UUID:
     try:
-        frame = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
+        async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+            frame = await websocket.receive()
         if frame["type"] == "websocket.disconnect":
             raise WebSocketDisconnect
         message = AuthenticationMessage.model_validate_json(frame.get("text") or "")
