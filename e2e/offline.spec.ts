@@ -1,6 +1,7 @@
 import type { DevicePage, TimeEntryPage } from "@/api/generated/types.gen";
 
-import { answerDialog, expect, expectHome, setOffline, test } from "./support";
+import { answerDialog, expect, expectHome, setOffline, signIn, test } from "./support";
+import { pickOption } from "./support/controls";
 import {
   duplicateQueuedWrite,
   getExpenseRow,
@@ -34,6 +35,62 @@ test("a cold start in airplane mode opens Home, and the forms work", async ({
   await expect
     .poll(() => member.api.get<TimeEntryPage>("/time-entries"))
     .toMatchObject({ items: [{ minutes: 90 }] });
+});
+
+test("offline time that passes the daily limit waits in Needs attention", async ({
+  page,
+  organization,
+}) => {
+  const { member, project } = await openExpensesAsMember(page, organization);
+  await goOffline(page);
+  await page.goto("/");
+  await page.getByRole("button", { name: "Add time" }).click();
+  await page.getByRole("textbox", { name: "Duration" }).fill("2h");
+  await saveForm(page);
+  const date = await page.evaluate(() => new Date().toLocaleDateString("en-CA"));
+  await member.api.post("/time-entries", {
+    projectId: project.id,
+    date,
+    minutes: 1380,
+    kind: "business",
+  });
+
+  await setOffline(page, false);
+  await page.getByRole("button", { name: "Review" }).click();
+  await expect(getVisibleText(page, /Not saved\..*24 hours/)).toBeVisible();
+  await page.getByRole("button", { name: /^Edit Time entry/ }).click();
+  await page.getByRole("textbox", { name: "Duration" }).fill("1h");
+  await saveForm(page);
+
+  await expect
+    .poll(() => member.api.get<TimeEntryPage>("/time-entries"))
+    .toMatchObject({ items: [{}, {}] });
+});
+
+test("a timer runs through a restart in airplane mode and syncs afterwards", async ({
+  page,
+  organization,
+}) => {
+  const project = await organization.createProject();
+  const member = await organization.createMember();
+  const task = { projectId: project.id, title: "Lighting plan", assigneeId: member.userId };
+  await organization.administrator.api.post("/tasks", task);
+  await signIn(page, member);
+  await goOffline(page);
+
+  await page
+    .getByRole("button", { name: /^Start .*Lighting plan/ })
+    .last()
+    .click();
+  await expect(page.getByRole("button", { name: /^Stop/ }).first()).toBeVisible();
+  await page.reload();
+  await page.getByRole("button", { name: /^Stop/ }).first().click();
+  await expect(getVisibleText(page, "1 draft will sync later.")).toBeVisible();
+  await setOffline(page, false);
+
+  await expect
+    .poll(() => member.api.get<TimeEntryPage>("/time-entries"))
+    .toMatchObject({ items: [{ taskTitle: "Lighting plan" }] });
 });
 
 test("a create whose response is lost stores one expense", async ({ page, organization }) => {
@@ -92,8 +149,7 @@ test.describe("a draft for a project that was archived meanwhile", () => {
 
   test("can be moved to another project from Needs attention", async ({ page }) => {
     await page.getByRole("button", { name: /^Edit Taxi/ }).click();
-    await page.getByRole("button", { name: /^Project, / }).click();
-    await page.getByRole("radio", { name: /Alder Street/ }).click();
+    await pickOption(page, "Project", "Alder Street");
     const response = page.waitForResponse((candidate) => candidate.request().method() === "PUT");
     await saveForm(page);
 

@@ -82,7 +82,12 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
   async function applyDeviceState(state: DeviceState): Promise<void> {
     if (session === null) return;
-    if (state === "authorized") return startSync(await getCurrentUser(api));
+    if (state === "authorized") {
+      const currentUser = await getCurrentUser(api);
+      // Two device checks can overlap on a slow connection.
+      if (session?.currentUser === null) await startSync(currentUser);
+      return;
+    }
     store.set(sessionAtom, { status: state });
     await Promise.all([deleteCachedData(session.userId), updateSession({ currentUser: null })]);
   }

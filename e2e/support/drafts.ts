@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import type { Expense, ExpensePage } from "@/api/generated/types.gen";
 
 import type { Account, TestOrganization } from "./accounts";
+import { chooseMenuItem } from "./controls";
 import { setOffline, signIn } from "./phone";
 
 /** Signs in a member of one project, and opens Expenses. */
@@ -44,9 +45,8 @@ export async function takePhoto(page: Page): Promise<void> {
 
 export async function chooseFile(page: Page, name: string, buffer: Buffer): Promise<void> {
   const isPdf = name.endsWith(".pdf");
-  await page.getByRole("button", { name: "Choose a receipt" }).click();
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("menuitem", { name: isPdf ? "PDF file" : "Photo library" }).click();
+  await chooseMenuItem(page, "Choose a receipt", isPdf ? "PDF file" : "Photo library");
   const mimeType = isPdf ? "application/pdf" : "image/jpeg";
   await (await fileChooser).setFiles({ name, mimeType, buffer });
 }
