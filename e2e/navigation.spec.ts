@@ -34,3 +34,20 @@ test("an unknown link offers the way to Home", async ({ organization, page }) =>
 
   await expectHome(page);
 });
+
+test("a tab is still shown after the theme changed under a sheet", async ({
+  organization,
+  page,
+}) => {
+  await signIn(page, organization.administrator, "/profile");
+  await pressButton(page, "Change password");
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(page.getByRole("heading", { name: "Change password" })).toHaveCSS(
+    "color",
+    "rgb(255, 255, 255)",
+  );
+
+  await pressButton(page, "Cancel");
+
+  await expect(page.getByRole("heading", { name: "Profile" })).toBeVisible();
+});

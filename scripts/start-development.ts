@@ -60,7 +60,7 @@ function startProcesses(): void {
         env: EXPO_ENVIRONMENT,
       },
     ],
-    { killOthersOn: ["success", "failure"], killTimeout: 5000, prefixColors: ["auto"] },
+    { killOthersOn: ["success", "failure"], killTimeout: 5_000, prefixColors: ["auto"] },
   );
   result.catch(() => (process.exitCode = 1));
 }

@@ -1,5 +1,7 @@
 import Feather from "@expo/vector-icons/Feather";
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
+import type { PropsWithChildren } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ConsumedInset } from "@/adapters/consumed-inset";
@@ -8,16 +10,20 @@ import { typography } from "@/theme";
 
 const BAR_HEIGHT = 52;
 
+// The browser keeps inactive tabs in the page, where a test would find their content too.
+function TabContent({ children }: PropsWithChildren) {
+  return (
+    <div style={{ display: useIsFocused() ? "contents" : "none" }}>
+      <ConsumedInset edge="bottom">{children}</ConsumedInset>
+    </div>
+  );
+}
+
 export function TabBar({ tabs, colors }: TabBarProps) {
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tabs
-      // The browser keeps inactive tabs in the page, where a test would find their content too.
-      screenLayout={({ children, navigation }) => (
-        <div style={{ display: navigation.isFocused() ? "contents" : "none" }}>
-          <ConsumedInset edge="bottom">{children}</ConsumedInset>
-        </div>
-      )}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.active,
