@@ -3,15 +3,15 @@ import type { Page } from "@playwright/test";
 import type {
   CurrentUser,
   CustomAttribute,
-  Expense,
+  ExpenseCreate,
   Lookup,
   LookupPage,
   TaskStatusPage,
 } from "@/api/generated/types.gen";
-import { getToday } from "@/libs/calendar";
 
 import { answerDialog, expect, signIn, test, type TestOrganization } from "./support";
 import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
+import { createExpense } from "./support/expenses";
 
 async function findLookup(organization: TestOrganization, kind: string, name: string) {
   const page = await organization.administrator.api.get<LookupPage>(
@@ -20,23 +20,16 @@ async function findLookup(organization: TestOrganization, kind: string, name: st
   return page.items.find((lookup) => lookup.name === name) as Lookup;
 }
 
-async function createMealExpense(organization: TestOrganization, overrides?: object) {
-  return organization.administrator.api.post<Expense>("/expenses", {
-    projectId: (await organization.createProject()).id,
-    typeId: (await findLookup(organization, "expenseType", "Meals")).id,
-    date: getToday(),
-    amount: "12.00",
-    currency: "USD",
-    ...overrides,
-  });
+async function createMealExpense(organization: TestOrganization, values?: Partial<ExpenseCreate>) {
+  const projectId = (await organization.createProject()).id;
+  return createExpense(organization.administrator, { projectId, ...values });
 }
 
-function createAttribute(organization: TestOrganization, values: object) {
+function createAttribute(organization: TestOrganization) {
   return organization.administrator.api.post<CustomAttribute>("/custom-attributes", {
     entity: "expense",
     name: "Purchase order",
     type: "text",
-    ...values,
   });
 }
 
@@ -177,7 +170,7 @@ test("a new choice attribute is offered by the expense form and shown on the exp
 });
 
 test("a removed attribute's stored value stays visible", async ({ page, organization }) => {
-  const attribute = await createAttribute(organization, {});
+  const attribute = await createAttribute(organization);
   const expense = await createMealExpense(organization, {
     attributes: { [attribute.id]: "PO-77" },
   });
@@ -192,7 +185,7 @@ test("a removed attribute's stored value stays visible", async ({ page, organiza
 });
 
 test("an attribute filters the expense list", async ({ page, organization }) => {
-  const attribute = await createAttribute(organization, {});
+  const attribute = await createAttribute(organization);
   await createMealExpense(organization, {
     merchantName: "Brasserie Nord",
     attributes: { [attribute.id]: "PO-77" },

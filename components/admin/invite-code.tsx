@@ -23,15 +23,15 @@ export function InviteCode({ invite }: { invite: IssuedInvite }): ReactNode {
       <Card large>
         <Stack align="center" gap={spacing.sm}>
           <Avatar name={displayName} size={64} />
-          <Text variant="heading" align="center">
+          <Text variant="section" align="center">
             {displayName} is invited
           </Text>
           <Text color="secondaryText" align="center">
-            We're emailing this code to {email}. You can also send it yourself.
+            We&apos;re emailing this code to {email}. You can also send it yourself.
           </Text>
         </Stack>
         <Stack align="center" gap={spacing.xs} style={{ paddingVertical: spacing.sm }}>
-          <Text selectable variant="title" color="primary" align="center" tabular>
+          <Text selectable variant="heading" color="primary" align="center">
             {inviteCode}
           </Text>
           <Text variant="caption" color="secondaryText" align="center">

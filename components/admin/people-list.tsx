@@ -17,7 +17,7 @@ import { useInvites } from "@/hooks/use-invites";
 import { useUsers } from "@/hooks/use-users";
 import { searchItems } from "@/libs/search";
 
-import { describeBranches } from "./describe-branches";
+import { summarizeBranches } from "./describe-branches";
 import { InviteList } from "./invite-list";
 
 export function PeopleList(): ReactNode {
@@ -40,8 +40,7 @@ export function PeopleList(): ReactNode {
     <Row
       chevron
       title={user.displayName}
-      subtitle={`${user.roleName} · ${describeBranches(user, currentUser.branches)}`}
-      subtitleLineLimit={1}
+      subtitle={`${user.roleName} · ${summarizeBranches(user, currentUser.branches)}`}
       leading={<PersonAvatar person={user} />}
       badge={user.id === currentUser.user.id && <Badge label="You" />}
       onPress={() => router.push(`/admin/people/${user.id}`)}
