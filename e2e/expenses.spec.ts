@@ -1,33 +1,9 @@
-import type { Page } from "@playwright/test";
+import type { LookupPage } from "@/api/generated/types.gen";
 
-import type { Expense, ExpensePage, LookupPage } from "@/api/generated/types.gen";
-
-import { answerDialog, expect, openTab, setOffline, signIn, test, type Account } from "./support";
+import { answerDialog, expect, openTab, setOffline, signIn, test } from "./support";
+import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
+import { getExpenseRow, getVisibleText, listAllExpenses, takePhoto } from "./support/drafts";
 import { buildExpenseBody, createExpense, getUtcToday } from "./support/expenses";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-async function chooseMenuItem(page: Page, menuLabel: string, itemLabel: string): Promise<void> {
-  await getButton(page, menuLabel).click();
-  await page.getByRole("menuitem", { name: itemLabel, exact: true }).click();
-}
-
-async function chooseOption(page: Page, fieldLabel: string, optionLabel: string): Promise<void> {
-  await getButton(page, new RegExp(`^${fieldLabel}, `)).click();
-  const picker = page.getByRole("dialog", { name: fieldLabel });
-  await picker.getByRole("searchbox").fill(optionLabel);
-  await picker.getByText(new RegExp(`^(Add “)?${optionLabel}”?$`)).click();
-}
-
-async function listExpenses(account: Account): Promise<Expense[]> {
-  return (await account.api.get<ExpensePage>("/expenses")).items;
-}
 
 test("acceptance 3: submitting 50.00 EUR at 1.10 fixes a base amount of 55.00", async ({
   page,
@@ -40,12 +16,14 @@ test("acceptance 3: submitting 50.00 EUR at 1.10 fixes a base amount of 55.00", 
   await signIn(page, member);
 
   await openTab(page, "Expenses");
-  await getButton(page, /^Lunch/).click();
-  await getButton(page, "Submit").click();
+  await getExpenseRow(page, "Lunch").click();
+  await pressButton(page, "Submit");
 
-  await expect(getVisibleText(page, "Submitted")).toBeVisible();
+  await expect(getVisibleText(page, /^Submitted$/)).toBeVisible();
   await expect(getVisibleText(page, "$55.00")).toBeVisible();
-  expect(await listExpenses(member)).toMatchObject([{ state: "submitted", baseAmount: "55.00" }]);
+  expect(await listAllExpenses(member)).toMatchObject([
+    { state: "submitted", baseAmount: "55.00" },
+  ]);
 });
 
 test("acceptance 5: 120 km at 0.50, logged in two taps from Home, is 60.00", async ({
@@ -56,14 +34,14 @@ test("acceptance 5: 120 km at 0.50, logged in two taps from Home, is 60.00", asy
   await organization.createProject();
   await signIn(page, member);
 
-  await getButton(page, "Add mileage").click();
+  await pressButton(page, "Add mileage");
   await expect(page.getByRole("textbox", { name: "Distance" })).toBeFocused();
   await page.keyboard.type("120");
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
 
   await openTab(page, "Expenses");
-  await expect(getButton(page, /\$60\.00.*120 km at \$0\.50/)).toBeVisible();
-  await expect.poll(() => listExpenses(member)).toMatchObject([{ amount: "60.00" }]);
+  await expect(page.getByRole("button", { name: /\$60\.00.*120 km at \$0\.50/ })).toBeVisible();
+  await expect.poll(() => listAllExpenses(member)).toMatchObject([{ amount: "60.00" }]);
 });
 
 test("acceptance 11: a role that only views expenses cannot add one", async ({
@@ -95,14 +73,29 @@ test("two taps from Home log an expense that is prefilled from the last one", as
   await createExpense(member, { projectId, typeId });
   await signIn(page, member);
 
-  await getButton(page, "Add expense").click();
+  await pressButton(page, "Add expense");
   await expect(page.getByRole("textbox", { name: "Amount" })).toBeFocused();
   await page.keyboard.type("12.5");
-  await getButton(page, "Save").dblclick();
+  await page.getByRole("button", { name: "Save", exact: true }).dblclick();
 
   await expect
-    .poll(() => listExpenses(member))
+    .poll(() => listAllExpenses(member))
     .toMatchObject([{ amount: "12.50", projectId, typeId }, { amount: "50.00" }]);
+});
+
+test("four taps from Home log an expense with a photo", async ({ page, organization }) => {
+  const member = await organization.createMember();
+  await organization.createProject();
+  await signIn(page, member);
+
+  await pressButton(page, "Add expense");
+  await page.getByRole("textbox", { name: "Amount" }).fill("12");
+  await takePhoto(page);
+  await pressButton(page, "Save");
+
+  await expect
+    .poll(() => listAllExpenses(member))
+    .toMatchObject([{ receiptKeys: [expect.any(String)] }]);
 });
 
 test("a currency without a rate is submitted with a typed one", async ({ page, organization }) => {
@@ -110,14 +103,14 @@ test("a currency without a rate is submitted with a typed one", async ({ page, o
   await organization.createProject();
   await signIn(page, member, "/expense-form");
   await page.getByRole("textbox", { name: "Amount" }).fill("50");
-  await chooseOption(page, "Currency", "CHF");
+  await pickOption(page, "Currency", "CHF");
 
   await page.getByRole("textbox", { name: "Exchange rate" }).fill("1.2");
-  await getButton(page, "Save and submit").click();
+  await pressButton(page, "Save and submit");
   await answerDialog(page, "Submit");
 
   await expect
-    .poll(() => listExpenses(member))
+    .poll(() => listAllExpenses(member))
     .toMatchObject([{ state: "submitted", baseAmount: "60.00", flags: ["typedRate"] }]);
 });
 
@@ -128,16 +121,18 @@ test("a merchant added offline reaches the server with its expense", async ({
   const member = await organization.createMember();
   await organization.createProject();
   await signIn(page, member, "/expenses");
-  await getButton(page, "Add expense").click();
+  await pressButton(page, "Add expense");
   await page.getByRole("textbox", { name: "Amount" }).fill("9");
   await setOffline(page, true);
 
-  await chooseOption(page, "Merchant", "Corner Deli");
-  await getButton(page, "Save").click();
-  await expect(getButton(page, /^Corner Deli.*\$9\.00/)).toBeVisible();
+  await pressButton(page, "Merchant, None");
+  await page.getByRole("dialog", { name: "Merchant" }).getByRole("searchbox").fill("Corner Deli");
+  await pressButton(page, "Add “Corner Deli”");
+  await pressButton(page, "Save");
+  await expect(page.getByRole("button", { name: /^Corner Deli.*\$9\.00/ })).toBeVisible();
   await setOffline(page, false);
 
-  await expect.poll(() => listExpenses(member)).toMatchObject([{ merchantName: "Corner Deli" }]);
+  await expect.poll(() => listAllExpenses(member)).toMatchObject([{ merchantName: "Corner Deli" }]);
 });
 
 test("several drafts are submitted at once", async ({ page, organization }) => {
@@ -147,11 +142,11 @@ test("several drafts are submitted at once", async ({ page, organization }) => {
   await createExpense(member, { projectId, amount: "20.00" });
   await signIn(page, member, "/expenses");
 
-  await getButton(page, "Select").click();
-  await getButton(page, "Select all").click();
-  await getButton(page, "Submit 2 expenses · $30.00").click();
+  await pressButton(page, "Select");
+  await pressButton(page, "Select all");
+  await pressButton(page, "Submit 2 expenses · $30.00");
 
-  await expect(getButton(page, /^Meals.*Submitted/)).toHaveCount(2);
+  await expect(page.getByRole("button", { name: /^Meals.*Submitted/ })).toHaveCount(2);
 });
 
 test("a withdrawn expense is edited and keeps its history", async ({ page, organization }) => {
@@ -161,10 +156,10 @@ test("a withdrawn expense is edited and keeps its history", async ({ page, organ
   await member.api.post(`/expenses/${id}/submit`);
   await signIn(page, member, `/expenses/${id}`);
 
-  await getButton(page, "Withdraw").click();
-  await getButton(page, "Edit").click();
+  await pressButton(page, "Withdraw");
+  await pressButton(page, "Edit");
   await page.getByRole("textbox", { name: "Amount" }).fill("45");
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
 
   await expect(getVisibleText(page, "$45.00")).toBeVisible();
   await expect(getVisibleText(page, "Withdrawn by Ben Carter")).toBeVisible();
@@ -177,11 +172,13 @@ test("a favorite opens a prefilled form", async ({ page, organization }) => {
   await signIn(page, member, "/expenses");
 
   await chooseMenuItem(page, "Actions for City Rail", "Save as favorite");
-  await getButton(page, "Favorites").click();
-  await getButton(page, /^City Rail/).click();
+  await pressButton(page, "Favorites");
+  await page.getByRole("button", { name: /^City Rail/ }).click();
 
   await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("38.40");
-  await expect(getButton(page, "Merchant, City Rail")).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: "Merchant, City Rail", exact: true }),
+  ).toBeVisible();
 });
 
 test("an entered rate converts a draft that had none", async ({ page, organization }) => {
@@ -190,12 +187,12 @@ test("an entered rate converts a draft that had none", async ({ page, organizati
   await createExpense(administrator, { projectId, currency: "EUR" });
   await signIn(page, administrator, "/settings/exchange-rates");
 
-  await getButton(page, "Add rate").click();
+  await pressButton(page, "Add rate");
   await page.getByRole("textbox", { name: "Rate" }).fill("1.1");
-  await chooseOption(page, "From", "EUR");
-  await getButton(page, "Save").click();
-  await expect(getButton(page, /^EUR to USD.*1\.10/)).toBeVisible();
+  await pickOption(page, "From", "EUR");
+  await pressButton(page, "Save");
+  await expect(page.getByRole("button", { name: /^EUR to USD.*1\.10/ })).toBeVisible();
 
   await openTab(page, "Expenses");
-  await expect(getButton(page, /^Meals.*\$55\.00.*€50\.00/)).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Meals.*\$55\.00.*€50\.00/ })).toBeVisible();
 });

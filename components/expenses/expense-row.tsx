@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
   subject: { flexShrink: 1 },
   details: { flexShrink: 0, maxWidth: "75%" },
   // The trigger is wider than its icon, and takes the place of the body's padding.
-  menu: { marginLeft: -spacing.lg, minWidth: spacing.lg },
+  menu: { marginLeft: -spacing.lg, minWidth: spacing.lg, paddingRight: spacing.md },
 });

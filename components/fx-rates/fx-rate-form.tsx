@@ -1,4 +1,3 @@
-import Big from "big.js";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -20,6 +19,7 @@ import { useSaveFxRate } from "@/hooks/use-fx-rates";
 import { useLookupOptions } from "@/hooks/use-lookups";
 import { getToday } from "@/libs/calendar";
 import { formatRelativeDate } from "@/libs/date-format";
+import { trimDecimal } from "@/libs/decimal-input";
 import { getMessageForCode } from "@/libs/error-messages";
 
 import { FX_RATE_RULES } from "./rate-rules";
@@ -50,7 +50,7 @@ export function FxRateForm({ rate, defaultCurrency, onClose }: FxRateFormProps):
   const saveMutation = useSaveFxRate();
   const { showSuccess } = useOutcome();
   const form = useZodForm(rateFormSchema, {
-    rate: rate ? new Big(rate.rate).toFixed() : "",
+    rate: rate ? trimDecimal(rate.rate, 2) : "",
     base: rate?.base ?? (defaultCurrency === baseCurrency ? null : defaultCurrency),
     quote: rate?.quote ?? baseCurrency,
     date: rate?.date ?? getToday(),

@@ -3,11 +3,8 @@ import type { Page } from "@playwright/test";
 import type { ExpensePage } from "@/api/generated/types.gen";
 
 import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
+import { pickOption, pressButton } from "../support/controls";
 import { createExpense } from "../support/expenses";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
 
 async function openDemoExpense(page: Page, query: string): Promise<string> {
   const maya = await getDemoAccount("Maya");
@@ -49,11 +46,10 @@ test("expense form", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/expenses");
   await pressButton(page, "Add expense");
   await page.getByRole("textbox", { name: "Amount" }).fill("50.00");
-  await pressButton(page, /^Merchant, /);
-  await page.getByRole("radio", { name: "Brasserie Nord" }).click();
+  await pickOption(page, "Merchant", "Brasserie Nord");
   await captureScreen(page, "expenses/form");
 
-  await pressButton(page, /^Currency, /);
+  await pressButton(page, "Currency, EUR");
   await captureScreen(page, "expenses/form-currencies");
   await page.getByRole("dialog", { name: "Currency" }).getByRole("searchbox").fill("CHF");
   await page.getByRole("radio", { name: /^CHF/ }).click();

@@ -1,9 +1,7 @@
-import Big from "big.js";
-
 import type { Expense, ExpensePreset } from "@/api/generated/types.gen";
 import { getToday } from "@/libs/calendar";
-import { getDefaultMileageRate, toRateText } from "@/libs/expenses/mileage";
-import { roundMoney } from "@/libs/money";
+import { trimDecimal } from "@/libs/decimal-input";
+import { getDefaultMileageRate } from "@/libs/expenses/mileage";
 
 import {
   findActiveLookup,
@@ -16,12 +14,8 @@ import type { ExpenseFormValues, ExpenseKind } from "./form-schema";
 
 const MILEAGE_TYPE_ICON = "navigation";
 
-function toAmountText(amount: string | null): string {
-  return amount === null ? "" : roundMoney(amount);
-}
-
-function toDecimalText(value: string | null): string {
-  return value === null ? "" : new Big(value).toFixed();
+function toFieldText(value: string | null, minimumDecimals = 0): string {
+  return value === null ? "" : trimDecimal(value, minimumDecimals);
 }
 
 /** The type of the user's last entry of `kind`, or else one whose icon suits that kind. */
@@ -94,15 +88,16 @@ export function buildPresetValues(
   const isProjectOpen = listOpenProjects(context).some(({ id }) => id === preset.projectId);
   return {
     ...values,
-    amount: toAmountText(preset.amount),
+    amount: toFieldText(preset.amount, 2),
     currency: chooseCurrency(context, preset.currency),
-    taxAmount: toAmountText(preset.taxAmount),
+    taxAmount: toFieldText(preset.taxAmount, 2),
     merchantName: preset.merchantName,
     paymentTypeId: findActiveLookup(context, preset.paymentTypeId)?.id ?? null,
-    distance: toDecimalText(preset.distance),
+    distance: toFieldText(preset.distance),
     distanceUnit,
-    rate: toRateText(
+    rate: trimDecimal(
       preset.rate ?? getDefaultMileageRate(context.currentUser.organization, distanceUnit),
+      2,
     ),
     typeId: findActiveLookup(context, preset.typeId)?.id ?? null,
     projectId: isProjectOpen ? preset.projectId : null,
@@ -116,9 +111,9 @@ export function buildPresetValues(
 export function buildEditValues(context: ExpenseFormContext, expense: Expense): ExpenseFormValues {
   return {
     ...buildPresetValues(context, expense),
-    amount: expense.isMileage ? "" : toAmountText(expense.amount),
+    amount: expense.isMileage ? "" : toFieldText(expense.amount, 2),
     currency: expense.currency,
-    fxRate: expense.fxRateTyped ? toDecimalText(expense.fxRate) : "",
+    fxRate: expense.fxRateTyped ? toFieldText(expense.fxRate) : "",
     paymentTypeId: expense.paymentTypeId,
     typeId: expense.typeId,
     projectId: expense.projectId,

@@ -90,7 +90,6 @@ test.each([
 ])("amount %j with tax %j is refused", async (amount, tax, expectedMessage) => {
   const api = await renderForm();
   typeInto("Amount", amount);
-  await pressButton("Add tax");
   typeInto("Tax included", tax);
 
   await pressButton("Save");
