@@ -1,10 +1,10 @@
 """Records that belong to one user."""
 
-from typing import Protocol, TypeVar
+from typing import Any, Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Mapped, Session
+from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
 from hourlay.errors import ConflictError
@@ -12,7 +12,7 @@ from hourlay.users.models import User
 
 
 class OwnedRecord(Protocol):
-    user_id: Mapped[UUID]
+    user_id: Any
 
 
 RecordT = TypeVar("RecordT", bound=OwnedRecord)
