@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { HoursBudgetUsage, ProjectSummary } from "@/api/generated/types.gen";
 import { Card, Stack, Text } from "@/components/ui";
+import { getFigureVariant } from "@/components/ui/figure-variant";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { describeRunOut, getUsedMinutes } from "@/libs/budget-text";
 import { formatDuration } from "@/libs/duration-format";
@@ -12,10 +13,7 @@ import { spacing, type TextVariant } from "@/theme";
 import { HoursBudgetBar, MoneyBudgetBar } from "./budget-bar";
 import { SpendChart } from "./spend-chart";
 
-/** A longer figure does not fit a small phone in the largest type. */
-const MAX_LARGE_FIGURE_LENGTH = 11;
-
-type BudgetFigureProps = { label: string; figure: string; variant: TextVariant; limit?: string };
+type BudgetFigureProps = { label: string; figure: string; variant?: TextVariant; limit?: string };
 
 function BudgetFigure({ label, figure, variant, limit }: BudgetFigureProps): ReactNode {
   return (
@@ -24,7 +22,7 @@ function BudgetFigure({ label, figure, variant, limit }: BudgetFigureProps): Rea
         {label}
       </Text>
       <Stack direction="row" align="baseline" justify="space-between" gap={spacing.xs} wrap>
-        <Text variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? "heading" : variant} tabular>
+        <Text variant={variant ?? getFigureVariant(figure)} tabular>
           {figure}
         </Text>
         {limit ? (
@@ -57,7 +55,7 @@ export function SpendCard({ summary }: { summary: ProjectSummary }): ReactNode {
       <Card large style={styles.card}>
         <BudgetFigure
           label="Expenses"
-          variant="figure"
+
           figure={formatAmount(summary.expenseAmount)}
         />
         <Caption>
@@ -70,7 +68,7 @@ export function SpendCard({ summary }: { summary: ProjectSummary }): ReactNode {
     <Card large style={styles.card}>
       <BudgetFigure
         label={money?.includesTime ? "Spent, with billable time" : "Spent"}
-        variant="figure"
+
         figure={formatAmount(spentAmount)}
         limit={money ? `of ${formatAmount(money.budget)}` : "No budget"}
       />

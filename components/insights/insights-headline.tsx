@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Insights } from "@/api/generated/types.gen";
 import { HeadlineCard, Stack, Text, Touchable } from "@/components/ui";
+import { getFigureVariant } from "@/components/ui/figure-variant";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatDuration } from "@/libs/duration-format";
 import { getFraction } from "@/libs/money";
@@ -10,9 +11,6 @@ import { formatMoney, formatPercent } from "@/libs/number-format";
 import { spacing, TOUCH_TARGET, useTheme, type TextVariant } from "@/theme";
 
 import type { OpenEntries } from "./entry-links";
-
-/** A longer figure does not fit a small phone in the largest type. */
-const MAX_LARGE_FIGURE_LENGTH = 11;
 
 type Figure = { label: string; value: string; onPress: () => void };
 
@@ -73,10 +71,7 @@ export function InsightsHeadline({
 
   return (
     <HeadlineCard>
-      <HeadlineFigure
-        figure={mainFigure}
-        variant={mainFigure.value.length > MAX_LARGE_FIGURE_LENGTH ? "heading" : "figure"}
-      />
+      <HeadlineFigure figure={mainFigure} variant={getFigureVariant(mainFigure.value)} />
       {otherFigures.length > 0 && (
         <>
           <View style={[styles.divider, { backgroundColor: colors.onHeadline }]} />

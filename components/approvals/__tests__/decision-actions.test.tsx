@@ -5,7 +5,7 @@ import { Button } from "react-native";
 import { createFakeAdapters } from "@/testing/fake-adapters";
 import { createRefusal, type RouteHandler } from "@/testing/fake-api";
 import { pressButton } from "@/testing/interactions";
-import { renderScreen } from "@/testing/render";
+import { advanceTime, renderScreen } from "@/testing/render";
 
 import { DecisionActions } from "../decision-actions";
 
@@ -33,7 +33,9 @@ async function renderActions(handler: RouteHandler = () => ({})) {
 
 async function deny(reason: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText("Reason"), reason);
-  await pressButton("Deny");
+  // The last match is in the sheet. The first is the button that opened it.
+  fireEvent.press(screen.getAllByRole("button", { name: "Deny" }).at(-1)!);
+  await advanceTime(0);
 }
 
 function refuseAsStale(): never {
