@@ -34,3 +34,19 @@ export function getAccent(id: string): Accent {
   const hash = [...id].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 65521, 0);
   return IDENTITY_ACCENTS[hash % IDENTITY_ACCENTS.length] ?? "gray";
 }
+
+/**
+ * For the segments of one bar, which color alone tells apart. An id keeps its own accent unless
+ * an earlier id has it. Ids beyond the palette are gray.
+ */
+export function assignDistinctAccents(ids: string[]): (id: string) => Accent {
+  const accentsById = new Map<string, Accent>();
+  const isFree = (accent: Accent): boolean => ![...accentsById.values()].includes(accent);
+  for (const id of ids) {
+    if (isFree(getAccent(id))) accentsById.set(id, getAccent(id));
+  }
+  for (const id of ids) {
+    if (!accentsById.has(id)) accentsById.set(id, IDENTITY_ACCENTS.find(isFree) ?? "gray");
+  }
+  return (id) => accentsById.get(id) ?? "gray";
+}

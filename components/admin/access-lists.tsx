@@ -10,13 +10,13 @@ import {
   RowGroup,
   RowMenu,
   SectionHeader,
-  useConfirmedAction,
   useEditor,
 } from "@/components/ui";
 import { useAccessLists, useDeleteAccessList } from "@/hooks/use-access-lists";
 import { formatCount } from "@/libs/number-format";
 
 import { AccessListForm } from "./access-list-form";
+import { useDeleteAction } from "./use-delete-action";
 
 function describeMembers({ userIds, roleIds, branchIds }: AccessList): string {
   const counts = [
@@ -29,19 +29,12 @@ function describeMembers({ userIds, roleIds, branchIds }: AccessList): string {
 
 export function AccessLists(): ReactNode {
   const query = useAccessLists();
-  const deleteAccessList = useDeleteAccessList();
-  const runConfirmed = useConfirmedAction();
+  const buildDeleteAction = useDeleteAction(
+    useDeleteAccessList().mutateAsync,
+    "Everyone on it loses its permissions at once.",
+  );
   const editor = useEditor<AccessList>();
   const addAction = { label: "New list", onPress: editor.add };
-
-  const confirmDeletion = ({ id, name }: AccessList): Promise<boolean> =>
-    runConfirmed({
-      title: `Delete ${name}?`,
-      message: "Everyone on it loses its permissions at once.",
-      confirmLabel: "Delete",
-      run: () => deleteAccessList.mutateAsync(id),
-      successMessage: `${name} deleted`,
-    });
 
   const renderAccessList = (accessList: AccessList): ReactNode => (
     <Row
@@ -55,7 +48,7 @@ export function AccessLists(): ReactNode {
           label={`Actions for ${accessList.name}`}
           actions={[
             { label: "Edit", onPress: () => editor.edit(accessList) },
-            { label: "Delete", destructive: true, onPress: () => confirmDeletion(accessList) },
+            buildDeleteAction(accessList),
           ]}
         />
       }

@@ -10,7 +10,6 @@ import {
   RowGroup,
   RowMenu,
   Screen,
-  useConfirmedAction,
   useEditor,
 } from "@/components/ui";
 import { useBranches, useDeleteBranch } from "@/hooks/use-branches";
@@ -19,22 +18,16 @@ import { formatCount } from "@/libs/number-format";
 
 import { BranchForm } from "./branch-form";
 import { BRANCH_KINDS } from "./branch-kinds";
+import { useDeleteAction } from "./use-delete-action";
 
 export function BranchList(): ReactNode {
   const query = useBranches();
   const people = usePeople().data;
-  const deleteBranch = useDeleteBranch();
-  const runConfirmed = useConfirmedAction();
+  const buildDeleteAction = useDeleteAction(
+    useDeleteBranch().mutateAsync,
+    "People in it stay, and keep their other branches.",
+  );
   const editor = useEditor<Branch>();
-
-  const confirmDeletion = ({ id, name }: Branch): Promise<boolean> =>
-    runConfirmed({
-      title: `Delete ${name}?`,
-      message: "People in it stay, and keep their other branches.",
-      confirmLabel: "Delete",
-      run: () => deleteBranch.mutateAsync(id),
-      successMessage: `${name} deleted`,
-    });
 
   const renderBranch = (branch: Branch): ReactNode => {
     const { label, icon, accent } = BRANCH_KINDS[branch.kind];
@@ -53,7 +46,7 @@ export function BranchList(): ReactNode {
             label={`Actions for ${branch.name}`}
             actions={[
               { label: "Edit", onPress: () => editor.edit(branch) },
-              { label: "Delete", destructive: true, onPress: () => confirmDeletion(branch) },
+              buildDeleteAction(branch),
             ]}
           />
         }

@@ -8,28 +8,22 @@ import {
   RowGroup,
   RowMenu,
   SectionHeader,
-  useConfirmedAction,
   useEditor,
 } from "@/components/ui";
 import { useDeleteRole, useRoles } from "@/hooks/use-roles";
 
 import { describeRole } from "./role-descriptions";
 import { PredefinedRoleSheet, RoleForm, type RoleDraft } from "./role-form";
+import { useDeleteAction } from "./use-delete-action";
 
 export function RoleList(): ReactNode {
   const query = useRoles();
-  const deleteRole = useDeleteRole();
-  const runConfirmed = useConfirmedAction();
+  const buildDeleteAction = useDeleteAction(
+    useDeleteRole().mutateAsync,
+    "It is also removed from every access list.",
+  );
   const editor = useEditor<RoleDraft>();
   const [viewedRole, setViewedRole] = useState<Role | null>(null);
-
-  const confirmDeletion = ({ id, name }: Role): Promise<boolean> =>
-    runConfirmed({
-      title: `Delete ${name}?`,
-      confirmLabel: "Delete",
-      run: () => deleteRole.mutateAsync(id),
-      successMessage: `${name} deleted`,
-    });
 
   const renderRole = (role: Role): ReactNode => (
     <Row
@@ -48,11 +42,7 @@ export function RoleList(): ReactNode {
               onPress: () =>
                 editor.edit({ name: `${role.name} copy`, permissions: role.permissions }),
             },
-            !role.predefined && {
-              label: "Delete",
-              destructive: true,
-              onPress: () => confirmDeletion(role),
-            },
+            !role.predefined && buildDeleteAction(role),
           ]}
         />
       }

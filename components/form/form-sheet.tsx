@@ -21,8 +21,6 @@ type FormSheetProps<Input extends FieldValues, Output, Result> = {
   };
   /** Runs after `onSave`, in place of closing the sheet. */
   onSaved?: (result: Result) => void;
-  /** Unsaved input that the form does not hold. */
-  hasExtraChanges?: boolean;
   children: ReactNode;
 };
 
@@ -39,8 +37,7 @@ function useFormSheet<Input extends FieldValues, Output, Result>(
 ): FormSheetState {
   const { title, form, onSave, saveLabel = "Save", footerAction, onSaved = closeSheet } = props;
   const confirm = useConfirm();
-  const { isDirty, errors } = useFormState({ control: form.control });
-  const hasChanges = isDirty || Boolean(props.hasExtraChanges);
+  const { isDirty: hasChanges, errors } = useFormState({ control: form.control });
   // The sheet still takes taps while it slides away after a save.
   const isSavedRef = useRef(false);
 

@@ -17,7 +17,6 @@ export {
   requiredChoiceSchema,
   requiredTextSchema,
 } from "./schemas";
-export { TextBox } from "./text-box";
 export { DecimalField, NoteField, PasswordField, TextField } from "./text-fields";
 export { useFormSubmit } from "./use-form-submit";
 export { useZodForm } from "./use-zod-form";

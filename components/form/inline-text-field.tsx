@@ -8,7 +8,7 @@ import { spacing } from "@/theme";
 import { bindDecimalInput } from "./decimal-binding";
 import { FieldMessage } from "./field-message";
 import type { FieldProps } from "./field-props";
-import { Affix } from "./text-box";
+import { Suffix } from "./text-box";
 
 type InlineTextOptions = Omit<BareInputProps, "value" | "onChangeText"> & {
   decimal?: boolean;
@@ -48,7 +48,7 @@ export function InlineTextRow({
           {...(decimal && bindDecimalInput(value, onChangeText))}
           {...inputProps}
         />
-        <Affix text={suffix} />
+        <Suffix text={suffix} />
       </View>
       <FieldMessage inRow error={error} hint={hint} />
     </View>

@@ -11,7 +11,6 @@ export type TextBoxProps = BareInputProps & {
   /** Shows the label as the placeholder, in place of a line above the box. */
   hideLabel?: boolean;
   icon?: IconName;
-  prefix?: string;
   suffix?: string;
   trailing?: ReactNode;
   hint?: string;
@@ -22,7 +21,6 @@ export function TextBox({
   label,
   hideLabel = false,
   icon,
-  prefix,
   suffix,
   trailing,
   hint,
@@ -42,7 +40,6 @@ export function TextBox({
       {!hideLabel && <FieldLabel label={label} />}
       <View style={[styles.box, { backgroundColor: colors.card, borderColor }]}>
         {icon && <Icon name={icon} size={18} />}
-        <Affix text={prefix} />
         <BareInput
           aria-label={label}
           placeholder={hideLabel ? label : undefined}
@@ -57,7 +54,7 @@ export function TextBox({
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           {...inputProps}
         />
-        <Affix text={suffix} />
+        <Suffix text={suffix} />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       <FieldMessage error={error} hint={hint} />
@@ -65,7 +62,7 @@ export function TextBox({
   );
 }
 
-export function Affix({ text }: { text?: string }): ReactNode {
+export function Suffix({ text }: { text?: string }): ReactNode {
   if (!text) return null;
   return (
     <Text variant="label" color="secondaryText">

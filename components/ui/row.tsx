@@ -36,7 +36,6 @@ type RowProps = RowContentProps & {
   leadingControl?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   accessibilityLabel?: string;
 };
@@ -56,6 +55,7 @@ function RowContent(props: RowContentProps): ReactNode {
           <Text
             variant={plain ? "label" : "rowTitle"}
             color={destructive ? "danger" : "text"}
+
             numberOfLines={2}
           >
             {title}
@@ -105,7 +105,6 @@ export function Row({
   leadingControl,
   trailing,
   onPress,
-  onLongPress,
   disabled,
   accessibilityLabel,
   ...content
@@ -119,13 +118,12 @@ export function Row({
   return (
     <View style={styles.row}>
       {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
-      {onPress || onLongPress ? (
+      {onPress ? (
         <Touchable
           role={content.selected === undefined ? "button" : "checkbox"}
           aria-checked={content.selected}
           aria-label={accessibilityLabel}
           onPress={onPress}
-          onLongPress={onLongPress}
           disabled={disabled}
           style={bodyStyle}
         >
