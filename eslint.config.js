@@ -71,9 +71,13 @@ module.exports = defineConfig([
   },
   { files: ["scripts/**"], rules: { "no-console": "off" } },
   {
-    // Playwright passes each fixture a function named `use`, which is not React's.
+    // Playwright runs in Node, and a fixture must have the parameters `({}, use)`.
     files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: {
+      "expo/no-dynamic-env-var": "off",
+      "no-empty-pattern": "off",
+      "react-hooks/rules-of-hooks": "off",
+    },
   },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -17,6 +17,8 @@ export function useRestorePreferences(): boolean {
   useEffect(() => {
     secureStore
       .getItem(PREFERENCES_KEY)
+      // The tokens are unreadable too in that case, so no session opens without its lock.
+      .catch(() => null)
       .then((text) => setPreferences(parseStoredData<Preferences>(text) ?? DEFAULT_PREFERENCES))
       .finally(() => setHasLoaded(true));
   }, [secureStore, setPreferences]);

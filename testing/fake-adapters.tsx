@@ -9,9 +9,9 @@ import type {
   DatePickerProps,
   HtmlViewProps,
   MenuProps,
+  SwitchProps,
   TabBarProps,
 } from "@/adapters/control-types";
-import { Switch } from "@/adapters/native/switch";
 import { createRandomGenerators } from "@/adapters/random-values";
 
 import { createFakeFiles } from "./fake-files";
@@ -47,6 +47,18 @@ function DatePicker({ label, value, onChange }: DatePickerProps) {
 
 function HtmlView({ label, html }: HtmlViewProps) {
   return <Text aria-label={label}>{html}</Text>;
+}
+
+function Switch({ label, value, onValueChange, disabled }: SwitchProps) {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+    />
+  );
 }
 
 function TabBar({ tabs }: TabBarProps) {

@@ -40,3 +40,11 @@ jest.mock("expo", () => {
       : expo.requireNativeModule(name);
   return { ...expo, requireNativeModule };
 });
+
+// These two look up their native module on import, and jest-expo has no stand-in for it.
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock("react-native-webview", () => ({ WebView: jest.fn(() => null) }));

@@ -8,13 +8,6 @@ import { DatePicker } from "../date-picker";
 import { HtmlView } from "../html-view";
 import { Menu } from "../menu";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-jest.mock("react-native-webview", () => ({ WebView: jest.fn(() => null) }));
-
 describe("DatePicker", () => {
   const props = { label: "Date", value: "2023-10-23", accentColor: "#2F4FD8", onDismiss() {} };
 
