@@ -2,8 +2,10 @@ import { answerDialog, expect, expectHome, openTab, signIn, test, waitForEmail }
 import { TEST_PASSWORD } from "./support/accounts";
 import {
   revokePendingDevice,
+  setLogoAndColor,
   signInAndEnableLock,
   signInOnNewDevice,
+  signOutWithLogo,
   submitSignUp,
 } from "./support/auth-steps";
 import { pressButton } from "./support/controls";
@@ -113,4 +115,18 @@ test("the emailed code sets a new password", async ({ organization, page }) => {
   await submitSignIn(page, email, "a brand new password");
 
   await expectHome(page);
+});
+
+test("sign-in shows the logo and the color of the last session", async ({ organization, page }) => {
+  await setLogoAndColor(organization.administrator, "#0B6B5D");
+  await signIn(page, organization.administrator, "/profile");
+  await signOutWithLogo(page);
+
+  await page.reload();
+
+  await expect(page.getByRole("img", { name: "Fernhill Studio logo" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Sign in" })).toHaveCSS(
+    "background-color",
+    "rgb(11, 107, 93)",
+  );
 });

@@ -10,8 +10,10 @@ import {
 } from "../support";
 import {
   revokePendingDevice,
+  setLogoAndColor,
   signInAndEnableLock,
   signInOnNewDevice,
+  signOutWithLogo,
   submitSignUp,
 } from "../support/auth-steps";
 import { pressButton } from "../support/controls";
@@ -53,6 +55,13 @@ test("sign in and unlock", async ({ page }) => {
   await submitSignIn(page, account.email, "wrong password");
   await expect(page.getByText("don't match")).toBeVisible();
   await captureScreen(page, "accounts/sign-in");
+});
+
+test("sign in with a logo and a color", async ({ organization, page }) => {
+  await setLogoAndColor(organization.administrator, "#0B6B5D");
+  await signIn(page, organization.administrator, "/profile");
+  await signOutWithLogo(page);
+  await captureScreen(page, "accounts/sign-in-branded");
 });
 
 test("join and reset the password", async ({ page }) => {

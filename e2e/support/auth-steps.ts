@@ -1,8 +1,10 @@
 import { expect, type Page } from "@playwright/test";
+import { openAsBlob } from "node:fs";
 
-import type { DevicePage } from "@/api/generated/types.gen";
+import type { CurrentUser, DevicePage, OrganizationUpdate } from "@/api/generated/types.gen";
 
 import { createUniqueEmail, TEST_PASSWORD, type Account } from "./accounts";
+import { pressButton } from "./controls";
 import { answerDialog, signIn, submitSignIn } from "./phone";
 
 export async function submitSignUp(page: Page, email = createUniqueEmail()): Promise<void> {
@@ -10,7 +12,7 @@ export async function submitSignUp(page: Page, email = createUniqueEmail()): Pro
   await page.getByRole("textbox", { name: "Your name" }).fill("Ada Lindqvist");
   await page.getByRole("textbox", { name: "Email" }).fill(email);
   await page.getByRole("textbox", { name: "Password" }).fill(TEST_PASSWORD);
-  await page.getByRole("button", { name: "Create organization" }).click();
+  await pressButton(page, "Create organization");
 }
 
 /** Signs in with a device key that the server has not seen, which ends on Device Pending. */
@@ -31,4 +33,19 @@ export async function signInAndEnableLock(page: Page, account: Account): Promise
 export async function revokePendingDevice(administrator: Account): Promise<void> {
   const { items } = await administrator.api.get<DevicePage>("/devices?state=pending");
   await administrator.api.post(`/devices/${items[0]?.id}/revoke`);
+}
+
+export async function setLogoAndColor(administrator: Account, themeColor: string): Promise<void> {
+  const { api } = administrator;
+  const upload = new FormData();
+  upload.append("file", await openAsBlob("assets/splash-icon.png"), "logo.png");
+  const { key: logoKey } = await api.post<{ key: string }>("/receipts", upload);
+  const { id, lockDate, ...settings } = (await api.get<CurrentUser>("/me")).organization;
+  await api.put("/organization", { ...settings, logoKey, themeColor } satisfies OrganizationUpdate);
+}
+
+/** Signs out once the device has stored the logo for the sign-in screen. */
+export async function signOutWithLogo(page: Page): Promise<void> {
+  await page.waitForFunction(() => localStorage.getItem("signInBranding")?.includes("data:image"));
+  await pressButton(page, "Sign out");
 }
