@@ -45,7 +45,9 @@ COLUMN_ALIASES: dict[str, tuple[str, ...]] = {
         "stunden",
         "dauer",
         "heures",
-        "time",
+        # "Time" alone is often a time of day.
+        "time (h)",
+        "time (decimal)",
     ),
     "minutes": ("mins", "min"),
     "kind": ("time type",),

@@ -58,6 +58,8 @@ class Field:
     # The request type of the matching form field, so that a cell obeys the same limits.
     rule: TypeAdapter[Any] | None = None
     use: Use = Use.BOTH
+    # Spreadsheets fill an unused number with 0.
+    is_zero_empty: bool = False
 
 
 NAME_RULE = TypeAdapter(Name)
@@ -104,9 +106,9 @@ EXPENSE_FIELDS = (
     Field("taxAmount", "Tax amount", CellType.QUANTITY, NON_NEGATIVE_AMOUNT_RULE),
     Field("fxRate", "Exchange rate", CellType.NUMBER, RATE_RULE),
     Field("baseAmount", "Base amount", CellType.NUMBER, use=Use.EXPORT),
-    Field("distance", "Distance", CellType.QUANTITY, TypeAdapter(Distance)),
+    Field("distance", "Distance", CellType.QUANTITY, TypeAdapter(Distance), is_zero_empty=True),
     Field("distanceUnit", "Distance unit"),
-    Field("rate", "Mileage rate", CellType.QUANTITY, MILEAGE_RATE_RULE),
+    Field("rate", "Mileage rate", CellType.QUANTITY, MILEAGE_RATE_RULE, is_zero_empty=True),
     BILLABLE,
     NOTE,
     *STATE_FIELDS,
@@ -136,9 +138,15 @@ PROJECT_FIELDS = (
     Field("projectType", "Type"),
     CUSTOMER,
     Field("status", "Status"),
-    Field("budget", "Budget", CellType.QUANTITY, AMOUNT_RULE),
+    Field("budget", "Budget", CellType.QUANTITY, AMOUNT_RULE, is_zero_empty=True),
     Field("budgetIncludesTime", "Budget includes time", CellType.BOOLEAN),
-    Field("budgetMinutes", "Budget hours", CellType.DURATION, TypeAdapter(BudgetMinutes)),
+    Field(
+        "budgetMinutes",
+        "Budget hours",
+        CellType.DURATION,
+        TypeAdapter(BudgetMinutes),
+        is_zero_empty=True,
+    ),
     ID,
 )
 TASK_FIELDS = (

@@ -122,6 +122,8 @@ def parse_cell(
         case CellType.DURATION | CellType.MINUTES:
             default_unit = find_header_duration_unit(column) or file_format.duration_unit
             value = parse_duration(text, file_format.decimal_separator, default_unit)
+    if column_field.is_zero_empty and value == 0:
+        return None, ""
     return apply_rule(column_field, value), unit
 
 

@@ -94,8 +94,11 @@ def load_visible_values(plan: ImportPlan, record_ids: list[UUID]) -> dict[UUID, 
 def load_stored_columns(
     plan: ImportPlan, model: type[Base], record_ids: list[UUID]
 ) -> dict[UUID | None, RowMapping]:
-    table = model.__table__
-    statement = select(table) if plan.is_dry_run else select(table).with_for_update()
+    table = Base.metadata.tables[model.__tablename__]
+    # An update writes these columns back, and a generated column takes no value.
+    statement = select(*(column for column in table.c if column.computed is None))
+    if not plan.is_dry_run:
+        statement = statement.with_for_update()
     return {
         record["id"]: record
         for batch in split_batches(sorted(record_ids))

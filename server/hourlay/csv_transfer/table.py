@@ -3,7 +3,6 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import islice
 from typing import NamedTuple
 
 from babel.numbers import is_currency
@@ -18,9 +17,11 @@ from hourlay.errors import InvalidFieldError, TooLargeError
 from hourlay.names import normalize_name
 
 HEADER_SEARCH_LINE_COUNT = 30
+# A line that names this many fields is a header even if a cell looks like data, as "2026" does.
+CERTAIN_MATCH_COUNT = 3
 
 BRACKETED_TEXT = re.compile(r"[(\[]([^(\[\])]*)[)\]]")
-# A number, a date, a time or an email address: no header holds one.
+# A number, a date, a time or an email address.
 DATA_CELL = re.compile(r"[^\w]*\d[\d\W]*|[^\s@]+@[^\s@]+")
 TOTALS_LABEL = re.compile(
     r"(grand |sub-? ?)?(totals?|sum|summe|gesamt)( (hours|time|amount|expenses))? ?:?",
@@ -96,21 +97,23 @@ def find_header(lines: list[Line], fields: Sequence[Field]) -> Line:
     """Return the line that names the most fields, or else the first widest line without data."""
     if not lines:
         raise InvalidFieldError("rows", "file_empty", "rows has no cell with text.")
-    first_lines = list(islice(lines, HEADER_SEARCH_LINE_COUNT))
-    candidates = [
-        line
-        for line in first_lines
-        if not any(DATA_CELL.fullmatch(cell[:100].strip()) for cell in line.cells)
-    ]
-    match_counts = [
-        sum(map(bool, match_fields(line.cells[:MAX_COLUMN_COUNT], fields))) for line in candidates
-    ]
-    if any(match_counts):
-        return candidates[match_counts.index(max(match_counts))]
+    first_lines = lines[:HEADER_SEARCH_LINE_COUNT]
+    scores = [score_header(line, fields) for line in first_lines]
+    if any(scores):
+        return first_lines[scores.index(max(scores))]
     widest_line = max(first_lines, key=lambda line: sum(map(bool, line.cells)))
-    if widest_line not in candidates:
+    if has_data_cell(widest_line):
         raise InvalidFieldError("rows", "header_missing", "rows has no header row.")
     return widest_line
+
+
+def score_header(line: Line, fields: Sequence[Field]) -> int:
+    match_count = sum(map(bool, match_fields(line.cells[:MAX_COLUMN_COUNT], fields)))
+    return 0 if match_count < CERTAIN_MATCH_COUNT and has_data_cell(line) else match_count
+
+
+def has_data_cell(line: Line) -> bool:
+    return any(DATA_CELL.fullmatch(cell[:100].strip()) for cell in line.cells)
 
 
 def match_fields(headers: Sequence[str], fields: Sequence[Field]) -> list[Field | None]:

@@ -68,6 +68,25 @@ def test_same_file_imported_again_changes_nothing(entity, import_as_manager):
     assert (result["createdCount"], result["updatedCount"], result["unchangedCount"]) == (0, 0, 2)
 
 
+@pytest.mark.parametrize(
+    ("entity", "label", "cell"),
+    [
+        ("project", "Project", "Annex"),
+        ("task", "Due date", "2026-04-01"),
+        ("customer", "Email", "office@alder.example"),
+        ("fxRate", "Rate", "1.15"),
+    ],
+)
+def test_edited_export_updates_the_record(
+    entity, label, cell, manager_client, import_as_manager, export_with_edits, export_as_manager
+):
+    import_as_manager(entity, FILES[entity])
+
+    import_as_manager(entity, export_with_edits(entity, {label: cell}, client=manager_client))
+
+    assert export_as_manager(entity, label)[0] == (cell,)
+
+
 def test_row_without_an_id_updates_the_project_of_that_name(import_as_manager, export_as_manager):
     import_as_manager("project", "Project,Budget\nharbor,500")
 

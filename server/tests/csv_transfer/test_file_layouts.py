@@ -37,6 +37,8 @@ LAYOUTS = {
         Date,Project,Type,Amount,Checked by
         2026-03-04,Harbor,Meals,1234.50,Ruth
     """,
+    "number in the header": "Date,Project,Type,Amount,2026\n2026-03-04,Harbor,Meals,1234.50,x",
+    "zero in an unused column": "Date,Project,Type,Amount,Miles\n2026-03-04,Harbor,Meals,1234.50,0",
     "thousands comma": 'Date,Project,Type,Amount\n2026-03-04,Harbor,Meals,"1,234.50"',
     "thousands point": 'Date,Project,Type,Amount\n2026-03-04,Harbor,Meals,"1.234,50"',
     "thousands space": 'Date,Project,Type,Amount\n2026-03-04,Harbor,Meals,"1 234,50"',
@@ -151,6 +153,12 @@ def test_separate_hours_and_minutes_columns_add_up(run_import, export_columns):
     run_import("time", "Date,Project,Hours,Minutes\n2026-03-04,Harbor,1,30")
 
     assert export_columns("time", "Minutes") == [("90",)]
+
+
+def test_time_of_day_is_not_read_as_a_duration(run_import, export_columns):
+    run_import("time", "Date,Time,Project,Minutes\n2026-03-04,09:00,Harbor,45")
+
+    assert export_columns("time", "Minutes") == [("45",)]
 
 
 def test_chosen_columns_replace_the_matching(run_import, export_columns):
