@@ -44,7 +44,7 @@ export interface ApiClient {
 }
 
 /** The part of the session that the client needs. */
-export interface ApiCredentials {
+interface ApiCredentials {
   getAccessToken(): string | null;
   /** Replaces the access token, or rejects. */
   refreshTokens(): Promise<void>;

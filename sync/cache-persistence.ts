@@ -11,7 +11,7 @@ import type { StorageAdapter } from "@/adapters/device-types";
 import { parseStoredData, serializeStoredData } from "./stored-data";
 
 // Android allows 2 MB a row and 6 MB in all. The rest is left to unsent drafts.
-export const MAX_CACHE_BYTE_COUNT = 1_500_000;
+const MAX_CACHE_BYTE_COUNT = 1_500_000;
 const SAVE_DELAY_MS = 1_000;
 export const CACHE_KEY_PREFIX = "cache/";
 

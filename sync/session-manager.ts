@@ -16,7 +16,7 @@ import { deleteSession, loadSession, saveSession, type StoredSession } from "./s
 import { loadSignInBranding } from "./sign-in-branding";
 import { startUserSync } from "./user-sync";
 
-export interface SessionManagerOptions {
+interface SessionManagerOptions {
   adapters: Pick<Adapters, "device" | "files" | "images" | "secureStore" | "storage">;
   apiUrl: string;
   store: Store;
