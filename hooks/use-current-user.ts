@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useCallback, useState } from "react";
 
 import type { Action, CurrentUser, Entity } from "@/api/generated/types.gen";
+import { getActions } from "@/libs/permissions";
 import { sessionAtom } from "@/state/session";
 
 /** For screens behind the session guard. */
@@ -18,8 +19,7 @@ export function useCurrentUser(): CurrentUser {
 export function useCan(): (entity: Entity, action: Action) => boolean {
   const { permissions } = useCurrentUser();
   return useCallback(
-    (entity, action) =>
-      permissions.some((grant) => grant.entity === entity && grant.actions.includes(action)),
+    (entity, action) => getActions(permissions, entity).includes(action),
     [permissions],
   );
 }

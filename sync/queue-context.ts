@@ -10,6 +10,7 @@ export interface QueueContext {
   files: FilesAdapter;
   images: ImagesAdapter;
   store: Store;
+  canUpdateExpenses(): boolean;
   /** Aborted when the session ends. The atoms then belong to the next user. */
   signal: AbortSignal;
 }

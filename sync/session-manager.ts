@@ -6,6 +6,7 @@ import { getCurrentUser, getDevice, logOut, refreshSession, requestDevice } from
 import { createApiClient, type ApiClient } from "@/api/client";
 import { ApiError } from "@/api/errors";
 import type { CurrentUser, DeviceState, Session } from "@/api/generated/types.gen";
+import { getActions } from "@/libs/permissions";
 import { sessionAtom, signInBrandingAtom, type SignOutReason } from "@/state/session";
 import type { Store } from "@/state/store";
 
@@ -48,6 +49,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   let draftQueue: DraftQueue | null = null;
   let syncController = new AbortController();
   const getAccessToken = (): string | null => session?.accessToken ?? null;
+  const canUpdateExpenses = (): boolean =>
+    getActions(session?.currentUser?.permissions ?? [], "expense").includes("update");
   const api = createApiClient({
     baseUrl: apiUrl,
     httpAdapter,
@@ -98,10 +101,18 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     syncController = new AbortController();
     const { signal } = syncController;
     const { userId } = session;
-    const syncOptions = { ...options, ...adapters, userId, api, signal, getAccessToken };
-    const [userQueue] = await Promise.all([
-      startUserSync(syncOptions),
+    const syncOptions = {
+      ...options,
+      ...adapters,
+      userId,
+      api,
+      signal,
+      getAccessToken,
+      canUpdateExpenses,
+    };
+    const [, userQueue] = await Promise.all([
       updateSession({ currentUser }),
+      startUserSync(syncOptions),
     ]);
     if (signal.aborted) return;
     draftQueue = userQueue;

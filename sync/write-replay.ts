@@ -28,7 +28,9 @@ export function createWriteReplay(options: WriteReplayOptions): QueueRunner {
     const hasPendingUpload = getReceiptKeys(write).some((key) =>
       isUploadPending(receipts.get(key)),
     );
-    return write.rejectionCode !== null || (write.isAwaitingReceipts && hasPendingUpload);
+    // Attaching a receipt later is an update, so a role that may only add has to wait for uploads.
+    const waitsForUploads = write.isAwaitingReceipts || !context.canUpdateExpenses();
+    return write.rejectionCode !== null || (waitsForUploads && hasPendingUpload);
   }
 
   function findNextJob(failedRecordIds: ReadonlySet<string>): QueueJob | null {

@@ -46,8 +46,7 @@ export function RejectedWriteCard({ write }: { write: QueuedWrite }): ReactNode 
       <Row
         leading={<IconTile icon={icon} accent="orange" />}
         title={title}
-        subtitle={subtitle}
-        figure={figure}
+        subtitle={`${figure} · ${subtitle}`}
         trailing={
           isEditable && <RowMenu label={`Actions for ${subject}`} actions={[retryAction]} />
         }

@@ -37,6 +37,7 @@ export async function launchFakePhone() {
   const adapters = createFakeAdapters();
   const server = createFakeDraftServer();
   const network = { isOnline: true };
+  const role = { canUpdate: true };
   let app = await launchApp("first-user");
 
   async function launchApp(userId: string) {
@@ -56,7 +57,8 @@ export async function launchFakePhone() {
     });
     const storage = addLatency(adapters.storage, signal);
     const files = addLatency(adapters.files, signal);
-    const context = { userId, api, storage, files, images: adapters.images, store, signal };
+    const canUpdateExpenses = () => role.canUpdate;
+    const context = { ...adapters, userId, api, storage, files, store, signal, canUpdateExpenses };
     const listener = { onWriteSynced: () => undefined, onReplayEnd: () => undefined };
     const queue = await advanceUntilSettled(openDraftQueue(context, listener));
     void queue.flush();
@@ -73,6 +75,7 @@ export async function launchFakePhone() {
     adapters,
     server,
     network,
+    role,
     getQueue: () => app.queue,
     getStore: () => app.store,
     getRejectedWrites: () => app.store.get(rejectedWritesAtom),

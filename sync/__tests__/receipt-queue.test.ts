@@ -47,6 +47,18 @@ it("saves the draft while its upload keeps failing", async () => {
   expect(phone.getWaitingWrites()).toMatchObject([{ isAwaitingReceipts: true }]);
 });
 
+it("needs no update to attach a receipt for a role that may only add", async () => {
+  phone.role.canUpdate = false;
+  failUploads("networkFailure");
+  const key = await createDraftWithPhoto();
+
+  failUploads(undefined);
+  await phone.flush();
+
+  expect(getAttachedKeys()).toEqual([key]);
+  expect(phone.server.requests).not.toContain("PUT /expenses/a");
+});
+
 it("retries a failed upload by itself and then attaches it", async () => {
   failUploads("networkFailure");
   const key = await createDraftWithPhoto();
