@@ -5,6 +5,7 @@ import type { Expense } from "@/api/generated/types.gen";
 import { getLookupIcon } from "@/components/lookups/lookup-icon";
 import { ReceiptGallery } from "@/components/receipts/receipt-gallery";
 import { Badge, Card, IconTile, Separator, Stack, Text } from "@/components/ui";
+import { getFigureVariant } from "@/components/ui/figure-variant";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import type { ListedExpense } from "@/hooks/use-expenses";
 import { formatExpenseAmount, formatFxRate, formatTrip } from "@/libs/expenses/text";
@@ -12,9 +13,6 @@ import { formatMoney } from "@/libs/number-format";
 import { spacing } from "@/theme";
 
 import { ExpenseBadge } from "./expense-badge";
-
-/** A longer amount is drawn smaller, so that it fits a screen 320 points wide. */
-const LARGE_FIGURE_MAXIMUM_LENGTH = 11;
 
 function formatCalculation(expense: Expense, baseCurrency: string): string | null {
   const { amount, currency, fxRate, fxRateDate } = expense;
@@ -37,7 +35,7 @@ export function ExpenseSummaryCard({ expense }: { expense: ListedExpense }): Rea
         {expense.invoicedAt !== null && <Badge tone="primary" label="Invoiced" />}
       </Stack>
       <View>
-        <Text variant={amount.length > LARGE_FIGURE_MAXIMUM_LENGTH ? "heading" : "figure"} tabular>
+        <Text variant={getFigureVariant(amount)} tabular>
           {amount}
         </Text>
         {calculation !== null && (

@@ -1,6 +1,6 @@
 import type { Action, CurrentUser, Entity, Expense } from "@/api/generated/types.gen";
 
-export type ExpenseAbilities = Record<
+type ExpenseAbilities = Record<
   "canEdit" | "canDelete" | "canSubmit" | "canWithdraw" | "canDecide" | "canReopen" | "canCopy",
   boolean
 >;

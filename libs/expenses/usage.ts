@@ -1,6 +1,6 @@
 import type { ExpenseUsage } from "@/api/generated/types.gen";
 
-export type UsageKey = "typeId" | "merchantId" | "paymentTypeId" | "locationId" | "currency";
+type UsageKey = "typeId" | "merchantId" | "paymentTypeId" | "locationId" | "currency";
 
 /** Returns how many of the user's latest expenses have each value of `key`. */
 export function countUsage(usage: readonly ExpenseUsage[], key: UsageKey): Map<string, number> {

@@ -11,7 +11,8 @@ from hourlay.errors import InvalidFieldError, NotFoundError
 from hourlay.fx_rates import schemas
 from hourlay.fx_rates.models import FxRate, FxRateSource
 from hourlay.fx_rates.resolver import RateMethod, ResolvedRate, load_rate_table
-from hourlay.lookups.references import require_active_currency
+from hourlay.lookups.models import LookupKind
+from hourlay.lookups.references import find_lookup, require_active_currency
 from hourlay.organizations.models import Organization
 from hourlay.pagination import fetch_page
 from hourlay.records import find_record, find_repeated_create
@@ -63,8 +64,7 @@ def save_rate(session: Session, caller: Caller, values: schemas.FxRateCreate) ->
     """Add a rate, or replace the one that the pair has on that date."""
     require_permission(caller, Entity.FX_RATE, Action.ADD)
     organization_id = caller.organization_id
-    # Serializes concurrent saves, which would otherwise both insert the same pair and date.
-    session.get_one(Organization, organization_id, with_for_update=True)
+    lock_currency(session, organization_id, values.base)
     if rate := find_repeated_create(session, FxRate, organization_id, values.id):
         return rate
     validate_pair(session, organization_id, values)
@@ -82,6 +82,12 @@ def save_rate(session: Session, caller: Caller, values: schemas.FxRateCreate) ->
     session.flush()
     mark_changed(session, organization_id, Resource.FX_RATES)
     return rate
+
+
+def lock_currency(session: Session, organization_id: UUID, code: str) -> None:
+    """Serialize concurrent saves, which would otherwise both insert the same pair and date."""
+    if currency := find_lookup(session, organization_id, LookupKind.CURRENCY, code):
+        session.refresh(currency, with_for_update=True)
 
 
 def validate_pair(session: Session, organization_id: UUID, values: schemas.FxRateCreate) -> None:
