@@ -1,6 +1,6 @@
 import { answerDialog, expect, openTab, signIn, test, waitForEmail } from "./support";
 import { approveExpense, submitExpense } from "./support/approvals";
-import { chooseMenuItem } from "./support/controls";
+import { chooseMenuItem, pickOption } from "./support/controls";
 import { createExpense } from "./support/expenses";
 
 test("acceptance 8: submitting 60 on top of 850 of 1000 shows the budget warning", async ({
@@ -50,6 +50,33 @@ test("a project is created with a new customer and a budget", async ({ page, org
   await expect(
     page.getByRole("button", { name: /^Clinic Alder Health · Main office.*of \$5,000/ }),
   ).toBeVisible();
+});
+
+test("a custom attribute is set in the form and then filters the list", async ({
+  page,
+  organization,
+}) => {
+  const attribute = {
+    entity: "project",
+    name: "Phase",
+    type: "choice",
+    choices: ["Design", "Build"],
+  };
+  await organization.administrator.api.post("/custom-attributes", attribute);
+  await organization.createProject({ name: "Clinic" });
+  const project = await organization.createProject();
+  await signIn(page, organization.administrator, `/projects/${project.id}`);
+
+  await chooseMenuItem(page, "Project actions", "Edit");
+  await pickOption(page, "Phase", "Build");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("button", { name: "Project actions" })).toBeVisible();
+  await expect(page.getByText("Build", { exact: true }).filter({ visible: true })).toBeVisible();
+
+  await openTab(page, "Projects");
+  await pickOption(page, "Phase", "Build");
+  await expect(page.getByRole("button", { name: /^Harbor Office/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Clinic/ })).toHaveCount(0);
 });
 
 test("an archived project moves to the Archived list", async ({ page, organization }) => {

@@ -12,7 +12,7 @@ import { formatWeekday } from "@/libs/date-format";
 import { formatClockDuration, formatDuration } from "@/libs/duration-format";
 import { formatTrip } from "@/libs/expenses/text";
 import { formatMoney } from "@/libs/number-format";
-import { getAccent, spacing, useTheme } from "@/theme";
+import { assignDistinctAccents, spacing, useTheme } from "@/theme";
 
 type ExpenseDetailsProps = { expense: Expense; budgetLabels: BudgetLabel[] };
 
@@ -53,11 +53,14 @@ type TimesheetDetailsProps = { timesheet: TimesheetSummary; budgetLabels: Budget
 
 export function TimesheetDetails({ timesheet, budgetLabels }: TimesheetDetailsProps): ReactNode {
   const { accents } = useTheme();
+  const getProjectAccent = assignDistinctAccents(
+    timesheet.projects.map(({ projectId }) => projectId),
+  );
   const shares = [
     ...timesheet.projects.map(({ projectId, projectName, minutes }) => ({
       name: projectName,
       minutes,
-      accent: getAccent(projectId),
+      accent: getProjectAccent(projectId),
     })),
     { name: "Personal", minutes: timesheet.personalMinutes, accent: "gray" as const },
   ].filter(({ minutes }) => minutes > 0);

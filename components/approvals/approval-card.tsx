@@ -60,8 +60,15 @@ export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): R
         style={styles.content}
       >
         <Stack direction="row" align="center" wrap>
-          {selection && <CheckMark checked={selection.isSelected} />}
-          <PersonAvatar person={{ id: heading.userId, displayName: heading.userName, photoKey }} />
+          {selection ? (
+            <View style={styles.checkMark}>
+              <CheckMark checked={selection.isSelected} />
+            </View>
+          ) : (
+            <PersonAvatar
+              person={{ id: heading.userId, displayName: heading.userName, photoKey }}
+            />
+          )}
           <View style={styles.names}>
             <Text variant="rowTitle" numberOfLines={2}>
               {heading.userName}
@@ -92,6 +99,8 @@ export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): R
 }
 
 const styles = StyleSheet.create({
+  // As wide as the avatar that it replaces.
+  checkMark: { width: 38, alignItems: "center" },
   content: { gap: spacing.md },
   // With a minimum width, a very long figure moves below the names and does not squeeze them.
   names: { flex: 1, minWidth: 96, gap: 2 },

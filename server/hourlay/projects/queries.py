@@ -42,8 +42,6 @@ def list_projects(
     )
     if query.branch_id:
         statement = statement.where(Project.branch_id == query.branch_id)
-    if query.customer_id:
-        statement = statement.where(Project.customer_id == query.customer_id)
     if query.type:
         statement = statement.where(Project.type == query.type)
     if query.status:

@@ -51,7 +51,6 @@ class ProjectPage(Page[Project]):
 class ProjectQuery(PageQuery):
     search: SearchText = ""
     branch_id: UUID | None = None
-    customer_id: UUID | None = None
     type: ProjectType | None = None
     status: ProjectStatus | None = None
     attribute: AttributeFilters = Field(default_factory=list)
