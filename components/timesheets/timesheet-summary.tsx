@@ -10,7 +10,7 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatDuration } from "@/libs/duration-format";
 import { sumMoney } from "@/libs/money";
 import { formatMoney } from "@/libs/number-format";
-import { getAccent, radius, spacing, useTheme } from "@/theme";
+import { assignDistinctAccents, radius, spacing, useTheme } from "@/theme";
 
 /** The total, and its breakdown by day and by project. */
 export function TimesheetSummary({ timesheet }: { timesheet: TimesheetDetail }): ReactNode {
@@ -18,12 +18,15 @@ export function TimesheetSummary({ timesheet }: { timesheet: TimesheetDetail }):
   const today = useToday();
   const { baseCurrency } = useCurrentUser().organization;
   const amounts = timesheet.entries.flatMap(({ billableAmount }) => billableAmount ?? []);
+  const getProjectAccent = assignDistinctAccents(
+    timesheet.projects.map(({ projectId }) => projectId),
+  );
   const shares = [
     ...timesheet.projects.map(({ projectId, projectName, minutes }) => ({
       key: projectId,
       name: projectName,
       minutes,
-      color: accents[getAccent(projectId)].solid,
+      color: accents[getProjectAccent(projectId)].solid,
     })),
     {
       key: "personal",

@@ -3,6 +3,7 @@ import type { Task } from "@/api/generated/types.gen";
 import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
 
 test("Home", async ({ page }) => {
+  await page.clock.install();
   await signIn(page, await getDemoAccount("Maya"));
   await captureScreen(page, "home/idle");
 

@@ -11,6 +11,7 @@ async function pressFirstButton(page: Page, name: string | RegExp): Promise<void
 }
 
 test("week and timer", async ({ page }) => {
+  await page.clock.install();
   await signIn(page, await getDemoAccount("Maya"), "/time");
   await captureScreen(page, "time/week");
 

@@ -12,7 +12,7 @@ from hourlay.access.caller import Caller, require_permission
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import build_attribute_conditions
 from hourlay.errors import NotFoundError
-from hourlay.pagination import fetch_page
+from hourlay.pagination import PageQuery, fetch_page
 from hourlay.projects.models import Project
 from hourlay.projects.scope import build_project_scope
 from hourlay.tasks.models import Task
@@ -23,6 +23,7 @@ from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 
 EntrySelect = Select[*tuple[Any, ...]]
+SORT_COLUMNS = (TimeEntry.date, TimeEntry.id)
 
 
 @cache
@@ -113,25 +114,38 @@ def list_entries(
     session: Session, caller: Caller, query: schemas.TimeEntryQuery
 ) -> schemas.TimeEntryPage:
     require_time_access(caller)
-    statement = select_visible_entries(caller).where(
-        *build_filter_conditions(caller, query),
-        *build_attribute_conditions(
-            session,
-            caller.organization_id,
-            AttributeEntity.TIME,
-            TimeEntry.attributes,
-            query.attribute,
-        ),
+    conditions = build_filter_conditions(query) + build_attribute_conditions(
+        session, caller.organization_id, AttributeEntity.TIME, TimeEntry.attributes, query.attribute
     )
-    rows, next_cursor = fetch_page(
-        session, statement, query, [TimeEntry.date, TimeEntry.id], descending=True
-    )
+    is_narrowed = query.user_id or query.project_id or query.task_id
+    if not is_narrowed and caller.can_view_team_entries(Entity.TIME):
+        return list_team_entries(session, caller, query, conditions)
+    statement = select_visible_entries(caller).where(*conditions)
+    rows, next_cursor = fetch_page(session, statement, query, SORT_COLUMNS, descending=True)
     return schemas.TimeEntryPage(items=describe_entries(caller, rows), next_cursor=next_cursor)
 
 
-def build_filter_conditions(
-    caller: Caller, query: schemas.TimeEntryQuery
-) -> list[ColumnElement[bool]]:
+def list_team_entries(
+    session: Session, caller: Caller, query: PageQuery, conditions: list[ColumnElement[bool]]
+) -> schemas.TimeEntryPage:
+    """Find the page's keys in an index first: the scan passes over everyone's recent drafts."""
+    statement = (
+        select(*SORT_COLUMNS)
+        .prefix_with("STRAIGHT_JOIN")
+        .join(Project, Project.id == TimeEntry.project_id)
+        .where(
+            TimeEntry.organization_id == caller.organization_id,
+            build_project_scope(caller),
+            build_owner_scope(caller),
+            *conditions,
+        )
+    )
+    keys, next_cursor = fetch_page(session, statement, query, SORT_COLUMNS, descending=True)
+    entries = find_entries(session, caller, TimeEntry.id.in_([key.id for key in keys]))
+    return schemas.TimeEntryPage(items=entries, next_cursor=next_cursor)
+
+
+def build_filter_conditions(query: schemas.TimeEntryQuery) -> list[ColumnElement[bool]]:
     equality_filters = (
         (TimeEntry.user_id, query.user_id),
         (TimeEntry.project_id, query.project_id),
@@ -147,8 +161,4 @@ def build_filter_conditions(
         conditions.append(TimeEntry.date <= query.end_date)
     if query.state:
         conditions.append(TimeEntry.state.in_(query.state))
-    # The scope already implies this. It selects an ordered index when no filter does.
-    is_narrowed = query.user_id or query.project_id or query.task_id
-    if not is_narrowed and caller.can_view_team_entries(Entity.TIME):
-        conditions.append(TimeEntry.organization_id == caller.organization_id)
     return conditions

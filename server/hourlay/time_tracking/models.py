@@ -41,7 +41,18 @@ class TimeEntry(Base):
     __tablename__ = "time_entries"
     __table_args__ = (
         Index(None, "user_id", "date"),
-        Index(None, "organization_id", "date"),
+        # The first three columns order a team's pages. The rest let filters skip the table.
+        Index(
+            "ix_time_entries_team_pages",
+            "organization_id",
+            "date",
+            "id",
+            "state",
+            "kind",
+            "billable",
+            "user_id",
+            "project_id",
+        ),
         # Finds the few unsubmitted or undecided entries among years of approved ones.
         Index(None, "state", "user_id", "date"),
         # The first three columns order a project's pages. The rest let totals skip the table.

@@ -962,12 +962,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_time_entries_organization_id_date"),
-        "time_entries",
-        ["organization_id", "date"],
-        unique=False,
-    )
-    op.create_index(
         "ix_time_entries_project_totals",
         "time_entries",
         [
@@ -993,6 +987,12 @@ def upgrade() -> None:
         "ix_time_entries_task_totals",
         "time_entries",
         ["task_id", "kind", "state", "user_id", "minutes"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_time_entries_team_pages",
+        "time_entries",
+        ["organization_id", "date", "id", "state", "kind", "billable", "user_id", "project_id"],
         unique=False,
     )
     op.create_index(

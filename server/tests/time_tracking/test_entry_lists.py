@@ -13,14 +13,16 @@ def list_minutes(client, **params):
     return [entry["minutes"] for entry in list_entries(client, **params)]
 
 
-def test_pages_are_newest_first(member_client, create_time_entry):
+@pytest.mark.parametrize("role", ["member", "manager"])
+def test_pages_are_newest_first(create_client, create_time_entry, role):
+    client = create_client(role)
     for minutes, date in [(1, "2026-03-03"), (2, "2026-03-02"), (3, "2026-03-03")]:
-        create_time_entry(member_client.user, minutes=minutes, date=date)
+        create_time_entry(client.user, minutes=minutes, date=date)
 
-    first_page = member_client.get("/time-entries", params={"limit": 2}).json()
+    first_page = client.get("/time-entries", params={"limit": 2}).json()
 
     assert [entry["minutes"] for entry in first_page["items"]] == [3, 1]
-    assert list_minutes(member_client, cursor=first_page["nextCursor"]) == [2]
+    assert list_minutes(client, cursor=first_page["nextCursor"]) == [2]
 
 
 def test_member_sees_no_entry_of_a_colleague(member_client, create_user, create_timesheet):
@@ -110,7 +112,7 @@ def test_filter_by_reference(
     assert list_minutes(admin_client, **{name: str(records[name].id)}) == [1]
 
 
-def test_list_runs_two_queries_for_many_entries(
+def test_team_list_runs_three_queries_for_many_entries(
     manager_client, create_user, create_task, create_timesheet, record_queries
 ):
     for _ in range(5):
@@ -118,5 +120,17 @@ def test_list_runs_two_queries_for_many_entries(
 
     with record_queries() as statements:
         manager_client.get("/time-entries")
+
+    assert len(statements) == 3
+
+
+def test_own_list_runs_two_queries_for_many_entries(
+    member_client, create_task, create_time_entry, record_queries
+):
+    for _ in range(5):
+        create_time_entry(member_client.user, task=create_task())
+
+    with record_queries() as statements:
+        member_client.get("/time-entries")
 
     assert len(statements) == 2
