@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { z } from "zod";
 
+import { useAdapters } from "@/adapters/adapters-context";
 import type { IssuedInvite, Role } from "@/api/generated/types.gen";
 import { FormSheet, nameSchema, TextField, useZodForm } from "@/components/form";
-import { QueryBoundary, Sheet, useOutcome } from "@/components/ui";
+import { QueryBoundary, Sheet } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useCreateInvite } from "@/hooks/use-invites";
 import { useRoles } from "@/hooks/use-roles";
@@ -69,7 +70,7 @@ function InviteForm({ roles, onInvited }: InviteFormProps): ReactNode {
 /** The invite form, followed by the code that it produced. */
 export function InviteSheet(): ReactNode {
   const rolesQuery = useRoles();
-  const { showSuccess } = useOutcome();
+  const { haptics } = useAdapters();
   const [invite, setInvite] = useState<IssuedInvite | null>(null);
 
   if (invite) {
@@ -91,7 +92,7 @@ export function InviteSheet(): ReactNode {
       roles={rolesQuery.data}
       onInvited={(issuedInvite) => {
         setInvite(issuedInvite);
-        showSuccess(`${issuedInvite.displayName} invited`);
+        haptics.playHaptic("success");
       }}
     />
   );

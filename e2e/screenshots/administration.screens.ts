@@ -64,7 +64,7 @@ for (const [name, apiPath] of [
   ["people", "/users"],
   ["roles", "/roles"],
   ["branches", "/branches"],
-  ["devices", "/devices?"],
+  ["devices", "/devices"],
   ["access-log", "/access-events"],
 ] as const) {
   test(`the states of ${name}`, async ({ page }) => {
