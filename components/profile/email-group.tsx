@@ -18,7 +18,7 @@ export function EmailGroup(): ReactNode {
     <RowGroup title="Emails">
       <SwitchRow
         title="Daily summary"
-        subtitle="Only when there's news on approvals"
+        subtitle="Only when there's approval news"
         leading={<IconTile filled icon="mail" accent="orange" />}
         value={dailyDigestEnabled}
         disabled={isPending}
