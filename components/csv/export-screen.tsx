@@ -23,7 +23,7 @@ const STATE_OPTIONS: { value: ApprovalState; label: string }[] = [
 ];
 
 export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
-  const { plural, icon, accent, exportHint } = CSV_ENTITIES[entity];
+  const { title, plural, icon, accent } = CSV_ENTITIES[entity];
   const can = useCan();
   const { showSuccess } = useOutcome();
   const exportMutation = useExportCsv();
@@ -108,7 +108,7 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
         footer="Each row has an ID. Keep it when you edit the file, and an import updates that record."
       >
         <Row
-          title={exportHint}
+          title={title}
           subtitle={`${baseName}.csv`}
           leading={<IconTile icon={icon} accent={accent} />}
         />

@@ -30,7 +30,7 @@ export function ImportExportScreen(): ReactNode {
   const entities = useAllowedEntities(direction);
 
   return (
-    <Screen title="Import and export" backLabel="More">
+    <Screen title="Import and export" backLabel="Back">
       {canImport && (
         <SegmentedControl options={DIRECTIONS} value={direction} onChange={setChosenDirection} />
       )}

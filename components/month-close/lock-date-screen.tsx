@@ -84,7 +84,7 @@ function LockDateEditor(): ReactNode {
           }
         />
         <DateRow
-          label="Last day to lock"
+          label="Last day"
           value={date}
           maximumDate={getToday()}
           onChange={(chosenDate) => setDate(chosenDate ?? date)}
