@@ -10,6 +10,7 @@ import { ROOT_DIRECTORY } from "@/scripts/project";
 import {
   answerDialog,
   expect,
+  pressButton,
   readPreviewCalls,
   signIn,
   test,
@@ -59,10 +60,6 @@ async function createCustomerProject(
 
 async function openBuilder(page: Page, organization: TestOrganization, project: Project) {
   await signIn(page, organization.administrator, `/reports?projectId=${project.id}`);
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 function countImages(pdfPath: string): number {

@@ -7,7 +7,7 @@ import type { Tone } from "@/theme";
 
 const KIND_NAMES: Record<DeliveryKind, string> = {
   report: "Report",
-  progressUpdate: "Update",
+  progressUpdate: "Progress update",
   weeklyUpdate: "Weekly update",
 };
 
@@ -26,10 +26,16 @@ function describeRecipient({ state, recipient }: Delivery): string {
 
 export function DeliveryRow({ delivery }: { delivery: Delivery }): ReactNode {
   const { kind, state, startDate, endDate, createdAt, senderName } = delivery;
+  const lines = [
+    `Covers ${formatDateRange(startDate, endDate)}`,
+    describeRecipient(delivery),
+    `${formatInstant(createdAt)} · ${senderName}`,
+  ];
   return (
     <Row
-      title={`${KIND_NAMES[kind]} · ${formatDateRange(startDate, endDate)}`}
-      subtitle={`${formatInstant(createdAt)} · ${senderName}\n${describeRecipient(delivery)}`}
+      title={KIND_NAMES[kind]}
+      subtitle={lines.join("\n")}
+      subtitleLineLimit={6}
       badge={<Badge {...STATE_BADGES[state]} />}
     />
   );

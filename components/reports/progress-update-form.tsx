@@ -24,7 +24,7 @@ export function ProgressUpdateForm({ projectId }: { projectId: string }): ReactN
   const { HtmlView } = useAdapters();
   const { colors } = useTheme();
   const { showSuccess } = useOutcome();
-  const { range, selection, setSelection } = useDateRange("lastWeek");
+  const { range, selection, setSelection } = useDateRange("thisMonth");
   const form = useZodForm(messageFormSchema, { message: "" });
   const typedMessage = useDebouncedValue(useWatch({ control: form.control, name: "message" }));
   // The field reports a message that is too long when it is sent.

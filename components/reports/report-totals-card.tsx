@@ -8,11 +8,15 @@ import { formatDuration } from "@/libs/duration-format";
 import { getReportSubject, listHeadlineFigures } from "@/libs/report-document/summary";
 import { useTheme } from "@/theme";
 
+const MAX_HALF_WIDTH_LENGTH = 11;
+
 type ReportTotalsCardProps = { report: Report; isOutdated: boolean };
 
 export function ReportTotalsCard({ report, isOutdated }: ReportTotalsCardProps): ReactNode {
   const { colors } = useTheme();
   const unratedMinutes = report.time?.totals.unratedMinutes ?? 0;
+  const figures = listHeadlineFigures(report);
+  const hasLongValue = figures.some(({ value }) => value.length > MAX_HALF_WIDTH_LENGTH);
   return (
     <>
       <HeadlineCard>
@@ -25,12 +29,12 @@ export function ReportTotalsCard({ report, isOutdated }: ReportTotalsCardProps):
           )}
         </Stack>
         <Stack direction="row" wrap>
-          {listHeadlineFigures(report).map(({ label, value }) => (
-            <View key={label} style={styles.figure}>
+          {figures.map(({ label, value }) => (
+            <View key={label} style={hasLongValue ? styles.fullWidth : styles.halfWidth}>
               <Text variant="caption" color="onHeadlineSecondary">
                 {label}
               </Text>
-              <Text variant="heading" color="onHeadline" tabular>
+              <Text variant={hasLongValue ? "section" : "heading"} color="onHeadline" tabular>
                 {value}
               </Text>
             </View>
@@ -52,5 +56,6 @@ export function ReportTotalsCard({ report, isOutdated }: ReportTotalsCardProps):
 
 const styles = StyleSheet.create({
   caption: { flex: 1 },
-  figure: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  halfWidth: { minWidth: "47%" },
+  fullWidth: { width: "100%" },
 });

@@ -68,13 +68,17 @@ export function buildReceiptAppendix(
     buildText(omissionNote, "caption", width, "muted"),
   ]);
 
+  const continuation = stackBlocks([
+    buildText("Receipts, continued", "lead", width),
+    buildSpacer(12),
+  ]);
   const items: FlowItem[] = [{ block: heading, gapBefore: SECTION_GAP, keepsWithNext: true }];
   for (let index = 0; index < shownReceipts.length; index += 2) {
     const pair = [shownReceipts[index], shownReceipts[index + 1]];
     const block = buildColumns(pair, { width, gap: 24 }, (receipt, columnWidth) =>
       receipt ? buildReceipt(receipt, images[receipt.key] ?? "", columnWidth) : buildSpacer(0),
     );
-    items.push({ block, gapBefore: 16 });
+    items.push({ block, gapBefore: 16, continuation });
   }
   return items;
 }

@@ -19,6 +19,8 @@ const COLUMN_GAP = 14;
 const COLUMN_PADDING = 6;
 const ROW_PADDING = 10;
 const BORDER_WIDTH = 1;
+/** A longer note takes the full width, so that even the longest one fits on a page. */
+const MAX_NARROW_NOTE_LENGTH = 700;
 
 /** Gives the columns widths that, with the gaps between them, fill `tableWidth`. */
 export function sizeColumns<Row>(
@@ -77,18 +79,20 @@ export function buildTotalsRow<Row>(
   return padRow(joinCells([labelCell, ...figureCells]), variant === "total" ? 9 : 5, variant);
 }
 
-/** Runs from the column that has the detail to the table's right edge, under the other cells. */
+/** Starts under the column that has the detail and stops before the figures, unless it is long. */
 function buildSecondLine<Row extends ReportRow>(columns: SizedColumn<Row>[], row: Row): Block {
   const spannedColumns = columns.slice(columns.findIndex((column) => column.getDetail));
-  const width = measureSpan(spannedColumns);
+  const cellWidth = measureSpan(spannedColumns);
+  const textColumns = spannedColumns.filter((column) => !column.isFigure);
+  const width = row.note.length > MAX_NARROW_NOTE_LENGTH ? cellWidth : measureSpan(textColumns);
   const mark = row.isSubmitted ? "Submitted" : "";
   const text = [mark, spannedColumns[0]?.getDetail?.(row), row.note].filter(Boolean).join(" · ");
   const markedText = markup`<span class="label warning">${mark}</span>${text.slice(mark.length)}`;
   const block = {
     height: buildText(text, "caption", width).height,
-    content: markup`<div class="caption muted">${markedText}</div>`,
+    content: markup`<div class="caption muted" style="width:${width}px">${markedText}</div>`,
   };
-  return joinCells([{ width, block }], "trailing");
+  return joinCells([{ width: cellWidth, block }], "trailing");
 }
 
 export function buildEntryRow<Row extends ReportRow>(columns: SizedColumn<Row>[], row: Row): Block {

@@ -49,7 +49,7 @@ def build_progress_content(
     return EmailContent(
         subject=f"{project.name}: progress update for {period}",
         heading=project.name,
-        subheading=f"Progress update · {period}",
+        subheading=f"Progress update\n{period}",
         paragraphs=[values.message] if values.message else [],
         figures=[
             Figure("Hours", format_duration(time_totals.minutes)),

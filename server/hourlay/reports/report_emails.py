@@ -34,7 +34,7 @@ def email_report(
     content = EmailContent(
         subject=f"{project.name}: report for {period}",
         heading=project.name,
-        subheading=f"Report · {period}",
+        subheading=f"Report\n{period}",
         paragraphs=[values.message or "Your report for this period is attached."],
         sections=[ListSection("Attached", [ListItem(file_name, value="PDF")])],
         footnote=f"Questions? Reply to this email to reach {caller.display_name}.",

@@ -29,7 +29,7 @@
 
       <h1 style="margin:28px 0 0;font-size:24px;line-height:30px;font-weight:700;letter-spacing:-0.3px;">{{ content.heading }}</h1>
       {% if content.subheading %}
-      <p style="margin:4px 0 0;color:#66666D;">{{ content.subheading }}</p>
+      <p style="margin:4px 0 0;color:#66666D;">{{ lines(content.subheading) }}</p>
       {% endif %}
       {% for paragraph in content.paragraphs %}
       <p style="margin:16px 0 0;">{{ lines(paragraph) }}</p>
