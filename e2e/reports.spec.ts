@@ -10,14 +10,15 @@ import { ROOT_DIRECTORY } from "@/scripts/project";
 import {
   answerDialog,
   expect,
-  pressButton,
   readPreviewCalls,
   signIn,
   test,
   waitForEmail,
   type TestOrganization,
 } from "./support";
-import { readPageTexts, renderPage, runPoppler, sharePdf } from "./support/reports";
+import { pressButton } from "./support/controls";
+import { countImages, renderPage } from "./support/pdf";
+import { readPageTexts, sharePdf } from "./support/reports";
 
 const IMAGE_PATH = path.join(ROOT_DIRECTORY, "assets", "icon.png");
 
@@ -62,14 +63,6 @@ async function openBuilder(page: Page, organization: TestOrganization, project: 
   await signIn(page, organization.administrator, `/reports?projectId=${project.id}`);
 }
 
-function countImages(pdfPath: string): number {
-  return (
-    runPoppler("pdfimages", "-list", pdfPath)
-      .toString()
-      .match(/\d image /g)?.length ?? 0
-  );
-}
-
 test("acceptance 9: the PDF shows the branding, and the share sheet receives it", async ({
   page,
   organization,
@@ -88,14 +81,14 @@ test("acceptance 9: the PDF shows the branding, and the share sheet receives it"
   await expect(page.getByText("Branding saved")).toBeVisible();
 
   await pressButton(page, "Preview");
-  const pdfPath = await sharePdf(page);
+  const pdf = await sharePdf(page);
 
-  const [text] = readPageTexts(pdfPath);
+  const [text] = readPageTexts(pdf);
   expect(text).toContain("12 Harbor Road");
   expect(text).toContain("Registered in Oregon");
-  expect(text).toMatch(/Total expenses +\$120\.00/);
-  expect(renderPage(pdfPath, 1).colors.includes("#0F766E")).toBe(true);
-  expect(countImages(pdfPath)).toBe(1);
+  expect(text).toContain("Total expenses $120.00");
+  expect(countImages(pdf)).toBe(1);
+  expect((await renderPage(pdf.pages[0]!)).colors.includes("#0F766E")).toBe(true);
 });
 
 test("the branding preview follows what is typed", async ({ page, organization }) => {
@@ -125,9 +118,9 @@ test("receipts are attached on request", async ({ page, organization }) => {
   await page.getByRole("switch", { name: "Attach receipts" }).click();
   await pressButton(page, "Preview");
 
-  const pdfPath = await sharePdf(page);
-  expect(readPageTexts(pdfPath).join()).toContain("1. Hardware Depot");
-  expect(countImages(pdfPath)).toBe(1);
+  const pdf = await sharePdf(page);
+  expect(readPageTexts(pdf).join()).toContain("1. Hardware Depot");
+  expect(countImages(pdf)).toBe(1);
 });
 
 test("the server emails the PDF, and the project shows it as sent", async ({

@@ -28,7 +28,9 @@ export function ReportBuilder({ initialProjectId, backLabel }: ReportBuilderProp
   // Without dates, the server reports from the first entry to the last.
   const options = selection === "allTime" ? choices : { ...choices, ...range };
   const totalsQuery = useReportTotals(options);
-  const report = totalsQuery.data;
+  const isOutdated = totalsQuery.isPlaceholderData;
+  // Offline, the figures of the earlier options would stay on screen indefinitely.
+  const report = isOutdated && totalsQuery.isPaused ? undefined : totalsQuery.data;
 
   const changeOptions = (change: Partial<ReportOptions>): void =>
     setChoices((current) => ({ ...current, ...change }));
@@ -48,15 +50,14 @@ export function ReportBuilder({ initialProjectId, backLabel }: ReportBuilderProp
         onChange={(type) => changeOptions({ type })}
       />
       <DateRangeChips allowsAllTime selection={selection} onChange={setSelection} />
-      <QueryBoundary query={totalsQuery} skeleton={<CardSkeleton height={168} />}>
+      <QueryBoundary
+        query={{ ...totalsQuery, data: report }}
+        skeleton={<CardSkeleton height={168} />}
+      >
         {(totals) => (
           <>
-            <ReportTotalsCard report={totals} isOutdated={totalsQuery.isPlaceholderData} />
-            <InvoiceCard
-              report={totals}
-              options={options}
-              isOutdated={totalsQuery.isPlaceholderData}
-            />
+            <ReportTotalsCard report={totals} isOutdated={isOutdated} />
+            <InvoiceCard report={totals} options={options} isOutdated={isOutdated} />
           </>
         )}
       </QueryBoundary>

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { mkdirSync } from "node:fs";
+import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import type { DeliveryPage, ProjectOptionPage } from "@/api/generated/types.gen";
@@ -7,10 +7,9 @@ import { ROOT_DIRECTORY } from "@/scripts/project";
 import { buildExpenseRow, buildReport, buildTimeRow } from "@/testing/report-factory";
 
 import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
-import { buildLongNoteReport, previewReport, runPoppler, sharePdf } from "../support/reports";
+import { buildLongNoteReport, previewReport, sharePdf } from "../support/reports";
 
-const PAGES_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots", "reports", "pdf");
-const MAX_SAVED_PAGES = "12";
+const PDF_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots", "reports", "pdf");
 
 /** Signs in as the Administrator and returns the id of the demo's main customer project. */
 async function signInToDemo(page: Page): Promise<string> {
@@ -20,19 +19,10 @@ async function signInToDemo(page: Page): Promise<string> {
   return items.find(({ name }) => name.startsWith("Harbor"))!.id;
 }
 
-async function savePdfPages(page: Page, name: string): Promise<void> {
-  const pdfPath = await sharePdf(page);
-  mkdirSync(PAGES_DIRECTORY, { recursive: true });
-  runPoppler(
-    "pdftoppm",
-    "-png",
-    "-r",
-    "100",
-    "-l",
-    MAX_SAVED_PAGES,
-    pdfPath,
-    path.join(PAGES_DIRECTORY, name),
-  );
+async function savePdf(page: Page, name: string): Promise<void> {
+  const { bytes } = await sharePdf(page);
+  mkdirSync(PDF_DIRECTORY, { recursive: true });
+  writeFileSync(path.join(PDF_DIRECTORY, `${name}.pdf`), bytes);
 }
 
 test("builder, preview and email", async ({ page }) => {
@@ -49,7 +39,7 @@ test("builder, preview and email", async ({ page }) => {
     await page.getByRole("switch", { name }).click();
   }
   await page.getByRole("button", { name: "Preview" }).click();
-  await savePdfPages(page, "project");
+  await savePdf(page, "project");
   await captureScreen(page, "reports/preview");
 
   await page.getByRole("button", { name: "Email" }).click();
@@ -67,7 +57,7 @@ test("builder with long names and large amounts", async ({ page }) => {
   report.project!.name =
     "Harbor Office Fit-out, Phase Two: Reception, Kitchenette and Roof Terrace";
   await previewReport(page, report);
-  await savePdfPages(page, "large-amounts");
+  await savePdf(page, "large-amounts");
   await page.goto("/reports");
   await captureScreen(page, "reports/builder-long");
 });
@@ -106,7 +96,7 @@ for (const rowCount of [0, 3, 120, 2000]) {
     test.slow();
     await signInToDemo(page);
     await previewReport(page, buildLongNoteReport(rowCount));
-    await savePdfPages(page, `rows-${rowCount}`);
+    await savePdf(page, `rows-${rowCount}`);
   });
 }
 

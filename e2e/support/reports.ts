@@ -1,12 +1,14 @@
 import { expect, type Page } from "@playwright/test";
-import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
 
 import type { Report } from "@/api/generated/types.gen";
 import { buildExpenseRow, buildReport, buildTimeRow } from "@/testing/report-factory";
 
 import { getApiUrl } from "./environment";
+import { loadPdf, type Pdf } from "./pdf";
 
-const MAX_OUTPUT_BYTES = 100 * 1024 * 1024;
+const JAPANESE_FONT_PATH =
+  require.resolve("@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-400-normal.woff2");
 const PDF_TIMEOUT_MS = 90_000;
 
 const SENTENCE = "Walked the second floor with the contractor and marked every changed outlet. ";
@@ -41,35 +43,30 @@ export async function previewReport(page: Page, report: Report): Promise<void> {
   await expect(page.getByRole("button", { name: "Share" })).toBeVisible();
 }
 
-/** Presses Share on the preview and returns the path of the file that the share sheet received. */
-export async function sharePdf(page: Page): Promise<string> {
+/** Stands in for the phone's Japanese system font, which the test machine may lack. */
+async function addJapaneseFont(page: Page): Promise<void> {
+  const source = `url(data:font/woff2;base64,${readFileSync(JAPANESE_FONT_PATH, "base64")})`;
+  const fontFaces = [400, 600].map(
+    (weight) =>
+      `@font-face { font-family: Report; font-weight: ${weight}; src: ${source};
+        unicode-range: U+3000-9FFF; }`,
+  );
+  await page.evaluate((css) => {
+    const renderPdf = window.renderPdf!;
+    window.renderPdf = (html, pageSize) =>
+      renderPdf(html.replace("</style>", `${css}</style>`), pageSize);
+  }, fontFaces.join(""));
+}
+
+/** Presses Share on the preview and returns the PDF that the share sheet received. */
+export async function sharePdf(page: Page): Promise<Pdf> {
+  await addJapaneseFont(page);
   const download = page.waitForEvent("download", { timeout: PDF_TIMEOUT_MS });
   await page.getByRole("button", { name: "Share" }).click();
-  return (await download).path();
+  return loadPdf(readFileSync(await (await download).path()));
 }
 
-/** Runs a program of poppler-utils and returns its output. */
-export function runPoppler(program: string, ...options: string[]): Buffer {
-  return execFileSync(program, options, { maxBuffer: MAX_OUTPUT_BYTES });
-}
-
-export function readPageTexts(pdfPath: string): string[] {
-  return runPoppler("pdftotext", "-layout", pdfPath, "-").toString().split("\f").slice(0, -1);
-}
-
-export interface PageImage {
-  width: number;
-  height: number;
-  /** `#RRGGBB` of each pixel, row by row. */
-  colors: string[];
-}
-
-/** Renders a page at one pixel per point. */
-export function renderPage(pdfPath: string, pageNumber: number): PageImage {
-  const range = ["-f", String(pageNumber), "-l", String(pageNumber)];
-  const image = runPoppler("pdftoppm", "-r", "72", ...range, pdfPath);
-  const [header = "", width, height] =
-    /^P6\s(\d+)\s(\d+)\s255\s/.exec(image.toString("latin1")) ?? [];
-  const pixels = image.subarray(header.length).toString("hex").toUpperCase().match(/.{6}/g) ?? [];
-  return { width: Number(width), height: Number(height), colors: pixels.map((hex) => `#${hex}`) };
+/** Returns each page's text, with one space between words. */
+export function readPageTexts({ pages }: Pdf): string[] {
+  return pages.map((page) => page.getText().replace(/\s+/g, " ").trim());
 }
