@@ -14,7 +14,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         isolation_level="READ COMMITTED",
         # Keeps users' data and secrets out of logged exceptions.
         hide_parameters=True,
-        connect_args={"binary_prefix": True},
+        # Every session ends its own transaction, so the pool's ROLLBACK would be a wasted call.
+        pool_reset_on_return=None,
     )
 
 

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 
 from fastapi import FastAPI
 
@@ -45,4 +46,7 @@ def create_app(settings: Settings, media_storage: MediaStorage) -> FastAPI:
 def create_production_app() -> FastAPI:
     """The production entry: `uvicorn --factory hourlay.main:create_production_app`."""
     configure_json_logs()
-    return create_app(Settings(), MediaStorage(MediaSettings().media_directory))
+    app = create_app(Settings(), MediaStorage(MediaSettings().media_directory))
+    # Without this, each full garbage collection stalls a request to scan the loaded modules.
+    gc.freeze()
+    return app

@@ -34,8 +34,13 @@ class Expense(Approvable, Base):
         Index(
             "ix_expenses_totals", "project_id", "state", "date", "user_id", "type_id", "base_amount"
         ),
-        # What is owed, and the expenses of one reimbursement.
-        Index(None, "organization_id", "reimbursement_id", "state", "user_id"),
+        # Covers what is owed, and finds the expenses of one reimbursement. Company-paid expenses
+        # are never reimbursed, so the sum must pass over all of them without reading the table.
+        Index(
+            "ix_expenses_reimbursement",
+            *("organization_id", "reimbursement_id", "state", "user_id"),
+            *("imported", "is_mileage", "payment_type_id", "project_id", "date", "base_amount"),
+        ),
         Index(None, "user_id", "import_fingerprint"),
         # The search for possible duplicates.
         Index(None, "organization_id", "amount", "date"),
