@@ -26,7 +26,10 @@ def get_approval_warnings(session: Session, caller: Caller) -> ApprovalWarnings:
 
 
 def list_queue_budget_warnings(session: Session, caller: Caller) -> list[BudgetUsage]:
-    timesheet_ids = select(Timesheet.id).where(build_decidable_timesheet_condition(caller))
+    # Fetched first: as a subquery of the union, MySQL tests it against every time entry.
+    timesheet_ids = session.scalars(
+        select(Timesheet.id).where(build_decidable_timesheet_condition(caller))
+    ).all()
     project_ids = session.scalars(
         union(
             select(Expense.project_id).where(build_decidable_expense_condition(caller)),

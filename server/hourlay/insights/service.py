@@ -86,10 +86,12 @@ def sum_spend(
         *build_entry_conditions(Expense, caller, scope, branch_ids, query),
     ]
     amount = func.coalesce(func.sum(Expense.base_amount), 0).label("amount")
-    group_columns = (Expense.project_id, Expense.user_id, Expense.type_id)
-    rows = session.execute(
-        select(*group_columns, amount).where(*conditions).group_by(*group_columns)
-    ).all()
+    project_rows, type_rows, person_rows = (
+        session.execute(
+            select(column.label("id"), amount).where(*conditions).group_by(column)
+        ).all()
+        for column in (Expense.project_id, Expense.type_id, Expense.user_id)
+    )
     daily_amounts = session.execute(
         select(Expense.date, amount).where(*conditions).group_by(Expense.date)
     ).all()
@@ -102,11 +104,11 @@ def sum_spend(
 
     return schemas.SpendInsights(
         scope=scope,
-        total_amount=sum((row.amount for row in rows), ZERO_AMOUNT),
-        by_project=build_shares([(row.project_id, row.amount) for row in rows]),
-        by_type=build_shares([(row.type_id, row.amount) for row in rows]),
-        by_person=build_shares([(row.user_id, row.amount) for row in rows]),
-        by_branch=build_shares([(branch_ids[row.project_id], row.amount) for row in rows]),
+        total_amount=sum((row.amount for row in project_rows), ZERO_AMOUNT),
+        by_project=build_shares([(row.id, row.amount) for row in project_rows]),
+        by_type=build_shares([(row.id, row.amount) for row in type_rows]),
+        by_person=build_shares([(row.id, row.amount) for row in person_rows]),
+        by_branch=build_shares([(branch_ids[row.id], row.amount) for row in project_rows]),
         trend=[
             schemas.AmountTrendPoint(**period._asdict(), amount=total or ZERO_AMOUNT)
             for period, total in sum_periods(daily_amounts, dimensions.periods).items()
@@ -128,9 +130,12 @@ def sum_hours(
     ]
     minutes = func.sum(TimeEntry.minutes).label("minutes")
     amount = func.coalesce(func.sum(TimeEntry.billable_amount), 0).label("amount")
-    group_columns = (TimeEntry.project_id, TimeEntry.user_id, TimeEntry.billable)
+    project_columns = (TimeEntry.project_id, TimeEntry.billable)
     rows = session.execute(
-        select(*group_columns, minutes, amount).where(*conditions).group_by(*group_columns)
+        select(*project_columns, minutes, amount).where(*conditions).group_by(*project_columns)
+    ).all()
+    person_rows = session.execute(
+        select(TimeEntry.user_id, minutes).where(*conditions).group_by(TimeEntry.user_id)
     ).all()
     daily_minutes = session.execute(
         select(TimeEntry.date, minutes).where(*conditions).group_by(TimeEntry.date)
@@ -151,7 +156,7 @@ def sum_hours(
         if caller.has_permission(Entity.REPORT, Action.VIEW)
         else None,
         by_project=build_shares([(row.project_id, row.minutes) for row in rows]),
-        by_person=build_shares([(row.user_id, row.minutes) for row in rows]),
+        by_person=build_shares([(row.user_id, row.minutes) for row in person_rows]),
         by_branch=build_shares([(branch_ids[row.project_id], row.minutes) for row in rows]),
         trend=[
             schemas.MinutesTrendPoint(**period._asdict(), minutes=total)

@@ -31,6 +31,13 @@ def summarize_open_items(session: Session, caller: Caller, end_date: dt.date) ->
         caller, ReportFilter(type=ReportType.COMBINED, end_date=end_date, uninvoiced_only=True)
     )
 
+    select_owed_amount = (
+        select(func.coalesce(func.sum(Expense.base_amount), 0))
+        .where(expense_in_period, build_owed_condition())
+        # MySQL would choose the date index, and read every expense of the period from the table.
+        .with_hint(Expense, "USE INDEX (ix_expenses_reimbursement)")
+    )
+
     def aggregate(function: ColumnElement[Any], *conditions: ColumnElement[bool]) -> Any:  # noqa: ANN401
         return session.scalar(select(function).where(*conditions)) or 0
 
@@ -44,9 +51,7 @@ def summarize_open_items(session: Session, caller: Caller, end_date: dt.date) ->
             time_in_period,
             TimeEntry.state == ApprovalState.SUBMITTED,
         ),
-        owed_amount=aggregate(
-            func.sum(Expense.base_amount), expense_in_period, build_owed_condition()
-        ),
+        owed_amount=session.scalar(select_owed_amount),
         uninvoiced_expense_count=aggregate(func.count(), uninvoiced_expenses.condition),
         uninvoiced_minutes=aggregate(func.sum(TimeEntry.minutes), uninvoiced_time.condition),
     )

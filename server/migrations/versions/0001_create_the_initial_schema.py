@@ -554,12 +554,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_expenses_organization_id_reimbursement_id_state_user_id"),
-        "expenses",
-        ["organization_id", "reimbursement_id", "state", "user_id"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_expenses_organization_id_state_submitted_at"),
         "expenses",
         ["organization_id", "state", "submitted_at"],
@@ -567,6 +561,23 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_expenses_project_id_date"), "expenses", ["project_id", "date"], unique=False
+    )
+    op.create_index(
+        "ix_expenses_reimbursement",
+        "expenses",
+        [
+            "organization_id",
+            "reimbursement_id",
+            "state",
+            "user_id",
+            "imported",
+            "is_mileage",
+            "payment_type_id",
+            "project_id",
+            "date",
+            "base_amount",
+        ],
+        unique=False,
     )
     op.create_index(
         "ix_expenses_totals",
