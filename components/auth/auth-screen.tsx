@@ -69,7 +69,12 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   back: { position: "absolute", top: spacing.xs, left: spacing.xs, zIndex: 1 },
   topSpace: { flexGrow: 1, minHeight: spacing.lg, maxHeight: 88 },
-  heading: { alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.sm, paddingBottom: 28 },
+  heading: {
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: 28,
+  },
   mark: { paddingBottom: spacing.lg },
   circle: {
     width: MARK_SIZE,
