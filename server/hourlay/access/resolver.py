@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, Row, String, and_, bindparam, cast, exists, select
+from sqlalchemy.orm import Session, aliased
 
 from hourlay.access.caller import Caller
 from hourlay.access.models import AccessList, AuthSession
@@ -13,7 +13,7 @@ from hourlay.devices.models import Device, DeviceState
 from hourlay.errors import ForbiddenError, UnauthenticatedError
 from hourlay.organizations.models import Organization
 from hourlay.users.models import Role, User
-from hourlay.users.permissions import PredefinedRole, merge_grants
+from hourlay.users.permissions import Action, PredefinedRole, merge_grants
 
 GrantRow = Row[*tuple[Any, ...]]
 
@@ -66,6 +66,24 @@ def resolve_caller(session: Session, auth_session_id: UUID) -> Caller:
 def list_callers(session: Session, organization_id: UUID) -> list[Caller]:
     """Return every active user of the organization with their permissions, in one query."""
     return fetch_callers(session, User.organization_id == organization_id)
+
+
+def list_approvers(session: Session, organization_id: UUID) -> list[Caller]:
+    """Return the active users who may approve time or expenses."""
+    # The condition spares every submission from resolving users who cannot be approvers.
+    access_list = aliased(AccessList)
+    any_list_grants_approve = exists().where(
+        access_list.organization_id == organization_id,
+        cast(access_list.grants, String).contains(Action.APPROVE),
+    )
+    may_approve = cast(Role.grants, String).contains(Action.APPROVE) | any_list_grants_approve
+    return [
+        caller
+        for caller in fetch_callers(
+            session, (User.organization_id == organization_id) & may_approve
+        )
+        if any(action == Action.APPROVE for _, action in caller.permissions)
+    ]
 
 
 def find_caller(session: Session, user_id: UUID) -> Caller | None:

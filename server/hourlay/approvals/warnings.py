@@ -4,7 +4,7 @@ from sqlalchemy import false, func, not_, or_, select, union
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
-from hourlay.access.resolver import list_callers
+from hourlay.access.resolver import list_approvers
 from hourlay.approvals.permissions import require_approver
 from hourlay.approvals.schemas import ApprovalWarnings
 from hourlay.budgets.usage import list_budget_usages
@@ -41,7 +41,7 @@ def list_queue_budget_warnings(session: Session, caller: Caller) -> list[BudgetU
 
 
 def count_undecidable_items(session: Session, caller: Caller) -> int:
-    users = list_callers(session, caller.organization_id)
+    users = list_approvers(session, caller.organization_id)
     expense_count = select(func.count(Expense.id)).where(
         Expense.user_id == caller.user_id,
         Expense.state == ApprovalState.SUBMITTED,

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
-from hourlay.access.resolver import list_callers
+from hourlay.access.resolver import list_approvers
 from hourlay.budgets.rules import WARNING_PERCENT, can_view_spending, compute_used_percent
 from hourlay.budgets.totals import ProjectTotals, compute_spending
 from hourlay.budgets.usage import describe_budget_usage, list_budgeted_projects, load_budget_totals
@@ -19,7 +19,6 @@ from hourlay.organizations.models import Organization
 from hourlay.projects.models import Project, ProjectStatus
 from hourlay.projects.schemas import BudgetStatus, BudgetUsage
 from hourlay.users.models import User
-from hourlay.users.permissions import Action, Entity
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -87,12 +86,7 @@ def alert_approvers(
 
 def list_approvers_by_email(session: Session, organization_id: UUID) -> dict[str, Caller]:
     """Ordered by user id, so that concurrent transactions lock the same keys in the same order."""
-    approvers = {
-        caller.user_id: caller
-        for caller in list_callers(session, organization_id)
-        if caller.has_permission(Entity.EXPENSE, Action.APPROVE)
-        or caller.has_permission(Entity.TIME, Action.APPROVE)
-    }
+    approvers = {caller.user_id: caller for caller in list_approvers(session, organization_id)}
     rows = session.execute(
         select(User.id, User.email).where(User.id.in_(approvers)).order_by(User.id)
     )

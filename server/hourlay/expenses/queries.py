@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import Session, aliased
 
 from hourlay.access.caller import Caller
-from hourlay.access.resolver import list_callers
+from hourlay.access.resolver import list_approvers
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import build_attribute_conditions
 from hourlay.errors import NotFoundError
@@ -189,7 +189,7 @@ def has_approver(session: Session, organization_id: UUID, expense: schemas.Expen
         user.user_id != expense.user_id
         and user.has_permission(Entity.EXPENSE, Action.APPROVE)
         and user.can_access_branch(expense.branch_id)
-        for user in list_callers(session, organization_id)
+        for user in list_approvers(session, organization_id)
     )
 
 

@@ -1,5 +1,7 @@
 import pytest
 
+from hourlay.access.resolver import list_approvers
+
 VIEW_REPORTS = [{"entity": "report", "actions": ["view"]}]
 
 
@@ -55,3 +57,13 @@ def test_user_detail_names_each_source(admin_client, create_user):
         ("Member", True),
         ("Finance", False),
     ]
+
+
+def test_approvers_come_from_roles_and_lists(admin_client, create_user, session, organization):
+    listed_user, _ = create_user(), create_user()
+    permissions = [{"entity": "time", "actions": ["approve"]}]
+    create_access_list(admin_client, permissions=permissions, userIds=listed_user.id)
+
+    approvers = list_approvers(session, organization.id)
+
+    assert {approver.user_id for approver in approvers} == {admin_client.user.id, listed_user.id}
