@@ -5,6 +5,7 @@ import { ApprovalStateBadge } from "@/components/approvals/approval-state-badge"
 import { Badge, ColorBar, Row, RowMenu } from "@/components/ui";
 import { formatDuration } from "@/libs/duration-format";
 import { describeWork, getWorkTitle, type Work } from "@/libs/time-entries";
+import type { Accent } from "@/theme";
 
 import { useEntryActions } from "./use-entry-actions";
 import { getWorkAccent } from "./work-accent";
@@ -12,6 +13,8 @@ import { getWorkAccent } from "./work-accent";
 type TimeEntryRowProps = {
   entry: TimeEntry;
   subtitle?: string;
+  /** Replaces the project's own color, to match a legend. */
+  getProjectAccent?: (projectId: string) => Accent;
   showsState?: boolean;
   isRejected?: boolean;
   /** Adds the row's menu. */
@@ -21,6 +24,7 @@ type TimeEntryRowProps = {
 export function TimeEntryRow({
   entry,
   subtitle = describeWork(entry),
+  getProjectAccent,
   showsState = false,
   isRejected = false,
   onStartTimer,
@@ -37,7 +41,7 @@ export function TimeEntryRow({
     <Row
       title={title}
       subtitle={subtitle}
-      leading={<ColorBar accent={getWorkAccent(entry)} />}
+      leading={<ColorBar accent={getWorkAccent(entry, getProjectAccent)} />}
       figure={formatDuration(entry.minutes)}
       badge={isRejected ? <Badge tone="warning" label="Not saved" /> : stateBadge}
       trailing={

@@ -26,7 +26,7 @@ export function TimerForm({ timer, discardButton }: TimerSheetProps): ReactNode 
     <FormSheet title="Timer" form={form} onSave={(values) => changeTimerWork(resolveWork(values))}>
       <TimerFigure
         startedAt={timer.startedAt}
-        caption={`Started ${formatInstant(new Date(timer.startedAt).toISOString())}`}
+        caption={`Started: ${formatInstant(new Date(timer.startedAt).toISOString())}`}
       />
       <WorkFields form={form} taskTitle={timer.work.taskTitle} />
       {discardButton}

@@ -72,7 +72,7 @@ export function TimerReview({ timer, discardButton }: TimerSheetProps): ReactNod
       <RowGroup>
         <Row
           title={getWorkTitle(timer.work)}
-          subtitle={`Started ${formatInstant(new Date(timer.startedAt).toISOString())}`}
+          subtitle={`Started: ${formatInstant(new Date(timer.startedAt).toISOString())}`}
           figure={formatDuration(sumMinutes(correctedDays))}
         />
       </RowGroup>

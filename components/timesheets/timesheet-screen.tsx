@@ -13,6 +13,7 @@ import { useTimesheetQuery } from "@/hooks/use-timesheets";
 import { formatDateRange, formatLongDate } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
 import { describeWork, getWeekEnd, isEditable, isLocked, sumDayMinutes } from "@/libs/time-entries";
+import { assignDistinctAccents } from "@/theme";
 
 import { getTimesheetTitle, ReasonBanner } from "./timesheet-labels";
 import { TimesheetSummary } from "./timesheet-summary";
@@ -36,6 +37,8 @@ export function TimesheetScreen({ id }: { id: string }): ReactNode {
   const [isReopening, setIsReopening] = useState(false);
   const timesheet = query.data;
   const entries = [...(timesheet?.entries ?? [])].reverse();
+  const projectIds = timesheet?.projects.map(({ projectId }) => projectId) ?? [];
+  const getProjectAccent = assignDistinctAccents(projectIds);
   const isUnlocked = !entries.some(({ date }) => isLocked(date, organization.lockDate));
   const canReopen = isAdministrator && timesheet?.state === "approved" && isUnlocked;
 
@@ -76,14 +79,20 @@ export function TimesheetScreen({ id }: { id: string }): ReactNode {
         title: formatLongDate(date),
         detail: formatDuration(sumDayMinutes(entries, date)),
       })}
-      renderItem={(entry) => <TimeEntryRow entry={entry} subtitle={describeEntry(entry)} />}
+      renderItem={(entry) => (
+        <TimeEntryRow
+          entry={entry}
+          subtitle={describeEntry(entry)}
+          getProjectAccent={getProjectAccent}
+        />
+      )}
       skeleton={<CardSkeleton height={300} />}
       empty={null}
       listFooter={timesheet && <ApprovalHistory history={timesheet.history} />}
     >
       {timesheet && <ReasonBanner timesheet={timesheet} />}
       {timesheet?.lacksApprover && <NoApproverBanner subject="this timesheet" />}
-      {timesheet && <TimesheetSummary timesheet={timesheet} />}
+      {timesheet && <TimesheetSummary timesheet={timesheet} getProjectAccent={getProjectAccent} />}
       {isReopening && (
         <ReopenSheet kind="timesheet" id={id} onClose={() => setIsReopening(false)} />
       )}

@@ -10,17 +10,22 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatDuration } from "@/libs/duration-format";
 import { sumMoney } from "@/libs/money";
 import { formatMoney } from "@/libs/number-format";
-import { assignDistinctAccents, radius, spacing, useTheme } from "@/theme";
+import { radius, spacing, useTheme, type Accent } from "@/theme";
+
+type TimesheetSummaryProps = {
+  timesheet: TimesheetDetail;
+  getProjectAccent: (projectId: string) => Accent;
+};
 
 /** The total, and its breakdown by day and by project. */
-export function TimesheetSummary({ timesheet }: { timesheet: TimesheetDetail }): ReactNode {
+export function TimesheetSummary({
+  timesheet,
+  getProjectAccent,
+}: TimesheetSummaryProps): ReactNode {
   const { accents } = useTheme();
   const today = useToday();
   const { baseCurrency } = useCurrentUser().organization;
   const amounts = timesheet.entries.flatMap(({ billableAmount }) => billableAmount ?? []);
-  const getProjectAccent = assignDistinctAccents(
-    timesheet.projects.map(({ projectId }) => projectId),
-  );
   const shares = [
     ...timesheet.projects.map(({ projectId, projectName, minutes }) => ({
       key: projectId,
