@@ -10,6 +10,7 @@ import { getApiUrl } from "./environment";
 import { setOffline } from "./phone";
 
 const NARROW_VIEWPORT = { width: 320, height: 694 };
+const LIGHT_PAGE_COLOR = "rgb(242, 242, 247)";
 const MAXIMUM_FULL_HEIGHT = 2400;
 // Lists and charts measure themselves again after a change of size.
 const LAYOUT_DELAY_MS = 300;
@@ -41,9 +42,20 @@ function measureScrollOverflow(page: Page): Promise<number> {
   });
 }
 
+function hasLightPage(page: Page): Promise<boolean> {
+  return page.evaluate(
+    (pageColor) =>
+      [...document.querySelectorAll("div")].some(
+        (element) => element.checkVisibility() && element.style.backgroundColor === pageColor,
+      ),
+    LIGHT_PAGE_COLOR,
+  );
+}
+
 async function captureColorSchemes(page: Page, name: string): Promise<void> {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
+    await expect.poll(() => hasLightPage(page)).toBe(colorScheme === "light");
     await saveScreenshot(page, `${name}.${colorScheme}`);
     await checkAccessibility(page, `${name}.${colorScheme}`);
   }
