@@ -2,7 +2,7 @@ import type { PropsWithChildren } from "react";
 
 import { ConsumedInset } from "../consumed-inset";
 
-/** The system draws the sheet, and places it below the status bar. */
+/** A sheet's container draws it and keeps it below the status bar. */
 export function SheetFrame({ children }: PropsWithChildren) {
   return <ConsumedInset edge="top">{children}</ConsumedInset>;
 }

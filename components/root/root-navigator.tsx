@@ -1,5 +1,7 @@
 import { Stack, useSitemap, type NativeStackNavigationOptions } from "expo-router";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { useIsLocked } from "@/hooks/use-lock";
@@ -8,12 +10,23 @@ import { radius } from "@/theme";
 
 const SHEET_PREFIX = "(sheets)/";
 
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: "formSheet",
-  sheetAllowedDetents: [1],
-  sheetCornerRadius: radius.headline,
-  sheetGrabberVisible: true,
-};
+function useSheetOptions(): NativeStackNavigationOptions {
+  const insets = useSafeAreaInsets();
+  // Android's form sheet ignores usePreventRemove: a downward swipe would close an edited form.
+  if (Platform.OS === "android") {
+    return {
+      presentation: "modal",
+      animation: "slide_from_bottom",
+      contentStyle: { paddingTop: insets.top },
+    };
+  }
+  return {
+    presentation: "formSheet",
+    sheetAllowedDetents: [1],
+    sheetCornerRadius: radius.headline,
+    sheetGrabberVisible: true,
+  };
+}
 
 /** Lists the files in app/(sheets), so that a new sheet is protected without registration. */
 function useSheetNames(): string[] {
@@ -29,6 +42,7 @@ export function RootNavigator(): ReactNode {
   const isLocked = useIsLocked();
   const isFirstRun = useSignInBranding() === null;
   const sheetNames = useSheetNames();
+  const sheetOptions = useSheetOptions();
   const isSignedOut = status === "signedOut";
 
   const signInScreens = (
@@ -48,7 +62,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={status === "authorized" && !isLocked}>
         <Stack.Screen name="(tabs)" />
         {sheetNames.map((name) => (
-          <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+          <Stack.Screen key={name} name={name} options={sheetOptions} />
         ))}
       </Stack.Protected>
       <Stack.Protected guard={status === "pending" || status === "revoked"}>

@@ -26,7 +26,7 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** The content of a sheet. Its header is drawn here, because Android's form sheet has none. */
+/** The content of a sheet. Its header is drawn here, so that routes and modals share it. */
 export function Sheet({
   title,
   cancelLabel = "Cancel",

@@ -8,7 +8,7 @@ import { File, Paths } from "expo-file-system";
 import * as LocalAuthentication from "expo-local-authentication";
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { Alert, Platform } from "react-native";
-import { Tabs } from "react-native-screens";
+import { ScreenStackItem, Tabs } from "react-native-screens";
 
 import { nativeAdapters } from "@/adapters/native/native-adapters";
 import type { Home } from "@/api/generated/types.gen";
@@ -179,6 +179,16 @@ test("leaving an edited form asks through the system's dialog", async () => {
 
   expect(alert.mock.lastCall?.[0]).toBe("Discard your changes?");
   expect(screen).toHavePathname("/expense-form");
+});
+
+test("a form is a swipeable sheet only on iOS, which can ask before closing it", async () => {
+  await startExpense();
+
+  const presentations = screen
+    .UNSAFE_getAllByType(ScreenStackItem)
+    .map(({ props }) => props.stackPresentation);
+
+  expect(presentations.at(-1)).toBe(Platform.OS === "ios" ? "formSheet" : "modal");
 });
 
 test("typed time is saved from Home", async () => {
