@@ -12,19 +12,28 @@ type FullScreenModalProps = {
   title: string;
   /** One icon button, opposite Close. */
   action?: ReactNode;
+  /** False starts the closing animation, at whose end iOS calls `onDismiss`. */
+  isVisible?: boolean;
+  onDismiss?: () => void;
   onClose: () => void;
   children: ReactNode;
 };
 
 /** The frame of the camera and the viewer. It is dark in both appearances, and covers a form sheet. */
-export function FullScreenModal(props: FullScreenModalProps): ReactNode {
+export function FullScreenModal({
+  isVisible = true,
+  onDismiss,
+  ...props
+}: FullScreenModalProps): ReactNode {
   const { themeColor } = useCurrentUser().organization;
   return (
     <Modal
       aria-label={props.title}
+      visible={isVisible}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      onDismiss={onDismiss}
       onRequestClose={props.onClose}
     >
       <StatusBar style="light" />

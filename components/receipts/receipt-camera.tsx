@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { AppState, ScrollView, StyleSheet } from "react-native";
+import { AppState, Platform, ScrollView, StyleSheet } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { LocalFile } from "@/adapters/device-types";
@@ -23,6 +23,7 @@ export function ReceiptCamera({ onPickPhotos, ...props }: ReceiptCameraProps): R
   const [access, setAccess] = useState<CameraAccess>("requesting");
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const [isVisible, setIsVisible] = useState(true);
 
   useEffect(() => {
     if (isSettingsOpen) {
@@ -42,8 +43,13 @@ export function ReceiptCamera({ onPickPhotos, ...props }: ReceiptCameraProps): R
     void device.openSettings();
   }
 
-  // iOS cannot present the gallery while this modal is closing, so the modal closes afterwards.
-  const pickPhotos = (): void => void onPickPhotos().then(props.onClose);
+  function openGallery(): void {
+    props.onClose();
+    void onPickPhotos();
+  }
+
+  // iOS ignores a presentation or a dismissal during another one, so the modal closes first.
+  const pickPhotos = Platform.OS === "ios" ? () => setIsVisible(false) : openGallery;
   const galleryAction = { label: "Choose from library", onPress: pickPhotos };
   const flashButton = (
     <IconButton
@@ -58,6 +64,8 @@ export function ReceiptCamera({ onPickPhotos, ...props }: ReceiptCameraProps): R
     <FullScreenModal
       title="Add receipt"
       action={access === "granted" && flashButton}
+      isVisible={isVisible}
+      onDismiss={openGallery}
       onClose={props.onClose}
     >
       {access === "granted" && (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
+import { Modal, Platform } from "react-native";
 
 import { createFakeAdapters, type FakeAdapters } from "@/testing/fake-adapters";
 import { createRefusal, type RouteHandler } from "@/testing/fake-api";
@@ -33,6 +34,12 @@ async function takePhoto(): Promise<void> {
 async function chooseSource(name: string): Promise<void> {
   await pressButton("Choose a receipt");
   fireEvent.press(screen.getByRole("menuitem", { name }));
+  await advanceTime(0);
+}
+
+/** Only iOS reports the end of a modal's closing animation. */
+async function finishModalDismissal(): Promise<void> {
+  if (Platform.OS === "ios") act(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
   await advanceTime(0);
 }
 
@@ -85,8 +92,17 @@ describe("without camera permission", () => {
     adapters.gallery.pickImages.mockResolvedValue([await createGalleryPhoto()]);
 
     await pressButton("Choose from library");
+    await finishModalDismissal();
 
     expect(countReceipts()).toBe(1);
+  });
+
+  it("opens the gallery on iOS only after the camera has closed", async () => {
+    adapters.gallery.pickImages.mockResolvedValue([]);
+
+    await pressButton("Choose from library");
+
+    expect(adapters.gallery.pickImages).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
   });
 
   it("links to Settings", async () => {
