@@ -29,8 +29,9 @@ export interface MenuProps {
   /** The accessible name of the trigger. */
   label: string;
   items: MenuItem[];
+  /** Lays the menu out in its parent. Without it, the trigger takes the size of its content. */
   style?: StyleProp<ViewStyle>;
-  /** The trigger. It takes the size of its content and must not handle presses itself. */
+  /** The trigger. It must not handle presses itself. */
   children: ReactNode;
 }
 

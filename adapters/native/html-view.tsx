@@ -13,6 +13,8 @@ export function HtmlView({ label, html, style }: HtmlViewProps) {
       onShouldStartLoadWithRequest={({ url }) => url.startsWith("about:blank")}
       dataDetectorTypes={["none"]}
       textZoom={100}
+      // On Android a surrounding scroll view otherwise takes every swipe.
+      nestedScrollEnabled
       containerStyle={style}
     />
   );

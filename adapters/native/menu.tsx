@@ -1,4 +1,5 @@
 import { MenuView, type MenuAction } from "@expo/ui/community/menu";
+import { useState } from "react";
 import { useColorScheme, View } from "react-native";
 
 import type { MenuItem, MenuProps } from "../control-types";
@@ -13,16 +14,24 @@ function buildAction(item: MenuItem, index: number): MenuAction {
 }
 
 export function Menu({ label, items, style, children }: MenuProps) {
-  return (
+  const [width, setWidth] = useState<number>();
+  const menu = (
     <MenuView
       actions={items.map(buildAction)}
       colorScheme={useColorScheme()}
       onPressAction={({ nativeEvent }) => items[Number(nativeEvent.event)]?.onSelect()}
     >
-      {/* MenuView sizes itself to this view, so the style belongs here. */}
-      <View accessible role="button" aria-label={label} style={style}>
+      <View accessible role="button" aria-label={label} style={{ width }}>
         {children}
       </View>
     </MenuView>
+  );
+  if (!style) return menu;
+
+  // MenuView takes the size of its trigger, so a flexible width has to be measured outside it.
+  return (
+    <View style={style} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {menu}
+    </View>
   );
 }

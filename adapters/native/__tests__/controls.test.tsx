@@ -66,7 +66,26 @@ describe("Menu", () => {
   });
 });
 
+test("the trigger of a flexible Menu takes the width that its parent gives it", () => {
+  render(
+    <Menu label="Choose" items={[]} style={{ flex: 1 }}>
+      <Text>Choose</Text>
+    </Menu>,
+  );
+  const trigger = screen.getByRole("button", { name: "Choose" });
+
+  fireEvent(trigger, "layout", { nativeEvent: { layout: { width: 175 } } });
+
+  expect(trigger).toHaveStyle({ width: 175 });
+});
+
 describe("HtmlView", () => {
+  test("scrolls inside a scrolling form", () => {
+    render(<HtmlView label="Preview" html="<p>Report</p>" />);
+
+    expect(screen.UNSAFE_getByType(WebView).props.nestedScrollEnabled).toBe(true);
+  });
+
   test.each([
     ["about:blank", true],
     ["https://example.com/", false],
