@@ -1,10 +1,17 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { getExpense, listExpenses, listExpenseUsage } from "@/api/expenses";
 import type {
   Expense,
   ExpenseDetail,
+  ExpensePage,
   ExpenseUpdate,
   ExpenseUsage,
   UnsubmittedExpenses,
@@ -22,6 +29,8 @@ import { usePagedQuery, type PagedQuery } from "./use-paged-query";
 // An expense carries names from these resources, and its flags depend on the organization's settings.
 const EXPENSE_DEPENDENCIES = ["account", "lookups", "people", "projects"] as const;
 
+const LIST_QUERY_KEY = ["expenses", "list"];
+
 /** An expense with the state of the write to it that the server does not have yet, if any. */
 export type ListedExpense = Expense & { queueStatus?: QueuedDraftStatus };
 
@@ -32,7 +41,7 @@ export function useExpenseList(filter: ExpenseFilter): ExpenseList {
   const api = useApiClient();
   const { attributes = {}, ...parameters } = filter;
   const query = usePagedQuery({
-    queryKey: ["expenses", "list", filter],
+    queryKey: [...LIST_QUERY_KEY, filter],
     fetchPage: (cursor) =>
       listExpenses(api, { ...parameters, attribute: toAttributeFilters(attributes), cursor }),
     keepsPreviousItems: true,
@@ -54,9 +63,27 @@ export function useExpenseList(filter: ExpenseFilter): ExpenseList {
   return { query, expenses };
 }
 
+type CachedExpense = { expense: Expense; dataUpdatedAt: number };
+
+/** The expense as the most recently fetched list has it, among those fetched after `fetchedAfter`. */
+function findListedExpense(
+  queryClient: QueryClient,
+  id: string,
+  fetchedAfter: number,
+): CachedExpense | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<ExpensePage>>({ queryKey: LIST_QUERY_KEY })
+    .flatMap(([queryKey, data]) => {
+      const dataUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      const expense = data?.pages.flatMap(({ items }) => items).find((item) => item.id === id);
+      return expense && dataUpdatedAt > fetchedAfter ? [{ expense, dataUpdatedAt }] : [];
+    })
+    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0];
+}
+
 export type ExpenseState = {
   query: UseQueryResult<ExpenseDetail>;
-  /** Undefined until it is loaded, unless a queued write holds it. */
+  /** Undefined until it is loaded, unless a cached list or a queued write holds it. */
   expense: ExpenseDetail | undefined;
   draft: QueuedDraft<ExpenseUpdate, Expense> | undefined;
 };
@@ -64,6 +91,7 @@ export type ExpenseState = {
 /** One expense with its queued write applied. */
 export function useExpense(id: string): ExpenseState {
   const api = useApiClient();
+  const queryClient = useQueryClient();
   const isUnsent = useQueuedDrafts("expenses", Infinity).some(
     (draft) => draft.id === id && draft.previous === null,
   );
@@ -73,10 +101,18 @@ export function useExpense(id: string): ExpenseState {
     enabled: !isUnsent,
     meta: { dependsOn: EXPENSE_DEPENDENCIES },
   });
-  const draft = useQueuedDrafts("expenses", query.dataUpdatedAt).find((draft) => draft.id === id);
-  const expense = draft?.record
-    ? { ...draft.record, history: query.data?.history ?? [], lacksApprover: false }
-    : query.data;
+  // A form reads its expense once, so it must not start from an older copy than the list showed.
+  const listed = findListedExpense(queryClient, id, query.dataUpdatedAt);
+  const draft = useQueuedDrafts("expenses", (listed ?? query).dataUpdatedAt).find(
+    (draft) => draft.id === id,
+  );
+  const { history = [], lacksApprover = false } = query.data ?? {};
+  const record = draft?.record ?? listed?.expense ?? query.data;
+  const expense = record && {
+    ...record,
+    history,
+    lacksApprover: lacksApprover && record.state === "submitted",
+  };
   return { query, expense, draft };
 }
 
