@@ -22,17 +22,14 @@ import {
 import { spacing, TOUCH_TARGET, useTheme } from "@/theme";
 
 function Totals(): ReactNode {
+  const canOpenWeek = useCan()("time", "view");
   const today = useToday();
   const weekStart = useCurrentWeekStart();
   const time = filterByWeek([...useHomeEntries().entries, ...useRunningMinutes()], weekStart);
   const todayTotal = formatDuration(sumDayMinutes(time, today));
   const weekTotal = formatDuration(sumMinutes(time));
-  return (
-    <Touchable
-      aria-label={`Today ${todayTotal}, this week ${weekTotal}`}
-      onPress={() => router.navigate({ pathname: "/time", params: { weekStart: undefined } })}
-      style={styles.totals}
-    >
+  const figures = (
+    <>
       <View>
         <Text variant="captionStrong" color="onHeadlineSecondary">
           Today
@@ -49,6 +46,17 @@ function Totals(): ReactNode {
           {weekTotal}
         </Text>
       </View>
+    </>
+  );
+  // A role without the Time tab has no week to open.
+  if (!canOpenWeek) return <View style={styles.totals}>{figures}</View>;
+  return (
+    <Touchable
+      aria-label={`Today ${todayTotal}, this week ${weekTotal}`}
+      onPress={() => router.navigate({ pathname: "/time", params: { weekStart: undefined } })}
+      style={styles.totals}
+    >
+      {figures}
     </Touchable>
   );
 }

@@ -63,6 +63,15 @@ test("a role that may only view expenses has no quick-add buttons", async () => 
   expect(screen.queryByRole("button", { name: /^Add / })).toBeNull();
 });
 
+test("the totals are no link for a role without the Time tab", async () => {
+  const currentUser = buildCurrentUser({ permissions: [{ entity: "time", actions: ["add"] }] });
+
+  await renderScreen(<HomeScreen />, { currentUser, handlers: buildTimeHandlers() });
+
+  expect(screen.getByText("This week")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Today / })).toBeNull();
+});
+
 test("checking a task closes it", async () => {
   const { api } = await renderScreen(<HomeScreen />, { handlers: buildTimeHandlers() });
 
