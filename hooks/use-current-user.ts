@@ -23,3 +23,11 @@ export function useCan(): (entity: Entity, action: Action) => boolean {
     [permissions],
   );
 }
+
+/** Returns whether the user sees other people's time or expenses, as the server decides it. */
+export function useCanViewTeamEntries(): (entity: Entity) => boolean {
+  const can = useCan();
+  return (entity) =>
+    (entity === "time" || entity === "expense") &&
+    (can(entity, "approve") || can("report", "view"));
+}

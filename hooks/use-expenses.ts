@@ -17,8 +17,8 @@ import type {
   UnsubmittedExpenses,
 } from "@/api/generated/types.gen";
 import { toAttributeFilters } from "@/libs/attribute-values";
+import { compareNewestFirst } from "@/libs/entry-rules";
 import { matchesExpenseFilter, type ExpenseFilter } from "@/libs/expenses/filter";
-import { compareNewestFirst } from "@/libs/expenses/sections";
 import { adjustUnsubmittedTotals } from "@/libs/expenses/totals";
 import { applyQueuedDrafts, type QueuedDraft, type QueuedDraftStatus } from "@/sync/queued-drafts";
 

@@ -8,7 +8,7 @@ import { useMemo } from "react";
 
 import type { Home, TimeEntry, TimeEntryDetail, Week } from "@/api/generated/types.gen";
 import { getTimeEntry, getWeek, listTimeEntries, type TimeEntryFilter } from "@/api/time-entries";
-import { sortNewestFirst } from "@/libs/time-entries";
+import { compareNewestFirst } from "@/libs/entry-rules";
 import { applyQueuedDrafts } from "@/sync/queued-drafts";
 
 import { useApiClient } from "./use-api-client";
@@ -59,7 +59,7 @@ export function useMergedEntries(
   const drafts = useQueuedDrafts("time", dataUpdatedAt);
   return useMemo(
     () => ({
-      entries: sortNewestFirst(applyQueuedDrafts(serverEntries ?? [], drafts)),
+      entries: applyQueuedDrafts(serverEntries ?? [], drafts).sort(compareNewestFirst),
       rejectedIds: new Set(
         drafts.filter(({ status }) => status === "rejected").map(({ id }) => id),
       ),

@@ -33,6 +33,10 @@ export function getWeekStart(date: string, weekStartDay: number): string {
   return addCalendarDays(date, -dayIndex);
 }
 
+export function getWeekEnd(weekStart: string): string {
+  return addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
 export function getWeekDates(weekStart: string): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addCalendarDays(weekStart, index));
 }

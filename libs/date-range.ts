@@ -1,6 +1,12 @@
 import { addMonths, endOfMonth, startOfMonth } from "date-fns";
 
-import { addCalendarDays, getWeekStart, parseCalendarDate, toCalendarDate } from "./calendar";
+import {
+  addCalendarDays,
+  getWeekEnd,
+  getWeekStart,
+  parseCalendarDate,
+  toCalendarDate,
+} from "./calendar";
 
 /** Both ends are calendar dates, and both are included. */
 export type DateRange = { startDate: string; endDate: string };
@@ -20,7 +26,7 @@ const ALL_TIME: DateRange = { startDate: "1970-01-01", endDate: "2099-12-31" };
 
 function getWeekRange(date: string, weekStartDay: number): DateRange {
   const startDate = getWeekStart(date, weekStartDay);
-  return { startDate, endDate: addCalendarDays(startDate, 6) };
+  return { startDate, endDate: getWeekEnd(startDate) };
 }
 
 /** Returns the month that is `monthOffset` months after the month of `date`. */

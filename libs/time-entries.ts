@@ -1,6 +1,6 @@
 import type { RecentWork, TaskSummary, TimeEntry } from "@/api/generated/types.gen";
 
-import { addCalendarDays } from "./calendar";
+import { getWeekEnd } from "./calendar";
 
 export const MAX_MINUTES_PER_DAY = 1440;
 
@@ -46,10 +46,6 @@ export function describeWork(work: Work): string {
   return parts.filter(Boolean).join(" · ") || "No task";
 }
 
-export function getWeekEnd(weekStart: string): string {
-  return addCalendarDays(weekStart, 6);
-}
-
 export function filterByWeek<Item extends DayMinutes>(items: Item[], weekStart: string): Item[] {
   const weekEnd = getWeekEnd(weekStart);
   return items.filter(({ date }) => date >= weekStart && date <= weekEnd);
@@ -61,18 +57,4 @@ export function sumMinutes(items: readonly DayMinutes[]): number {
 
 export function sumDayMinutes(items: readonly DayMinutes[], date: string): number {
   return sumMinutes(items.filter((item) => item.date === date));
-}
-
-/** The server's order: by date, then by id, which sorts by creation time. */
-export function sortNewestFirst(entries: readonly TimeEntry[]): TimeEntry[] {
-  const getSortKey = ({ date, id }: TimeEntry): string => date + id;
-  return [...entries].sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
-}
-
-export function isEditable({ state }: Pick<TimeEntry, "state">): boolean {
-  return state === "draft" || state === "denied";
-}
-
-export function isLocked(date: string, lockDate: string | null): boolean {
-  return lockDate !== null && date <= lockDate;
 }

@@ -8,7 +8,7 @@ import { Card, CheckMark, Stack, Text, Touchable } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { usePeople } from "@/hooks/use-people";
 import { listItemBudgetLabels } from "@/libs/approval-flags";
-import { addCalendarDays } from "@/libs/calendar";
+import { getWeekEnd } from "@/libs/calendar";
 import { formatDate, formatDateRange } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
 import { formatExpenseAmount } from "@/libs/expenses/text";
@@ -27,7 +27,7 @@ function buildHeading({ expense, timesheet }: ApprovalItem, baseCurrency: string
   }
   if (timesheet) {
     const { userId, userName, isFollowUp, weekStart, totalMinutes } = timesheet;
-    const week = formatDateRange(weekStart, addCalendarDays(weekStart, 6));
+    const week = formatDateRange(weekStart, getWeekEnd(weekStart));
     const subtitle = `${isFollowUp ? "Follow-up timesheet" : "Timesheet"} · ${week}`;
     return { userId, userName, subtitle, figure: formatDuration(totalMinutes) };
   }

@@ -3,7 +3,7 @@ import type { Href } from "expo-router";
 import type { CsvEntity } from "@/api/generated/types.gen";
 import { csvEntitySchema } from "@/api/generated/zod.gen";
 import type { IconName } from "@/components/ui";
-import { useCan } from "@/hooks/use-current-user";
+import { useCan, useCanViewTeamEntries } from "@/hooks/use-current-user";
 import { formatCount } from "@/libs/number-format";
 import type { Accent } from "@/theme";
 
@@ -98,10 +98,10 @@ export function buildFileBaseName(entity: CsvEntity, suffix: string): string {
 
 export function useAllowedEntities(direction: CsvDirection): CsvEntity[] {
   const can = useCan();
+  const canViewTeamEntries = useCanViewTeamEntries();
   return csvEntitySchema.options.filter((entity) =>
     direction === "import"
       ? can(entity, "add") || can(entity, "update")
-      : can(entity, "view") ||
-        (isEntryEntity(entity) && (can(entity, "approve") || can("report", "view"))),
+      : can(entity, "view") || canViewTeamEntries(entity),
   );
 }

@@ -6,7 +6,7 @@ import { DateRangeChips, useDateRange } from "@/components/date-range/date-range
 import { PickerRow } from "@/components/form";
 import { Banner, Button, IconTile, Row, RowGroup, Screen, useOutcome } from "@/components/ui";
 import { useExportCsv } from "@/hooks/use-csv-export";
-import { useCan } from "@/hooks/use-current-user";
+import { useCanViewTeamEntries } from "@/hooks/use-current-user";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useProjectPickerOptions } from "@/hooks/use-projects";
 import { getToday } from "@/libs/calendar";
@@ -24,7 +24,7 @@ const STATE_OPTIONS: { value: ApprovalState; label: string }[] = [
 
 export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
   const { title, plural, icon, accent } = CSV_ENTITIES[entity];
-  const can = useCan();
+  const canViewTeamEntries = useCanViewTeamEntries();
   const { showSuccess } = useOutcome();
   const exportMutation = useExportCsv();
   const projectOptions = useProjectPickerOptions({ includeArchived: true });
@@ -36,8 +36,7 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
 
   const isEntry = isEntryEntity(entity);
   const hasDates = isEntry || entity === "fxRate";
-  const hasPeople =
-    entity === "task" || (isEntry && (can(entity, "approve") || can("report", "view")));
+  const hasPeople = entity === "task" || canViewTeamEntries(entity);
   const isAllTime = selection === "allTime";
   const baseName = buildFileBaseName(
     entity,

@@ -15,9 +15,9 @@ import {
   type Choice,
 } from "@/components/ui";
 import { useBranchOptions } from "@/hooks/use-branches";
-import { useCan, useCurrentUser } from "@/hooks/use-current-user";
+import { useCanViewTeamEntries, useCurrentUser } from "@/hooks/use-current-user";
 import { useLookups } from "@/hooks/use-lookups";
-import { usePeople } from "@/hooks/use-people";
+import { usePersonOptions } from "@/hooks/use-people";
 import { useProjectPickerOptions } from "@/hooks/use-projects";
 import { getToday } from "@/libs/calendar";
 import { getPresetRange } from "@/libs/date-range";
@@ -72,15 +72,8 @@ function DateChips({ filter, onChange }: FilterProps): ReactNode {
 
 function PersonChip({ filter, onChange }: FilterProps): ReactNode {
   const { user } = useCurrentUser();
-  const colleagues = (usePeople().data ?? []).filter((person) => person.id !== user.id);
-  const options = [
-    { value: user.id, label: "Mine" },
-    ...colleagues.map(({ id, displayName, active }) => ({
-      value: id,
-      label: displayName,
-      detail: active ? undefined : "Deactivated",
-    })),
-  ];
+  const colleagues = usePersonOptions().filter(({ value }) => value !== user.id);
+  const options = [{ value: user.id, label: "Mine" }, ...colleagues];
   return (
     <FilterChip
       label="Person"
@@ -92,7 +85,7 @@ function PersonChip({ filter, onChange }: FilterProps): ReactNode {
 }
 
 function SubjectChips({ filter, onChange }: FilterProps): ReactNode {
-  const can = useCan();
+  const canViewTeamEntries = useCanViewTeamEntries();
   const projectOptions = useProjectPickerOptions({ includeArchived: true });
   const branchOptions = useBranchOptions();
   const types = useLookups("expenseType").data ?? [];
@@ -103,9 +96,7 @@ function SubjectChips({ filter, onChange }: FilterProps): ReactNode {
   });
   return (
     <ChipRow>
-      {(can("expense", "approve") || can("report", "view")) && (
-        <PersonChip filter={filter} onChange={onChange} />
-      )}
+      {canViewTeamEntries("expense") && <PersonChip filter={filter} onChange={onChange} />}
       <FilterChip label="Project" options={projectOptions} {...bindChip("projectId")} />
       <FilterChip label="Type" options={typeOptions} {...bindChip("typeId")} />
       {branchOptions.length > 1 && (

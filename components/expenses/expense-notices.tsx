@@ -1,24 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import type { Expense, ExpenseDetail } from "@/api/generated/types.gen";
+import type { ExpenseDetail } from "@/api/generated/types.gen";
 import { NoApproverBanner } from "@/components/approvals/no-approver-banner";
+import { ReasonBanner } from "@/components/approvals/reason-banner";
 import { Banner } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatDate } from "@/libs/date-format";
+import { isEditable, isLocked } from "@/libs/entry-rules";
 import { getMessageForCode } from "@/libs/error-messages";
-import { isEditableState, isInLockedPeriod } from "@/libs/expenses/abilities";
 import { FLAG_TEXTS } from "@/libs/expenses/text";
-
-/** Why the expense was denied or reopened. */
-export function ReasonBanner({ expense: { state, reason } }: { expense: Expense }): ReactNode {
-  if (!reason) return null;
-  return state === "denied" ? (
-    <Banner tone="danger" message={`Denied: “${reason}”`} />
-  ) : (
-    <Banner tone="warning" icon="rotate-ccw" message={`Reopened: “${reason}”`} />
-  );
-}
 
 type ExpenseNoticesProps = {
   expense: ExpenseDetail;
@@ -29,9 +20,7 @@ type ExpenseNoticesProps = {
 
 /** Everything that the owner or an approver should know before acting on the expense. */
 export function ExpenseNotices({ expense, rejectionCode, onEdit }: ExpenseNoticesProps): ReactNode {
-  const currentUser = useCurrentUser();
-  const { lockDate } = currentUser.organization;
-  const isEditable = isEditableState(expense);
+  const { lockDate } = useCurrentUser().organization;
   return (
     <>
       {rejectionCode ? (
@@ -41,7 +30,7 @@ export function ExpenseNotices({ expense, rejectionCode, onEdit }: ExpenseNotice
           action={{ label: "Review", onPress: () => router.push("/needs-attention") }}
         />
       ) : null}
-      <ReasonBanner expense={expense} />
+      <ReasonBanner item={expense} />
       {expense.baseAmount === null && (
         <Banner
           tone="warning"
@@ -58,13 +47,13 @@ export function ExpenseNotices({ expense, rejectionCode, onEdit }: ExpenseNotice
         />
       ))}
       {expense.lacksApprover && <NoApproverBanner />}
-      {isEditable && !expense.userActive && (
+      {isEditable(expense) && !expense.userActive && (
         <Banner
           icon="user-x"
           message={`${expense.userName} is deactivated. An administrator can submit or delete this.`}
         />
       )}
-      {lockDate && isEditable && isInLockedPeriod(expense, currentUser) && (
+      {lockDate && isEditable(expense) && isLocked(expense.date, lockDate) && (
         <Banner
           icon="lock"
           message={`Entries up to ${formatDate(lockDate)} are locked, so this can't be edited or submitted.`}

@@ -5,10 +5,10 @@ import { RowGroup } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useUnsubmittedExpenses } from "@/hooks/use-expenses";
 import { useHomeQuery } from "@/hooks/use-home";
+import { getWeekEnd } from "@/libs/calendar";
 import { formatDateRange } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
 import { formatCount, formatInteger, formatMoney } from "@/libs/number-format";
-import { getWeekEnd } from "@/libs/time-entries";
 
 import { ShortcutRow } from "./shortcut-row";
 

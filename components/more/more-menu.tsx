@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { PersonAvatar } from "@/components/people/person-avatar";
 import { Badge, Row, RowGroup } from "@/components/ui";
 import { useApprovalSummaryQuery } from "@/hooks/use-approvals";
-import { useCan, useCurrentUser } from "@/hooks/use-current-user";
+import { useCan, useCanViewTeamEntries, useCurrentUser } from "@/hooks/use-current-user";
 import { usePendingDeviceCount } from "@/hooks/use-devices";
 import { formatInteger } from "@/libs/number-format";
 
@@ -65,12 +65,13 @@ export function MainLinks(): ReactNode {
 
 export function WorkLinks(): ReactNode {
   const can = useCan();
+  const canViewTeamEntries = useCanViewTeamEntries();
   return (
     <RowGroup title="Work">
       {can("task", "view") && (
         <LinkRow title="Tasks" href="/tasks" icon="check-square" accent="blue" />
       )}
-      {(can("time", "approve") || can("report", "view")) && (
+      {canViewTeamEntries("time") && (
         <LinkRow title="Team week" href="/team-week" icon="calendar" accent="teal" />
       )}
       {can("customer", "view") && (

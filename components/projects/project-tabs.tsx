@@ -5,7 +5,7 @@ import { ProjectExpenseList } from "@/components/expenses/project-expense-list";
 import { ProjectTaskList } from "@/components/tasks/project-task-list";
 import { ProjectTimeList } from "@/components/time/project-time-list";
 import { SegmentedControl, type Choice } from "@/components/ui";
-import { useCan } from "@/hooks/use-current-user";
+import { useCan, useCanViewTeamEntries } from "@/hooks/use-current-user";
 
 type TabEntity = "task" | "time" | "expense";
 
@@ -19,8 +19,7 @@ const TABS: Choice<TabEntity>[] = [
 export function ProjectTabs({ project }: { project: Project }): ReactNode {
   const can = useCan();
   const [chosenEntity, setChosenEntity] = useState<TabEntity>("task");
-  const canViewTeamEntries = (entity: TabEntity): boolean =>
-    entity !== "task" && (can(entity, "approve") || can("report", "view"));
+  const canViewTeamEntries = useCanViewTeamEntries();
   const tabs = TABS.filter(({ value }) => can(value, "view") || canViewTeamEntries(value));
   const entity = (tabs.find(({ value }) => value === chosenEntity) ?? tabs[0])?.value;
   if (!entity) return null;

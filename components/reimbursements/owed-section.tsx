@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import type { OwedSummary, PersonAmount } from "@/api/generated/types.gen";
 import { Button, RowGroup } from "@/components/ui";
-import { useCan } from "@/hooks/use-current-user";
+import { useCan, useCanViewTeamEntries } from "@/hooks/use-current-user";
 
 import { AmountHeadline, describePeople } from "./amount-headline";
 import { PaymentSheet } from "./payment-sheet";
@@ -18,13 +18,14 @@ function openOwedExpenses({ userId, userName }: PersonAmount): void {
 
 export function OwedSection({ owed }: { owed: OwedSummary }): ReactNode {
   const can = useCan();
+  const canViewTeamEntries = useCanViewTeamEntries();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canPay = can("expense", "approve");
   const isOwing = owed.people.length > 0;
   return (
     <>
       <AmountHeadline
-        label={canPay || can("report", "view") ? "Owed to the team" : "Owed to you"}
+        label={canViewTeamEntries("expense") ? "Owed to the team" : "Owed to you"}
         amount={owed.amount}
         detail={isOwing ? describePeople(owed.people) : "Nothing is waiting to be paid"}
       />

@@ -22,8 +22,9 @@ import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useTimeEntryQuery } from "@/hooks/use-time-entries";
 import { formatLongDate } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
+import { isEditable } from "@/libs/entry-rules";
 import { formatMoney } from "@/libs/number-format";
-import { getWorkTitle, isEditable } from "@/libs/time-entries";
+import { getWorkTitle } from "@/libs/time-entries";
 import { spacing } from "@/theme";
 
 import { useEntryActions } from "./use-entry-actions";

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import type { ApprovalState } from "@/api/generated/types.gen";
 import { Chip, FilterChip, type PickerOption } from "@/components/ui";
 import { useBranchOptions } from "@/hooks/use-branches";
+import { useCanViewTeamEntries } from "@/hooks/use-current-user";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useProjectPickerOptions } from "@/hooks/use-projects";
 
 import type { EntryFilter } from "./entry-filter";
-import { useCanViewTeamTime } from "./use-can-view-team-time";
 
 const STATE_CHOICES: (PickerOption & { states: ApprovalState[] })[] = [
   { value: "draft", label: "Draft", states: ["draft"] },
@@ -37,7 +37,7 @@ function getKindChoice({ kind, billable }: EntryFilter): string | undefined {
 type EntryFilterChipsProps = { filter: EntryFilter; onChange: (filter: EntryFilter) => void };
 
 export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): ReactNode {
-  const canViewTeamTime = useCanViewTeamTime();
+  const canViewTeamTime = useCanViewTeamEntries()("time");
   const people = usePersonOptions();
   const projects = useProjectPickerOptions({ includeArchived: true });
   const branches = useBranchOptions();

@@ -5,20 +5,19 @@ import { DateRangeChips, useDateRange } from "@/components/date-range/date-range
 import { useTimerControls } from "@/components/timer/use-timer-controls";
 import { ChipRow, EmptyState, ListScreen, NoResultsState } from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
-import { useCurrentUser } from "@/hooks/use-current-user";
+import { useCanViewTeamEntries, useCurrentUser } from "@/hooks/use-current-user";
 import type { AttributeValues } from "@/libs/attribute-values";
 
 import { formatDayTitle } from "./day-title";
 import type { EntryFilter } from "./entry-filter";
 import { EntryFilterChips } from "./entry-filter-chips";
 import { TimeEntryRow } from "./time-entry-row";
-import { useCanViewTeamTime } from "./use-can-view-team-time";
 import { useFilteredEntries } from "./use-filtered-entries";
 
 export function EntryListScreen({ initialFilter }: { initialFilter: EntryFilter }): ReactNode {
   const today = useToday();
   const currentUserId = useCurrentUser().user.id;
-  const canViewTeamTime = useCanViewTeamTime();
+  const canViewTeamTime = useCanViewTeamEntries()("time");
   const { start } = useTimerControls();
   const { startDate, endDate, ...initialChoices } = initialFilter;
   const [choices, setChoices] = useState<EntryFilter>(initialChoices);

@@ -9,7 +9,8 @@ import { useProjectOptions } from "@/hooks/use-projects";
 import { useRecentWork } from "@/hooks/use-recent-work";
 import { useTaskQuery } from "@/hooks/use-tasks";
 import { useTimeEntryQuery } from "@/hooks/use-time-entries";
-import { buildTaskWork, isEditable, toWork } from "@/libs/time-entries";
+import { isEditable } from "@/libs/entry-rules";
+import { buildTaskWork, toWork } from "@/libs/time-entries";
 
 import { FormSource } from "./form-source";
 import { TimeForm } from "./time-form";

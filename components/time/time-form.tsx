@@ -13,8 +13,9 @@ import { useMergedEntries, useWeekQuery } from "@/hooks/use-time-entries";
 import { getToday, getWeekStart } from "@/libs/calendar";
 import { formatDuration } from "@/libs/duration-format";
 import { parseDuration } from "@/libs/duration-parse";
+import { isLocked } from "@/libs/entry-rules";
 import { getMessageForCode } from "@/libs/error-messages";
-import { isLocked, sumDayMinutes, type DayMinutes, type Work } from "@/libs/time-entries";
+import { sumDayMinutes, type DayMinutes, type Work } from "@/libs/time-entries";
 
 import { DurationField } from "./duration-field";
 import { findDurationProblem } from "./duration-rules";

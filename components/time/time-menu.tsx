@@ -2,13 +2,11 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RowMenu } from "@/components/ui";
-import { useCan, useCurrentUser } from "@/hooks/use-current-user";
-
-import { useCanViewTeamTime } from "./use-can-view-team-time";
+import { useCan, useCanViewTeamEntries, useCurrentUser } from "@/hooks/use-current-user";
 
 export function TimeMenu({ weekStart }: { weekStart: string }): ReactNode {
   const can = useCan();
-  const canViewTeamTime = useCanViewTeamTime();
+  const canViewTeamTime = useCanViewTeamEntries()("time");
   const userId = useCurrentUser().user.id;
   return (
     <RowMenu

@@ -6,7 +6,8 @@ import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useDraftActions } from "@/hooks/use-drafts";
 import { useSaveFavorite } from "@/hooks/use-favorites";
 import { formatDuration } from "@/libs/duration-format";
-import { getWorkTitle, isEditable, isLocked, toWork, type Work } from "@/libs/time-entries";
+import { isEditable, isLocked } from "@/libs/entry-rules";
+import { getWorkTitle, toWork, type Work } from "@/libs/time-entries";
 
 const MAX_FAVORITE_NAME_LENGTH = 200;
 

@@ -4,10 +4,12 @@ import type { TimeEntry, Timesheet } from "@/api/generated/types.gen";
 import { useTimesheetActions } from "@/components/timesheets/use-timesheet-actions";
 import { Button } from "@/components/ui";
 import { useRunningTimer } from "@/hooks/use-timer";
+import { getWeekEnd } from "@/libs/calendar";
 import { formatDateRange } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
+import { isEditable, isLocked } from "@/libs/entry-rules";
 import { formatCount } from "@/libs/number-format";
-import { getWeekEnd, isEditable, isLocked, sumMinutes } from "@/libs/time-entries";
+import { sumMinutes } from "@/libs/time-entries";
 
 export type WeekAction =
   | { type: "submit"; label: string; drafts: TimeEntry[]; lockedCount: number }

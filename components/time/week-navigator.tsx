@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton, Text } from "@/components/ui";
-import { addCalendarDays } from "@/libs/calendar";
+import { addCalendarDays, getWeekEnd } from "@/libs/calendar";
 import { formatDateRange } from "@/libs/date-format";
-import { getWeekEnd } from "@/libs/time-entries";
 
 type WeekNavigatorProps = {
   weekStart: string;

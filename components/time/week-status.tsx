@@ -4,12 +4,14 @@ import type { ReactNode } from "react";
 import type { TimeEntry, Timesheet, Week } from "@/api/generated/types.gen";
 import { ApprovalStateBadge } from "@/components/approvals/approval-state-badge";
 import { NoApproverBanner } from "@/components/approvals/no-approver-banner";
-import { getTimesheetTitle, ReasonBanner } from "@/components/timesheets/timesheet-labels";
+import { ReasonBanner } from "@/components/approvals/reason-banner";
+import { getTimesheetTitle } from "@/components/timesheets/timesheet-title";
 import { Banner, Row, RowGroup } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatDate } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
-import { isLocked, sumMinutes } from "@/libs/time-entries";
+import { isLocked } from "@/libs/entry-rules";
+import { sumMinutes } from "@/libs/time-entries";
 
 type WeekStatusProps = { week: Week; entries: TimeEntry[] };
 
@@ -23,7 +25,7 @@ export function WeekStatus({ week, entries }: WeekStatusProps): ReactNode {
   return (
     <>
       {timesheets.map((timesheet) => (
-        <ReasonBanner key={timesheet.id} timesheet={timesheet} />
+        <ReasonBanner key={timesheet.id} item={timesheet} />
       ))}
       {lacksApprover && <NoApproverBanner subject="this week" />}
       {lockDate && isLocked(weekStart, lockDate) ? (

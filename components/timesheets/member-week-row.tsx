@@ -6,9 +6,9 @@ import { PersonAvatar } from "@/components/people/person-avatar";
 import { Badge, Button, Row, RowMenu, useConfirmedAction } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDiscardWeekDrafts } from "@/hooks/use-timesheets";
+import { getWeekEnd } from "@/libs/calendar";
 import { formatTimeAgo } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
-import { getWeekEnd } from "@/libs/time-entries";
 import type { Tone } from "@/theme";
 
 import { useTimesheetActions } from "./use-timesheet-actions";

@@ -5,17 +5,20 @@ import type { TimeEntry, TimesheetDetail } from "@/api/generated/types.gen";
 import { ApprovalHistory } from "@/components/approvals/approval-history";
 import { DecisionActions } from "@/components/approvals/decision-actions";
 import { NoApproverBanner } from "@/components/approvals/no-approver-banner";
+import { ReasonBanner } from "@/components/approvals/reason-banner";
 import { ReopenSheet } from "@/components/approvals/reopen-sheet";
 import { TimeEntryRow } from "@/components/time/time-entry-row";
 import { Button, CardSkeleton, goBack, ListScreen, RowMenu } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useTimesheetQuery } from "@/hooks/use-timesheets";
+import { getWeekEnd } from "@/libs/calendar";
 import { formatDateRange, formatLongDate } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
-import { describeWork, getWeekEnd, isEditable, isLocked, sumDayMinutes } from "@/libs/time-entries";
+import { isEditable, isLocked } from "@/libs/entry-rules";
+import { describeWork, sumDayMinutes } from "@/libs/time-entries";
 import { assignDistinctAccents } from "@/theme";
 
-import { getTimesheetTitle, ReasonBanner } from "./timesheet-labels";
+import { getTimesheetTitle } from "./timesheet-title";
 import { TimesheetSummary } from "./timesheet-summary";
 import { useTimesheetActions } from "./use-timesheet-actions";
 
@@ -90,7 +93,7 @@ export function TimesheetScreen({ id }: { id: string }): ReactNode {
       empty={null}
       listFooter={timesheet && <ApprovalHistory history={timesheet.history} />}
     >
-      {timesheet && <ReasonBanner timesheet={timesheet} />}
+      {timesheet && <ReasonBanner item={timesheet} />}
       {timesheet?.lacksApprover && <NoApproverBanner subject="this timesheet" />}
       {timesheet && <TimesheetSummary timesheet={timesheet} getProjectAccent={getProjectAccent} />}
       {isReopening && (

@@ -1,17 +1,11 @@
 import type { Action, CurrentUser, Entity, Expense } from "@/api/generated/types.gen";
 
+import { isEditable, isLocked } from "../entry-rules";
+
 type ExpenseAbilities = Record<
   "canEdit" | "canDelete" | "canSubmit" | "canWithdraw" | "canDecide" | "canReopen" | "canCopy",
   boolean
 >;
-
-export function isEditableState(expense: Expense): boolean {
-  return expense.state === "draft" || expense.state === "denied";
-}
-
-export function isInLockedPeriod(expense: Expense, { organization }: CurrentUser): boolean {
-  return organization.lockDate !== null && expense.date <= organization.lockDate;
-}
 
 /** What the app offers for an expense. The server enforces the same rules. */
 export function getExpenseAbilities(
@@ -19,17 +13,17 @@ export function getExpenseAbilities(
   currentUser: CurrentUser,
   can: (entity: Entity, action: Action) => boolean,
 ): ExpenseAbilities {
-  const { user, isAdministrator } = currentUser;
+  const { user, organization, isAdministrator } = currentUser;
   const isOwner = expense.userId === user.id;
   const actsForOwner = isOwner || (isAdministrator && !expense.userActive);
-  const isEditable = isEditableState(expense);
-  const isUnlocked = !isInLockedPeriod(expense, currentUser);
+
+  const isUnlocked = !isLocked(expense.date, organization.lockDate);
   const isSubmitter = can("expense", "add") || can("expense", "update");
   const isSettled = expense.reimbursementId !== null || expense.invoicedAt !== null;
   return {
-    canEdit: isOwner && isEditable && isUnlocked && can("expense", "update"),
-    canDelete: actsForOwner && isEditable && can("expense", "delete"),
-    canSubmit: actsForOwner && isEditable && isUnlocked && isSubmitter,
+    canEdit: isOwner && isEditable(expense) && isUnlocked && can("expense", "update"),
+    canDelete: actsForOwner && isEditable(expense) && can("expense", "delete"),
+    canSubmit: actsForOwner && isEditable(expense) && isUnlocked && isSubmitter,
     canWithdraw: isOwner && expense.state === "submitted" && isUnlocked && isSubmitter,
     canDecide: !isOwner && expense.state === "submitted" && can("expense", "approve"),
     canReopen: isAdministrator && expense.state === "approved" && isUnlocked && !isSettled,

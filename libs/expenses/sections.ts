@@ -5,11 +5,6 @@ import { sumMoney } from "@/libs/money";
 
 type DatedAmount = Pick<Expense, "date" | "baseAmount">;
 
-/** The server's order: by date, then by id, which sorts by creation time. */
-export function compareNewestFirst(first: Expense, second: Expense): number {
-  return first.date + first.id < second.date + second.id ? 1 : -1;
-}
-
 export function getSectionTitle(date: string, today: string, weekStartDay: number): string {
   const weekStart = getWeekStart(today, weekStartDay);
   const lastWeekStart = addCalendarDays(weekStart, -7);

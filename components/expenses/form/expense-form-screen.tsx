@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
+import { ReasonBanner } from "@/components/approvals/reason-banner";
 import {
   Banner,
   EmptyState,
@@ -12,11 +13,10 @@ import {
 import { useCan } from "@/hooks/use-current-user";
 import { useExpense } from "@/hooks/use-expenses";
 import { useFavorites } from "@/hooks/use-favorites";
+import { isEditable } from "@/libs/entry-rules";
 import { getMessageForCode } from "@/libs/error-messages";
-import { isEditableState } from "@/libs/expenses/abilities";
 import { buildExpensePreset } from "@/libs/expenses/preset";
 
-import { ReasonBanner } from "../expense-notices";
 import { ExpenseForm } from "./expense-form";
 import { listOpenProjects, type ExpenseFormContext } from "./form-context";
 import { buildEditValues, buildNewValues, buildPresetValues } from "./initial-values";
@@ -55,7 +55,7 @@ function EditForm({ id, context }: ContextProp & { id: string }): ReactNode {
 
   // A refused write can be corrected with the permission to add alone.
   const mayEdit = draft !== undefined || can("expense", "update");
-  if (!mayEdit || expense.userId !== context.currentUser.user.id || !isEditableState(expense)) {
+  if (!mayEdit || expense.userId !== context.currentUser.user.id || !isEditable(expense)) {
     return (
       <Sheet title="Edit expense">
         <EmptyState
@@ -76,7 +76,7 @@ function EditForm({ id, context }: ContextProp & { id: string }): ReactNode {
         draft?.rejectionCode ? (
           <Banner tone="danger" message={getMessageForCode(draft.rejectionCode)} />
         ) : (
-          <ReasonBanner expense={expense} />
+          <ReasonBanner item={expense} />
         )
       }
     />

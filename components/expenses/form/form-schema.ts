@@ -11,6 +11,7 @@ import {
   requiredChoiceSchema,
 } from "@/components/form";
 import { FX_RATE_RULES } from "@/components/fx-rates/rate-rules";
+import { isLocked } from "@/libs/entry-rules";
 import { getMessageForCode } from "@/libs/error-messages";
 import { MILEAGE_RATE_DECIMALS } from "@/libs/expenses/mileage";
 import { multiplyMoney } from "@/libs/money";
@@ -122,7 +123,7 @@ export function buildExpenseSchema(
 ): z.ZodType<ExpenseInput, ExpenseFormValues> {
   return z
     .discriminatedUnion("kind", [purchaseSchema, tripSchema])
-    .refine(({ date }) => lockDate === null || date > lockDate, {
+    .refine(({ date }) => !isLocked(date, lockDate), {
       path: ["date"],
       message: getMessageForCode("period_locked"),
     })
