@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { recoveryCodeRequestSchema } from "@/api/generated/zod.gen";
 import { RecoveryCodeCard } from "@/components/auth/recovery-code-card";
 import { FormSheet, PasswordField, useZodForm } from "@/components/form";
-import { Banner, NoPermissionState, Sheet } from "@/components/ui";
+import { Banner, NoPermissionSheet, Sheet } from "@/components/ui";
 import { useRenewRecoveryCode } from "@/hooks/use-account";
 import { useCurrentUser } from "@/hooks/use-current-user";
 
@@ -15,11 +15,7 @@ export default function RecoveryCodeSheet(): ReactNode {
   const form = useZodForm(recoveryCodeRequestSchema, { password: "" });
 
   if (!isAdministrator) {
-    return (
-      <Sheet title={TITLE} cancelLabel="Close">
-        <NoPermissionState />
-      </Sheet>
-    );
+    return <NoPermissionSheet title={TITLE} />;
   }
 
   if (renewCode.data) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { NoPermissionState, Screen, Sheet } from "@/components/ui";
+import { NoPermissionSheet, NoPermissionState, Screen } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 
 type AdministratorOnlyProps = { title: string; isSheet?: boolean; children: ReactNode };
@@ -9,9 +9,7 @@ type AdministratorOnlyProps = { title: string; isSheet?: boolean; children: Reac
 export function AdministratorOnly({ title, isSheet, children }: AdministratorOnlyProps): ReactNode {
   if (useCurrentUser().isAdministrator) return children;
   return isSheet ? (
-    <Sheet title={title} cancelLabel="Close">
-      <NoPermissionState />
-    </Sheet>
+    <NoPermissionSheet title={title} />
   ) : (
     <Screen title={title} backLabel="Back">
       <NoPermissionState />

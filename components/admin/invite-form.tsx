@@ -3,8 +3,8 @@ import { z } from "zod";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { IssuedInvite, Role } from "@/api/generated/types.gen";
-import { FormSheet, nameSchema, TextField, useZodForm } from "@/components/form";
-import { QueryBoundary, Sheet } from "@/components/ui";
+import { FormSheet, FormSource, nameSchema, TextField, useZodForm } from "@/components/form";
+import { Sheet } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useCreateInvite } from "@/hooks/use-invites";
 import { useRoles } from "@/hooks/use-roles";
@@ -80,20 +80,17 @@ export function InviteSheet(): ReactNode {
       </Sheet>
     );
   }
-  if (!rolesQuery.data) {
-    return (
-      <Sheet title={TITLE}>
-        <QueryBoundary query={rolesQuery}>{() => null}</QueryBoundary>
-      </Sheet>
-    );
-  }
   return (
-    <InviteForm
-      roles={rolesQuery.data}
-      onInvited={(issuedInvite) => {
-        setInvite(issuedInvite);
-        haptics.playHaptic("success");
-      }}
-    />
+    <FormSource title={TITLE} query={rolesQuery}>
+      {(roles) => (
+        <InviteForm
+          roles={roles}
+          onInvited={(issuedInvite) => {
+            setInvite(issuedInvite);
+            haptics.playHaptic("success");
+          }}
+        />
+      )}
+    </FormSource>
   );
 }

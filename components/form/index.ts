@@ -6,6 +6,7 @@ export { FieldLabel, FieldMessage } from "./field-message";
 export type { FieldProps } from "./field-props";
 export { FormError } from "./form-error";
 export { FormModal, FormSheet } from "./form-sheet";
+export { FormSource } from "./form-source";
 export { InlineTextField, InlineTextRow } from "./inline-text-field";
 export { MultiPickerField, PickerField, PickerRow } from "./picker-fields";
 export {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 
+import { AdministratorOnly } from "@/components/admin/administrator-only";
 import { DateRow } from "@/components/form";
 import {
   Button,
   IconTile,
-  NoPermissionState,
   QueryBoundary,
   Row,
   RowGroup,
@@ -100,11 +100,9 @@ function LockDateEditor(): ReactNode {
 }
 
 export function LockDateScreen(): ReactNode {
-  const { isAdministrator } = useCurrentUser();
-  if (isAdministrator) return <LockDateEditor />;
   return (
-    <Screen {...LAYOUT}>
-      <NoPermissionState />
-    </Screen>
+    <AdministratorOnly title={LAYOUT.title}>
+      <LockDateEditor />
+    </AdministratorOnly>
   );
 }

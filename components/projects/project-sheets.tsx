@@ -2,7 +2,8 @@ import { useState, type ReactNode } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { ProjectInput } from "@/api/generated/types.gen";
-import { NoPermissionState, QueryBoundary, Sheet, useOutcome } from "@/components/ui";
+import { FormSource } from "@/components/form";
+import { NoPermissionSheet, useOutcome } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 import { useCreateProject, useProjectQuery, useUpdateProject } from "@/hooks/use-projects";
 
@@ -16,17 +17,13 @@ export function NewProjectSheet(): ReactNode {
   const creation = useCreateProject();
   const { showSuccess } = useOutcome();
 
-  const save = async (values: ProjectInput): Promise<void> => {
+  const saveProject = async (values: ProjectInput): Promise<void> => {
     await creation.mutateAsync({ ...values, id });
     showSuccess("Project created");
   };
 
-  if (can("project", "add")) return <ProjectForm title={title} onSave={save} />;
-  return (
-    <Sheet title={title}>
-      <NoPermissionState />
-    </Sheet>
-  );
+  if (can("project", "add")) return <ProjectForm title={title} onSave={saveProject} />;
+  return <NoPermissionSheet title={title} />;
 }
 
 export function EditProjectSheet({ projectId }: { projectId: string }): ReactNode {
@@ -36,17 +33,15 @@ export function EditProjectSheet({ projectId }: { projectId: string }): ReactNod
   const update = useUpdateProject(projectId);
   const { showSuccess } = useOutcome();
 
-  const save = async (values: ProjectInput): Promise<void> => {
+  const saveProject = async (values: ProjectInput): Promise<void> => {
     await update.mutateAsync(values);
     showSuccess("Project saved");
   };
 
-  if (canEdit && projectQuery.data) {
-    return <ProjectForm title={title} project={projectQuery.data} onSave={save} />;
-  }
+  if (!canEdit) return <NoPermissionSheet title={title} />;
   return (
-    <Sheet title={title}>
-      <QueryBoundary query={projectQuery}>{() => <NoPermissionState />}</QueryBoundary>
-    </Sheet>
+    <FormSource title={title} query={projectQuery}>
+      {(project) => <ProjectForm title={title} project={project} onSave={saveProject} />}
+    </FormSource>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import type { Task } from "@/api/generated/types.gen";
-import { FormSource } from "@/components/time/form-source";
-import { NoPermissionState, Sheet } from "@/components/ui";
+import { FormSource } from "@/components/form";
+import { NoPermissionSheet } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 import { useProjectOptions } from "@/hooks/use-projects";
 import { useTaskQuery } from "@/hooks/use-tasks";
@@ -30,11 +30,7 @@ function EditedTaskForm({ id }: { id: string }): ReactNode {
 export function TaskFormScreen({ id, projectId }: TaskFormParameters): ReactNode {
   const can = useCan();
   if (!can("task", id ? "update" : "add")) {
-    return (
-      <Sheet title="Task" cancelLabel="Close">
-        <NoPermissionState />
-      </Sheet>
-    );
+    return <NoPermissionSheet title="Task" />;
   }
   return id ? <EditedTaskForm id={id} /> : <FormWithProjects projectId={projectId} />;
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { z } from "zod";
 
-import { EmptyState, NoPermissionState, Sheet } from "@/components/ui";
+import { FormSource } from "@/components/form";
+import { EmptyState, NoPermissionSheet, Sheet } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useFavorites } from "@/hooks/use-favorites";
 import { useHomeQuery } from "@/hooks/use-home";
@@ -12,7 +13,6 @@ import { useTimeEntryQuery } from "@/hooks/use-time-entries";
 import { isEditable } from "@/libs/entry-rules";
 import { buildTaskWork, toWork } from "@/libs/time-entries";
 
-import { FormSource } from "./form-source";
 import { TimeForm } from "./time-form";
 
 export type TimeFormParameters = Partial<
@@ -98,11 +98,7 @@ export function TimeFormScreen(parameters: TimeFormParameters): ReactNode {
   const { id, duplicateId, favoriteId, taskId } = parameters;
   if (id) return <EditedEntryForm id={id} />;
   if (!can("time", "add")) {
-    return (
-      <Sheet title={NEW_TITLE} cancelLabel="Close">
-        <NoPermissionState />
-      </Sheet>
-    );
+    return <NoPermissionSheet title={NEW_TITLE} />;
   }
   if (duplicateId) return <DuplicatedEntryForm id={duplicateId} />;
   if (favoriteId) return <FavoriteEntryForm id={favoriteId} />;

@@ -24,7 +24,7 @@ export { SearchField } from "./search-field";
 export { SectionHeader } from "./section-header";
 export { SegmentedControl } from "./segmented-control";
 export { Separator } from "./separator";
-export { ModalSheet, Sheet } from "./sheet";
+export { ModalSheet, NoPermissionSheet, Sheet } from "./sheet";
 export { CardSkeleton, ListSkeleton } from "./skeleton";
 export { Stack } from "./stack";
 export { EmptyState, NoPermissionState, NoResultsState } from "./states";

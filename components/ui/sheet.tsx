@@ -8,6 +8,7 @@ import { spacing, useTheme } from "@/theme";
 
 import { goBack } from "./navigation";
 import { Stack } from "./stack";
+import { NoPermissionState } from "./states";
 import { Text } from "./text";
 import { TextButton, type Action } from "./text-button";
 
@@ -75,6 +76,15 @@ export function Sheet({
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
       ) : null}
     </View>
+  );
+}
+
+/** Takes the place of a form that the user's role may not open. */
+export function NoPermissionSheet({ title }: { title: string }): ReactNode {
+  return (
+    <Sheet title={title} cancelLabel="Close">
+      <NoPermissionState />
+    </Sheet>
   );
 }
 

@@ -1,15 +1,9 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { ReasonBanner } from "@/components/approvals/reason-banner";
-import {
-  Banner,
-  EmptyState,
-  NoPermissionState,
-  QueryBoundary,
-  Sheet,
-  type QueryState,
-} from "@/components/ui";
+import { FormSource } from "@/components/form";
+import { Banner, EmptyState, NoPermissionSheet, QueryBoundary, Sheet } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 import { useExpense } from "@/hooks/use-expenses";
 import { useFavorites } from "@/hooks/use-favorites";
@@ -32,73 +26,73 @@ export type ExpenseFormParameters = {
 
 type ContextProp = { context: ExpenseFormContext };
 
-/** Keeps the first loaded value, so that a background refresh never closes an open form. */
-function useFirstLoadedValue<Value>(value: Value | undefined): Value | undefined {
-  const [firstValue, setFirstValue] = useState(value);
-  if (firstValue === undefined && value !== undefined) setFirstValue(value);
-  return firstValue ?? value;
-}
-
-function PendingSheet({ title, query }: { title: string; query: QueryState<unknown> }): ReactNode {
+function ReadOnlySheet(): ReactNode {
   return (
-    <Sheet title={title}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+    <Sheet title="Edit expense">
+      <EmptyState
+        tone="neutral"
+        icon="lock"
+        title="This expense can't be edited"
+        message="Only its owner can change it, while it's a draft or after it was denied."
+      />
     </Sheet>
   );
 }
 
 function EditForm({ id, context }: ContextProp & { id: string }): ReactNode {
   const { query, expense: currentExpense, draft } = useExpense(id);
-  const expense = useFirstLoadedValue(currentExpense);
   const can = useCan();
-  if (!expense) return <PendingSheet title="Edit expense" query={query} />;
-
   // A refused write can be corrected with the permission to add alone.
   const mayEdit = draft !== undefined || can("expense", "update");
-  if (!mayEdit || expense.userId !== context.currentUser.user.id || !isEditable(expense)) {
-    return (
-      <Sheet title="Edit expense">
-        <EmptyState
-          tone="neutral"
-          icon="lock"
-          title="This expense can't be edited"
-          message="Only its owner can change it, while it's a draft or after it was denied."
-        />
-      </Sheet>
-    );
-  }
+
   return (
-    <ExpenseForm
-      context={context}
-      expense={expense}
-      initialValues={buildEditValues(context, expense)}
-      notice={
-        draft?.rejectionCode ? (
-          <Banner tone="danger" message={getMessageForCode(draft.rejectionCode)} />
+    <FormSource title="Edit expense" query={{ ...query, data: currentExpense }}>
+      {(expense) =>
+        mayEdit && expense.userId === context.currentUser.user.id && isEditable(expense) ? (
+          <ExpenseForm
+            context={context}
+            expense={expense}
+            initialValues={buildEditValues(context, expense)}
+            notice={
+              draft?.rejectionCode ? (
+                <Banner tone="danger" message={getMessageForCode(draft.rejectionCode)} />
+              ) : (
+                <ReasonBanner item={expense} />
+              )
+            }
+          />
         ) : (
-          <ReasonBanner item={expense} />
+          <ReadOnlySheet />
         )
       }
-    />
+    </FormSource>
   );
 }
 
 function DuplicateForm({ id, context }: ContextProp & { id: string }): ReactNode {
   const { query, expense: currentExpense } = useExpense(id);
-  const expense = useFirstLoadedValue(currentExpense);
-  if (!expense) return <PendingSheet title="New expense" query={query} />;
-
-  const preset = buildExpensePreset(expense, context.currentUser.organization);
-  return <ExpenseForm context={context} initialValues={buildPresetValues(context, preset)} />;
+  return (
+    <FormSource title="New expense" query={{ ...query, data: currentExpense }}>
+      {(expense) => {
+        const preset = buildExpensePreset(expense, context.currentUser.organization);
+        return <ExpenseForm context={context} initialValues={buildPresetValues(context, preset)} />;
+      }}
+    </FormSource>
+  );
 }
 
 function FavoriteForm({ id, context }: ContextProp & { id: string }): ReactNode {
-  const query = useFavorites();
-  if (!query.data) return <PendingSheet title="New expense" query={query} />;
-
-  const preset = query.data.find((favorite) => favorite.id === id)?.expense;
-  const values = preset ? buildPresetValues(context, preset) : buildNewValues(context, "expense");
-  return <ExpenseForm context={context} initialValues={values} />;
+  return (
+    <FormSource title="New expense" query={useFavorites()}>
+      {(favorites) => {
+        const preset = favorites.find((favorite) => favorite.id === id)?.expense;
+        const values = preset
+          ? buildPresetValues(context, preset)
+          : buildNewValues(context, "expense");
+        return <ExpenseForm context={context} initialValues={values} />;
+      }}
+    </FormSource>
+  );
 }
 
 function NoProjectState(): ReactNode {
@@ -125,10 +119,20 @@ export function ExpenseFormScreen(parameters: ExpenseFormParameters): ReactNode 
   const kind = mode === "mileage" ? "mileage" : "expense";
   const title = id ? "Edit expense" : `New ${kind}`;
 
-  if (!context) return <PendingSheet title={title} query={contextQuery} />;
+  if (!context)
+    return (
+      <Sheet title={title}>
+        <QueryBoundary query={contextQuery}>{() => null}</QueryBoundary>
+      </Sheet>
+    );
   if (id) return <EditForm id={id} context={context} />;
-  if (!canAdd || listOpenProjects(context).length === 0) {
-    return <Sheet title={title}>{canAdd ? <NoProjectState /> : <NoPermissionState />}</Sheet>;
+  if (!canAdd) return <NoPermissionSheet title={title} />;
+  if (listOpenProjects(context).length === 0) {
+    return (
+      <Sheet title={title}>
+        <NoProjectState />
+      </Sheet>
+    );
   }
   if (duplicateId) return <DuplicateForm id={duplicateId} context={context} />;
   if (favoriteId) return <FavoriteForm id={favoriteId} context={context} />;
