@@ -1,4 +1,4 @@
-import { noContentSchema, type ApiClient } from "./client";
+import { noContentSchema, REPEATABLE, type ApiClient } from "./client";
 import type {
   ApprovalItem,
   ApprovalKind,
@@ -52,7 +52,7 @@ function postTransition(
   body: object,
 ): Promise<void> {
   const collection = kind === "expense" ? "expenses" : "timesheets";
-  return api.post(`/${collection}/${id}/${action}`, noContentSchema, body, { isRepeatable: true });
+  return api.post(`/${collection}/${id}/${action}`, noContentSchema, body, REPEATABLE);
 }
 
 export function approveItem(api: ApiClient, item: DecisionTarget): Promise<void> {

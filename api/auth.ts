@@ -1,4 +1,4 @@
-import { noContentSchema, type ApiClient } from "./client";
+import { noContentSchema, REPEATABLE, type ApiClient } from "./client";
 import type {
   Credentials,
   CurrentUser,
@@ -81,7 +81,7 @@ export function updateProfile(api: ApiClient, profile: ProfileUpdate): Promise<C
 }
 
 export function requestDevice(api: ApiClient, request: DeviceRequest): Promise<Device> {
-  return api.post("/devices", deviceSchema, request, { isRepeatable: true });
+  return api.post("/devices", deviceSchema, request, REPEATABLE);
 }
 
 export function recoverDevice(api: ApiClient, recovery: DeviceRecovery): Promise<Device> {

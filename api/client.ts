@@ -28,6 +28,9 @@ export interface RequestOptions {
   onUploadProgress?: (event: AxiosProgressEvent) => void;
 }
 
+/** For a POST that the server applies once, however often it arrives. */
+export const REPEATABLE: RequestOptions = { isRepeatable: true };
+
 export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
   mimeType: string;

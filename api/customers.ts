@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type { Customer, CustomerCreate, CustomerInput } from "./generated/types.gen";
 import { customerPageSchema, customerSchema } from "./generated/zod.gen";
 import { getAllItems } from "./pages";
@@ -8,7 +8,7 @@ export function listCustomers(api: ApiClient): Promise<Customer[]> {
 }
 
 export function createCustomer(api: ApiClient, values: CustomerCreate): Promise<Customer> {
-  return api.post("/customers", customerSchema, values, { isRepeatable: true });
+  return api.post("/customers", customerSchema, values, REPEATABLE);
 }
 
 export function updateCustomer(

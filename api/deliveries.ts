@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type {
   Delivery,
   DeliveryCreate,
@@ -17,8 +17,6 @@ import {
 } from "./generated/zod.gen";
 
 const PAGE_SIZE = 5;
-// Every create carries an id, so the server sends one email however often it arrives.
-const REPEATABLE = { isRepeatable: true };
 
 export function listDeliveries(
   api: ApiClient,

@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type { Device, DevicePage, ListDevicesData } from "./generated/types.gen";
 import { devicePageSchema, deviceSchema } from "./generated/zod.gen";
 import { getAllItems } from "./pages";
@@ -14,5 +14,5 @@ export function listPendingDevices(api: ApiClient): Promise<Device[]> {
 export type DeviceDecision = { id: string; decision: "authorize" | "revoke" };
 
 export function decideDevice(api: ApiClient, { id, decision }: DeviceDecision): Promise<Device> {
-  return api.post(`/devices/${id}/${decision}`, deviceSchema, undefined, { isRepeatable: true });
+  return api.post(`/devices/${id}/${decision}`, deviceSchema, undefined, REPEATABLE);
 }

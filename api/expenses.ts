@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type {
   Expense,
   ExpenseBatchResult,
@@ -18,7 +18,6 @@ import {
 } from "./generated/zod.gen";
 
 const MAXIMUM_BATCH_SIZE = 200;
-const REPEATABLE = { isRepeatable: true };
 
 export function listExpenses(
   api: ApiClient,

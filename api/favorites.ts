@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type { Favorite, FavoriteCreate } from "./generated/types.gen";
 import { favoritePageSchema, favoriteSchema } from "./generated/zod.gen";
 import { getAllItems } from "./pages";
@@ -11,7 +11,7 @@ export function createFavorite(
   api: ApiClient,
   input: FavoriteCreate & { id: string },
 ): Promise<Favorite> {
-  return api.post("/favorites", favoriteSchema, input, { isRepeatable: true });
+  return api.post("/favorites", favoriteSchema, input, REPEATABLE);
 }
 
 export function renameFavorite(api: ApiClient, id: string, name: string): Promise<Favorite> {

@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import { hasErrorCode } from "./errors";
 import type {
   FxRate,
@@ -37,7 +37,7 @@ export function listFxRates(api: ApiClient, query: ListFxRatesData["query"]): Pr
 }
 
 export function saveFxRate(api: ApiClient, input: FxRateCreate): Promise<FxRate> {
-  return api.post("/fx-rates", fxRateSchema, input, { isRepeatable: true });
+  return api.post("/fx-rates", fxRateSchema, input, REPEATABLE);
 }
 
 export function deleteFxRate(api: ApiClient, id: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type { Currency, Lookup, LookupCreate, LookupUpdate, Removal } from "./generated/types.gen";
 import {
   currencyPageSchema,
@@ -13,7 +13,7 @@ export function listLookups(api: ApiClient): Promise<Lookup[]> {
 }
 
 export function createLookup(api: ApiClient, input: LookupCreate): Promise<Lookup> {
-  return api.post("/lookups", lookupSchema, input, { isRepeatable: true });
+  return api.post("/lookups", lookupSchema, input, REPEATABLE);
 }
 
 export function updateLookup(api: ApiClient, id: string, input: LookupUpdate): Promise<Lookup> {

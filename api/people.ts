@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type { Person, User, UserDetail, UserUpdate } from "./generated/types.gen";
 import { personPageSchema, userDetailSchema, userPageSchema } from "./generated/zod.gen";
 import { getAllItems } from "./pages";
@@ -21,5 +21,5 @@ export function updateUser(api: ApiClient, id: string, input: UserUpdate): Promi
 
 export function setUserActive(api: ApiClient, id: string, active: boolean): Promise<UserDetail> {
   const url = `/users/${id}/${active ? "reactivate" : "deactivate"}`;
-  return api.post(url, userDetailSchema, undefined, { isRepeatable: true });
+  return api.post(url, userDetailSchema, undefined, REPEATABLE);
 }

@@ -1,4 +1,4 @@
-import { noContentSchema, type ApiClient } from "./client";
+import { noContentSchema, REPEATABLE, type ApiClient } from "./client";
 import type {
   BudgetUsage,
   ListProjectsData,
@@ -44,7 +44,7 @@ export async function listBudgets(api: ApiClient, status: ProjectStatus): Promis
 }
 
 export function createProject(api: ApiClient, values: ProjectCreate): Promise<Project> {
-  return api.post("/projects", projectSchema, values, { isRepeatable: true });
+  return api.post("/projects", projectSchema, values, REPEATABLE);
 }
 
 export function updateProject(api: ApiClient, id: string, values: ProjectInput): Promise<Project> {
@@ -57,7 +57,7 @@ export function setProjectStatus(
   status: ProjectStatus,
 ): Promise<Project> {
   const action = status === "archived" ? "archive" : "restore";
-  return api.post(`/projects/${id}/${action}`, projectSchema, undefined, { isRepeatable: true });
+  return api.post(`/projects/${id}/${action}`, projectSchema, undefined, REPEATABLE);
 }
 
 export function deleteProject(api: ApiClient, id: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type {
   OwedSummary,
   Reimbursement,
@@ -27,5 +27,5 @@ export function createReimbursement(
   api: ApiClient,
   input: ReimbursementCreate,
 ): Promise<Reimbursement> {
-  return api.post("/reimbursements", reimbursementSchema, input, { isRepeatable: true });
+  return api.post("/reimbursements", reimbursementSchema, input, REPEATABLE);
 }

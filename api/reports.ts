@@ -1,6 +1,6 @@
 import type { ReportQuery } from "@/libs/report-options";
 
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type {
   Branding,
   BrandingInput,
@@ -21,7 +21,7 @@ export function setInvoiced(
   marking: InvoiceMarking,
 ): Promise<InvoiceStatus> {
   const url = `/projects/${projectId}/${isInvoiced ? "mark-invoiced" : "mark-uninvoiced"}`;
-  return api.post(url, invoiceStatusSchema, marking, { isRepeatable: true });
+  return api.post(url, invoiceStatusSchema, marking, REPEATABLE);
 }
 
 export function getBranding(api: ApiClient): Promise<Branding> {

@@ -1,4 +1,4 @@
-import { noContentSchema, type ApiClient } from "./client";
+import { noContentSchema, REPEATABLE, type ApiClient } from "./client";
 import type {
   Removal,
   TaskStatus,
@@ -25,7 +25,7 @@ export function updateTaskStatus(
 }
 
 export function reorderTaskStatuses(api: ApiClient, statusIds: string[]): Promise<void> {
-  return api.post("/task-statuses/reorder", noContentSchema, { statusIds }, { isRepeatable: true });
+  return api.post("/task-statuses/reorder", noContentSchema, { statusIds }, REPEATABLE);
 }
 
 export function removeTaskStatus(api: ApiClient, id: string): Promise<Removal> {

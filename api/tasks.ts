@@ -1,4 +1,4 @@
-import type { ApiClient } from "./client";
+import { REPEATABLE, type ApiClient } from "./client";
 import type {
   ListTasksData,
   Task,
@@ -25,7 +25,7 @@ export function getTask(api: ApiClient, id: string): Promise<Task> {
 }
 
 export function createTask(api: ApiClient, task: TaskCreate & { id: string }): Promise<Task> {
-  return api.post("/tasks", taskSchema, task, { isRepeatable: true });
+  return api.post("/tasks", taskSchema, task, REPEATABLE);
 }
 
 export function updateTask(api: ApiClient, id: string, task: TaskUpdate): Promise<Task> {

@@ -1,4 +1,4 @@
-import { noContentSchema, type ApiClient } from "./client";
+import { noContentSchema, REPEATABLE, type ApiClient } from "./client";
 import type {
   ReminderResult,
   TeamWeek,
@@ -14,8 +14,6 @@ import {
   timesheetSchema,
   timesheetSubmissionSchema,
 } from "./generated/zod.gen";
-
-const REPEATABLE = { isRepeatable: true };
 
 export function getTimesheet(api: ApiClient, id: string): Promise<TimesheetDetail> {
   return api.get(`/timesheets/${id}`, timesheetDetailSchema);

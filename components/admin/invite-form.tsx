@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
-import { z } from "zod";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { IssuedInvite, Role } from "@/api/generated/types.gen";
+import { emailTextSchema } from "@/components/auth/account-fields";
 import { FormSheet, FormSource, nameSchema, TextField, useZodForm } from "@/components/form";
 import { Sheet } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
@@ -16,7 +16,7 @@ const TITLE = "Invite someone";
 
 const inviteFormSchema = membershipSchema.extend({
   displayName: nameSchema,
-  email: z.string().trim().pipe(z.email()),
+  email: emailTextSchema,
 });
 
 type InviteFormProps = { roles: Role[]; onInvited: (invite: IssuedInvite) => void };

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { HoursBudgetUsage, ProjectSummary } from "@/api/generated/types.gen";
-import { Card, Stack, Text } from "@/components/ui";
-import { getFigureVariant } from "@/components/ui/figure-variant";
+import { Card, getFigureVariant, Stack, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { describeRunOut, getUsedMinutes } from "@/libs/budget-text";
 import { formatDuration } from "@/libs/duration-format";

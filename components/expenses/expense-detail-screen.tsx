@@ -8,13 +8,13 @@ import {
   Button,
   CardSkeleton,
   goBack,
+  isAccessLost,
   ListSkeleton,
   QueryBoundary,
   RowMenu,
   Screen,
   TextButton,
 } from "@/components/ui";
-import { isAccessLost } from "@/components/ui/query-boundary";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useExpense, type ExpenseState } from "@/hooks/use-expenses";
 import { formatLongDate } from "@/libs/date-format";

@@ -8,7 +8,7 @@ export { FormError } from "./form-error";
 export { FormModal, FormSheet } from "./form-sheet";
 export { FormSource } from "./form-source";
 export { InlineTextField, InlineTextRow } from "./inline-text-field";
-export { MultiPickerField, PickerField, PickerRow } from "./picker-fields";
+export { MultiPickerField, PickerField, PickerRow, ValueRow } from "./picker-fields";
 export {
   amountTextSchema,
   decimalTextSchema,

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Insights } from "@/api/generated/types.gen";
-import { HeadlineCard, Stack, Text, Touchable } from "@/components/ui";
-import { getFigureVariant } from "@/components/ui/figure-variant";
+import { getFigureVariant, HeadlineCard, Stack, Text, Touchable } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatDuration } from "@/libs/duration-format";
 import { getFraction } from "@/libs/money";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { StoredImage } from "@/components/media/stored-image";
-import { Avatar, Button, Card, Stack, Text, useOutcome } from "@/components/ui";
+import { PersonAvatar } from "@/components/people/person-avatar";
+import { Button, Card, Stack, Text, useOutcome } from "@/components/ui";
 import { useUpdateProfile } from "@/hooks/use-account";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useImageUpload } from "@/hooks/use-image-upload";
@@ -26,9 +26,7 @@ export function ProfileCard(): ReactNode {
   return (
     <Card large>
       <Stack align="center">
-        <Avatar name={user.displayName} id={user.id} size={84}>
-          {user.photoKey && <StoredImage fileKey={user.photoKey} />}
-        </Avatar>
+        <PersonAvatar person={user} size={84} />
         <Stack gap={2}>
           <Text variant="heading" align="center">
             {user.displayName}

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import type { AttributeEntity, ReportGrouping, ReportType } from "@/api/generated/types.gen";
 import { MAX_RECEIPT_IMAGES } from "@/api/report-assets";
-import { PickerRow } from "@/components/form";
-import { ValueRow } from "@/components/form/picker-fields";
+import { PickerRow, ValueRow } from "@/components/form";
 import {
   MultiPicker,
   Row,

@@ -19,11 +19,7 @@ import { useLookupOptions } from "@/hooks/use-lookups";
 import { useTimeZoneOptions, useUpdateOrganization } from "@/hooks/use-organization";
 import { getWeekdayOptions } from "@/libs/date-format";
 import { trimDecimal } from "@/libs/decimal-input";
-
-const UNIT_OPTIONS = [
-  { value: "km", label: "Kilometers" },
-  { value: "mi", label: "Miles" },
-];
+import { DISTANCE_UNIT_OPTIONS } from "@/libs/expenses/mileage";
 
 const organizationFormSchema = z.object({
   name: nameSchema,
@@ -83,7 +79,12 @@ export function OrganizationForm(): ReactNode {
         />
       </RowGroup>
       <RowGroup title="Mileage">
-        <PickerField control={control} name="distanceUnit" label="Unit" options={UNIT_OPTIONS} />
+        <PickerField
+          control={control}
+          name="distanceUnit"
+          label="Unit"
+          options={DISTANCE_UNIT_OPTIONS}
+        />
         <InlineTextField
           decimal
           control={control}

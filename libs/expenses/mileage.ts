@@ -6,6 +6,11 @@ import { trimDecimal } from "@/libs/decimal-input";
 const KILOMETERS_PER_MILE = "1.609344";
 export const MILEAGE_RATE_DECIMALS = 4;
 
+export const DISTANCE_UNIT_OPTIONS: { value: DistanceUnit; label: string }[] = [
+  { value: "km", label: "Kilometers" },
+  { value: "mi", label: "Miles" },
+];
+
 type MileageSettings = Pick<Organization, "mileageRate" | "distanceUnit">;
 
 /** The organization's rate per `unit`, converted and rounded as the server does. */

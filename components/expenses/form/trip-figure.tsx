@@ -3,8 +3,7 @@ import { useWatch } from "react-hook-form";
 
 import type { DistanceUnit } from "@/api/generated/types.gen";
 import { AmountField } from "@/components/form";
-import type { PickerOption } from "@/components/ui";
-import { getDefaultMileageRate } from "@/libs/expenses/mileage";
+import { DISTANCE_UNIT_OPTIONS, getDefaultMileageRate } from "@/libs/expenses/mileage";
 import { multiplyMoney } from "@/libs/money";
 import { formatMoney } from "@/libs/number-format";
 
@@ -14,11 +13,6 @@ import {
   type ExpenseFormSectionProps,
 } from "./form-schema";
 import { UnitChip } from "./unit-chip";
-
-const UNIT_OPTIONS: PickerOption<DistanceUnit>[] = [
-  { value: "km", label: "Kilometers" },
-  { value: "mi", label: "Miles" },
-];
 
 type TripFigureProps = ExpenseFormSectionProps & { autoFocus: boolean };
 
@@ -52,7 +46,9 @@ export function TripFigure({ form, context, autoFocus }: TripFigureProps): React
       label="Distance"
       caption={caption}
       autoFocus={autoFocus}
-      trailing={<UnitChip label="Unit" options={UNIT_OPTIONS} value={unit} onChange={changeUnit} />}
+      trailing={
+        <UnitChip label="Unit" options={DISTANCE_UNIT_OPTIONS} value={unit} onChange={changeUnit} />
+      }
     />
   );
 }
