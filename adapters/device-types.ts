@@ -137,9 +137,9 @@ export interface DeviceAdapter {
   name: string;
   platform: string;
   /** A UUIDv7: ids sort by creation time. */
-  createId(): string;
+  generateId(): string;
   /** 32 cryptographically random bytes as hexadecimal digits. */
-  createSecret(): string;
+  generateSecret(): string;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }

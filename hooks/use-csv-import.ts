@@ -52,7 +52,7 @@ export function usePickCsvFile(): WithProgress<UseMutationResult<CsvFile | null,
       setProgress(0);
       requireCsvSize(await files.getByteCount(file.uri));
       const rows = await parseCsv(decodeCsv(await files.readBytes(file.uri)), setProgress);
-      return { id: device.createId(), name: file.name, rows };
+      return { id: device.generateId(), name: file.name, rows };
     },
     onSettled: () => setProgress(null),
     gcTime: 0,

@@ -42,7 +42,7 @@ export function useDeliveries(projectId: string): PagedQuery<Delivery> {
 /** One id per open form, so that sending again after a lost response emails the customer once. */
 function useDeliveryId(): string {
   const { device } = useAdapters();
-  const [id] = useState(() => device.createId());
+  const [id] = useState(() => device.generateId());
   return id;
 }
 
@@ -58,7 +58,7 @@ export function useEmailReport(
   return useOnlineMutation({
     mutationFn: async (message: string) => {
       const pdf = await print.createPdf(pdfOptions);
-      const fileKey = await uploadFile(api, files, pdf, { key: device.createId() });
+      const fileKey = await uploadFile(api, files, pdf, { key: device.generateId() });
       return emailReport(api, projectId, { id, fileKey, message, startDate, endDate });
     },
     invalidates: ["deliveries"],
@@ -72,7 +72,7 @@ export function useRecordMailAppDelivery(): UseMutationResult<Delivery, Error, M
   const { device } = useAdapters();
   return useOnlineMutation({
     mutationFn: ({ projectId, ...period }: MailAppDelivery) =>
-      recordMailAppDelivery(api, projectId, { id: device.createId(), ...period }),
+      recordMailAppDelivery(api, projectId, { id: device.generateId(), ...period }),
     invalidates: ["deliveries"],
   });
 }

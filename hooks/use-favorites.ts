@@ -21,7 +21,7 @@ export function useSaveFavorite(): UseMutationResult<Favorite, Error, Omit<Favor
   const { device } = useAdapters();
   return useOnlineMutation({
     mutationFn: (input: Omit<FavoriteCreate, "id">) =>
-      createFavorite(api, { ...input, id: device.createId() }),
+      createFavorite(api, { ...input, id: device.generateId() }),
     invalidates: ["favorites"],
   });
 }

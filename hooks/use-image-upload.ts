@@ -24,7 +24,7 @@ export function useImageUpload(
       const [pickedFile] = await gallery.pickImages(1);
       if (pickedFile === undefined) return null;
       const image = await convertImage({ images }, pickedFile, RESIZE_OPTIONS[kind]);
-      return uploadFile(api, files, image, { key: device.createId() });
+      return uploadFile(api, files, image, { key: device.generateId() });
     },
   });
 }

@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom, useStore } from "jotai";
 import { useEffect, useState } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { DEFAULT_PREFERENCES, preferencesAtom, type Preferences } from "@/state/preferences";
+import { INITIAL_PREFERENCES, preferencesAtom, type Preferences } from "@/state/preferences";
 import { parseStoredData, serializeStoredData } from "@/sync/stored-data";
 
 // On iOS the tokens can outlive a reinstall. The lock must too, so both are in the secure store.
@@ -19,7 +19,7 @@ export function useRestorePreferences(): boolean {
       .getItem(PREFERENCES_KEY)
       // The tokens are unreadable too in that case, so no session opens without its lock.
       .catch(() => null)
-      .then((text) => setPreferences(parseStoredData<Preferences>(text) ?? DEFAULT_PREFERENCES))
+      .then((text) => setPreferences(parseStoredData<Preferences>(text) ?? INITIAL_PREFERENCES))
       .finally(() => setHasLoaded(true));
   }, [secureStore, setPreferences]);
 

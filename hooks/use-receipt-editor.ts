@@ -47,7 +47,7 @@ export function useReceiptEditor(
   }
 
   async function addFile(file: LocalFile): Promise<void> {
-    const key = device.createId();
+    const key = device.generateId();
     setPreparingKeys((current) => [...current, key]);
     changeKeys([...latestKeys.current, key]);
     try {

@@ -62,7 +62,7 @@ export function useTaskOptionsQuery(): UseQueryResult<TaskOption[]> {
 export function useSaveTask(id: string | undefined): UseMutationResult<Task, Error, TaskUpdate> {
   const api = useApiClient();
   const { device } = useAdapters();
-  const [newId] = useState(() => device.createId());
+  const [newId] = useState(() => device.generateId());
   return useOnlineMutation({
     mutationFn: (task: TaskUpdate) =>
       id ? updateTask(api, id, task) : createTask(api, { ...task, id: newId }),

@@ -71,7 +71,7 @@ export function useTimerActions(): TimerActions {
     const newEntries = days.map((day) => ({
       ...timer.work,
       ...day,
-      id: timer.entryIds[day.date] ?? device.createId(),
+      id: timer.entryIds[day.date] ?? device.generateId(),
     }));
     const entryIds = Object.fromEntries(newEntries.map(({ date, id }) => [date, id]));
     await saveTimer({ ...timer, entryIds });

@@ -11,7 +11,7 @@ import {
 /** Both ends are calendar dates, and both are included. */
 export type DateRange = { startDate: string; endDate: string };
 
-export type DateRangePreset =
+export type RangePreset =
   | "thisWeek"
   | "lastWeek"
   | "thisMonth"
@@ -40,7 +40,7 @@ function getYearRange(year: number): DateRange {
 }
 
 export function getPresetRange(
-  preset: DateRangePreset,
+  preset: RangePreset,
   today: string,
   weekStartDay: number,
 ): DateRange {

@@ -11,10 +11,10 @@ export interface Preferences {
   failedUnlockCount: number;
 }
 
-export const DEFAULT_PREFERENCES: Preferences = {
+export const INITIAL_PREFERENCES: Preferences = {
   appearance: "system",
   biometricUserId: null,
   failedUnlockCount: 0,
 };
 
-export const preferencesAtom = atom(DEFAULT_PREFERENCES);
+export const preferencesAtom = atom(INITIAL_PREFERENCES);

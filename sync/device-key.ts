@@ -9,7 +9,7 @@ export async function getDeviceKey(
 ): Promise<string> {
   const storedKey = await secureStore.getItem(DEVICE_KEY_STORAGE_KEY);
   if (storedKey !== null) return storedKey;
-  const deviceKey = device.createSecret();
+  const deviceKey = device.generateSecret();
   await secureStore.setItem(DEVICE_KEY_STORAGE_KEY, deviceKey);
   return deviceKey;
 }

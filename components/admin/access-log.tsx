@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import type { AccessAction, AccessEvent } from "@/api/generated/types.gen";
 import { accessActionSchema } from "@/api/generated/zod.gen";
-import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import {
   ChipRow,
   FilterChip,
@@ -45,7 +45,7 @@ function AccessEventRow({ event }: { event: AccessEvent }): ReactNode {
 export function AccessLog({ initialUserId }: { initialUserId?: string }): ReactNode {
   const [userId, setUserId] = useState(initialUserId ?? null);
   const [action, setAction] = useState<AccessAction | null>(null);
-  const { range, selection, setSelection } = useDateRange("allTime");
+  const { range, selection, setSelection } = useRangeSelection("allTime");
   const query = useAccessEvents({ userId, action, ...range });
   const personOptions = usePersonOptions();
 

@@ -23,7 +23,7 @@ export function DecisionActions({ item, subject, onDecided }: DecisionActionsPro
   const isOnline = useIsOnline();
   const { showSuccess, showError } = useOutcome();
 
-  const approve = async (): Promise<void> => {
+  const approveItem = async (): Promise<void> => {
     try {
       await approval.mutateAsync();
       showSuccess(`${KIND_LABELS[item.kind]} approved`);
@@ -49,7 +49,7 @@ export function DecisionActions({ item, subject, onDecided }: DecisionActionsPro
         label="Approve"
         accessibilityLabel={`Approve ${subject}`}
         loading={approval.isPending}
-        onPress={approve}
+        onPress={approveItem}
         style={styles.button}
       />
       {isDenying && (

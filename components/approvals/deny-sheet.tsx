@@ -27,7 +27,7 @@ export function DenySheet({ item, subject, onDenied, onClose }: DenySheetProps):
   const denial = useDenyItem(seenItem);
   const { showSuccess, showError } = useOutcome();
 
-  const deny = async (reason: string): Promise<void> => {
+  const denyItem = async (reason: string): Promise<void> => {
     try {
       await denial.mutateAsync(reason);
     } catch (error) {
@@ -45,7 +45,7 @@ export function DenySheet({ item, subject, onDenied, onClose }: DenySheetProps):
       description={`${subject}. They will see your reason, and can edit and submit it again.`}
       actionLabel="Deny"
       suggestions={SUGGESTED_REASONS[item.kind]}
-      onSubmit={deny}
+      onSubmit={denyItem}
       onClose={onClose}
     />
   );

@@ -13,7 +13,7 @@ export function ReopenSheet({ kind, id, onReopened, onClose }: ReopenSheetProps)
   const reopening = useReopenItem({ kind, id });
   const { showSuccess } = useOutcome();
 
-  const reopen = async (reason: string): Promise<void> => {
+  const reopenItem = async (reason: string): Promise<void> => {
     await reopening.mutateAsync(reason);
     showSuccess(`${KIND_LABELS[kind]} reopened`);
     onReopened?.();
@@ -24,7 +24,7 @@ export function ReopenSheet({ kind, id, onReopened, onClose }: ReopenSheetProps)
       title={`Reopen ${kind}`}
       description="It goes back to its owner as a draft, and stops counting toward budgets and reports until it is submitted again."
       actionLabel="Reopen"
-      onSubmit={reopen}
+      onSubmit={reopenItem}
       onClose={onClose}
     />
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import type { ExportFilter } from "@/api/csv";
 import type { ApprovalState, CsvEntity } from "@/api/generated/types.gen";
-import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import { PickerRow } from "@/components/form";
 import { Banner, Button, IconTile, Row, RowGroup, Screen, useOutcome } from "@/components/ui";
 import { useExportCsv } from "@/hooks/use-csv-export";
@@ -29,7 +29,7 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
   const exportMutation = useExportCsv();
   const projectOptions = useProjectPickerOptions({ includeArchived: true });
   const personOptions = usePersonOptions();
-  const { range, selection, setSelection } = useDateRange("allTime");
+  const { range, selection, setSelection } = useRangeSelection("allTime");
   const [projectId, setProjectId] = useState<string | null>(null);
   const [userId, setUserId] = useState<string | null>(null);
   const [state, setState] = useState<ApprovalState | null>(null);

@@ -27,7 +27,7 @@ export function CustomerField<Values extends FieldValues>({
 
   const addCustomer = (customerName: string): void =>
     creation.mutate(
-      { id: device.createId(), name: customerName },
+      { id: device.generateId(), name: customerName },
       { onSuccess: (customer) => field.onChange(customer.id), onError: showError },
     );
 

@@ -19,7 +19,7 @@ type CustomerFormProps = { customer?: Customer; onClose: () => void };
 
 export function CustomerForm({ customer, onClose }: CustomerFormProps): ReactNode {
   const { device } = useAdapters();
-  const [id] = useState(() => customer?.id ?? device.createId());
+  const [id] = useState(() => customer?.id ?? device.generateId());
   const form = useZodForm(customerFormSchema, {
     name: customer?.name ?? "",
     email: customer?.email ?? "",
@@ -28,7 +28,7 @@ export function CustomerForm({ customer, onClose }: CustomerFormProps): ReactNod
   const update = useUpdateCustomer(id);
   const { showSuccess } = useOutcome();
 
-  const save = async (values: CustomerInput): Promise<void> => {
+  const saveCustomer = async (values: CustomerInput): Promise<void> => {
     await (customer ? update.mutateAsync(values) : creation.mutateAsync({ ...values, id }));
     showSuccess("Customer saved");
   };
@@ -37,7 +37,7 @@ export function CustomerForm({ customer, onClose }: CustomerFormProps): ReactNod
     <FormModal
       title={customer ? "Edit customer" : "New customer"}
       form={form}
-      onSave={save}
+      onSave={saveCustomer}
       onClose={onClose}
     >
       <TextField

@@ -4,18 +4,13 @@ import { Chip, ChoiceChips, type Choice } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { getToday } from "@/libs/calendar";
 import { formatDateRange } from "@/libs/date-format";
-import {
-  getMonthRange,
-  getPresetRange,
-  type DateRange,
-  type DateRangePreset,
-} from "@/libs/date-range";
+import { getMonthRange, getPresetRange, type DateRange, type RangePreset } from "@/libs/date-range";
 
 import { CustomRangeSheet } from "./custom-range-sheet";
 
-type DateRangeSelection = DateRangePreset | DateRange;
+type DateRangeSelection = RangePreset | DateRange;
 
-const PRESETS: Choice<DateRangePreset>[] = [
+const PRESET_CHOICES: Choice<RangePreset>[] = [
   { value: "thisMonth", label: "This month" },
   { value: "lastMonth", label: "Last month" },
   { value: "last3Months", label: "Last 3 months" },
@@ -24,7 +19,7 @@ const PRESETS: Choice<DateRangePreset>[] = [
   { value: "thisYear", label: "This year" },
   { value: "lastYear", label: "Last year" },
 ];
-const ALL_TIME_PRESET: Choice<DateRangePreset> = { value: "allTime", label: "All time" };
+const ALL_TIME_PRESET: Choice<RangePreset> = { value: "allTime", label: "All time" };
 
 type DateRangeState = {
   range: DateRange;
@@ -32,7 +27,7 @@ type DateRangeState = {
   setSelection: (selection: DateRangeSelection) => void;
 };
 
-export function useDateRange(initialSelection: DateRangeSelection): DateRangeState {
+export function useRangeSelection(initialSelection: DateRangeSelection): DateRangeState {
   const { weekStartDay } = useCurrentUser().organization;
   const [selection, setSelection] = useState(initialSelection);
   const range =
@@ -58,7 +53,7 @@ export function DateRangeChips({
   return (
     <>
       <ChoiceChips
-        options={allowsAllTime ? [ALL_TIME_PRESET, ...PRESETS] : PRESETS}
+        options={allowsAllTime ? [ALL_TIME_PRESET, ...PRESET_CHOICES] : PRESET_CHOICES}
         value={preset}
         onChange={onChange}
       >

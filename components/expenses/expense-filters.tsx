@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { ApprovalState } from "@/api/generated/types.gen";
 import { AttributeFilterChips } from "@/components/attributes/attribute-filter-chips";
-import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import {
   Chip,
   ChipRow,
@@ -53,7 +53,7 @@ function StateChips({ filter, onChange }: FilterProps): ReactNode {
 function DateChips({ filter, onChange }: FilterProps): ReactNode {
   const { weekStartDay } = useCurrentUser().organization;
   const { startDate, endDate } = filter;
-  const { selection, setSelection } = useDateRange("allTime");
+  const { selection, setSelection } = useRangeSelection("allTime");
   const range = startDate && endDate ? { startDate, endDate } : null;
   const isPreset = typeof selection === "string" && selection !== "allTime";
   return (

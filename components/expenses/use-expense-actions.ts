@@ -27,7 +27,7 @@ export function useExpenseActions(expense: Expense, onDeleted?: () => void): Exp
   const { submitExpense, isSubmitting } = useSubmitWithOutcome();
   const withdrawal = useWithdrawExpense();
   const favoriteSave = useSaveFavorite();
-  const runConfirmedAction = useConfirmedAction();
+  const runConfirmed = useConfirmedAction();
   const { showSuccess, showError } = useOutcome();
   const title = getExpenseTitle(expense);
 
@@ -36,7 +36,7 @@ export function useExpenseActions(expense: Expense, onDeleted?: () => void): Exp
   }
 
   async function deleteExpense(): Promise<void> {
-    const isDeleted = await runConfirmedAction({
+    const isDeleted = await runConfirmed({
       title: "Delete this expense?",
       message: `${title}, ${formatExpenseAmount(expense, organization.baseCurrency)}. This can't be undone.`,
       confirmLabel: "Delete",

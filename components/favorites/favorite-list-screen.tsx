@@ -35,11 +35,11 @@ function FavoriteRow({ favorite, onRename }: FavoriteRowProps): ReactNode {
   const { id, kind, name, expense } = favorite;
   const type = useLookups("expenseType").data?.find((lookup) => lookup.id === expense?.typeId);
   const deleteMutation = useDeleteFavorite();
-  const runConfirmedAction = useConfirmedAction();
+  const runConfirmed = useConfirmedAction();
   const pathname = kind === "time" ? "/time-form" : "/expense-form";
 
   const removeFavorite = (): Promise<boolean> =>
-    runConfirmedAction({
+    runConfirmed({
       title: `Remove “${name}” from your favorites?`,
       message: "Entries that you made from it stay.",
       confirmLabel: "Remove",

@@ -22,12 +22,12 @@ import { FxRateForm } from "./fx-rate-form";
 function FxRateRow({ rate, onEdit }: { rate: FxRate; onEdit: () => void }): ReactNode {
   const can = useCan();
   const deleteMutation = useDeleteFxRate();
-  const runConfirmedAction = useConfirmedAction();
+  const runConfirmed = useConfirmedAction();
   const canEdit = can("fxRate", "add") && can("fxRate", "update");
   const pair = `${rate.base} to ${rate.quote}`;
 
   const deleteRate = (): Promise<boolean> =>
-    runConfirmedAction({
+    runConfirmed({
       title: `Delete the ${pair} rate of ${formatDate(rate.date)}?`,
       message: "Drafts will use an earlier rate. Submitted expenses keep theirs.",
       confirmLabel: "Delete",

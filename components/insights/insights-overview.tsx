@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 
 import type { Insights } from "@/api/generated/types.gen";
-import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import {
   CardSkeleton,
   EmptyState,
@@ -92,7 +92,7 @@ function InsightsContent({
 
 export function InsightsOverview(): ReactNode {
   const queryClient = useQueryClient();
-  const { range, selection, setSelection } = useDateRange("last3Months");
+  const { range, selection, setSelection } = useRangeSelection("last3Months");
   const [metric, setMetric] = useState<Metric>("spend");
   const insightsQuery = useInsightsQuery(range);
   const budgets = useBudgetsQuery("active").data ?? [];

@@ -20,13 +20,13 @@ export function ProjectRateForm({ projectId, rate, onClose }: ProjectRateFormPro
   const rateChange = useSetProjectRate(projectId);
   const { showSuccess } = useOutcome();
 
-  const save = async ({ hourlyRate }: z.output<typeof rateFormSchema>): Promise<void> => {
+  const saveRate = async ({ hourlyRate }: z.output<typeof rateFormSchema>): Promise<void> => {
     await rateChange.mutateAsync({ userId: rate.userId, hourlyRate });
     showSuccess("Rate saved");
   };
 
   return (
-    <FormModal title={rate.userName} form={form} onSave={save} onClose={onClose}>
+    <FormModal title={rate.userName} form={form} onSave={saveRate} onClose={onClose}>
       <DecimalField
         autoFocus
         control={form.control}

@@ -13,7 +13,7 @@ export function NewProjectSheet(): ReactNode {
   const title = "New project";
   const can = useCan();
   const { device } = useAdapters();
-  const [id] = useState(() => device.createId());
+  const [id] = useState(() => device.generateId());
   const creation = useCreateProject();
   const { showSuccess } = useOutcome();
 

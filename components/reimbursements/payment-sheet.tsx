@@ -37,7 +37,7 @@ export function PaymentSheet({ people, onClose }: PaymentSheetProps): ReactNode 
   const { showSuccess } = useOutcome();
   const createMutation = useCreateReimbursement();
   // One id for every attempt, so that a retry after a lost response pays once.
-  const [id] = useState(device.createId);
+  const [id] = useState(device.generateId);
   const form = useZodForm(paymentFormSchema, {
     userIds: people.map(({ userId }) => userId),
     paidOn: getToday(),

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import { FieldLabel, FormSheet, TextField, useZodForm } from "@/components/form";
 import {
   Banner,
@@ -24,7 +24,7 @@ export function ProgressUpdateForm({ projectId }: { projectId: string }): ReactN
   const { HtmlView } = useAdapters();
   const { colors } = useTheme();
   const { showSuccess } = useOutcome();
-  const { range, selection, setSelection } = useDateRange("thisMonth");
+  const { range, selection, setSelection } = useRangeSelection("thisMonth");
   const form = useZodForm(messageFormSchema, { message: "" });
   const typedMessage = useDebouncedValue(useWatch({ control: form.control, name: "message" }));
   // The field reports a message that is too long when it is sent.

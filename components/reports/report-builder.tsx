@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import { Button, CardSkeleton, QueryBoundary, Screen, SegmentedControl } from "@/components/ui";
 import { useReportTotals } from "@/hooks/use-reports";
 import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from "@/libs/report-options";
@@ -20,7 +20,7 @@ const TYPE_OPTIONS = [
 type ReportBuilderProps = { initialProjectId: string | null; backLabel: string };
 
 export function ReportBuilder({ initialProjectId, backLabel }: ReportBuilderProps): ReactNode {
-  const { range, selection, setSelection } = useDateRange("thisMonth");
+  const { range, selection, setSelection } = useRangeSelection("thisMonth");
   const [choices, setChoices] = useState({
     ...DEFAULT_REPORT_OPTIONS,
     projectId: initialProjectId,

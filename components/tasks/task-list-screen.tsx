@@ -72,7 +72,8 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
     attribute: toAttributeFilters(choices.attributes),
   });
 
-  const choose = (changes: Partial<TaskChoices>): void => setChoices({ ...choices, ...changes });
+  const changeChoices = (changes: Partial<TaskChoices>): void =>
+    setChoices({ ...choices, ...changes });
   const isFiltered = ![initialChoices, NO_CHOICES].some(
     (baseline) => JSON.stringify(baseline) === JSON.stringify(choices),
   );
@@ -126,7 +127,7 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
       <SearchField
         placeholder="Search tasks"
         value={choices.search}
-        onChangeText={(text) => choose({ search: text })}
+        onChangeText={(text) => changeChoices({ search: text })}
       />
       <ChoiceChips
         options={[
@@ -134,25 +135,25 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
           ...statuses.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         value={choices.status}
-        onChange={(status) => choose({ status })}
+        onChange={(status) => changeChoices({ status })}
       />
       <ChipRow>
         <FilterChip
           label="Assignee"
           options={people}
           value={choices.assigneeId}
-          onChange={(assigneeId) => choose({ assigneeId })}
+          onChange={(assigneeId) => changeChoices({ assigneeId })}
         />
         <FilterChip
           label="Project"
           options={projects}
           value={choices.projectId}
-          onChange={(selectedId) => choose({ projectId: selectedId })}
+          onChange={(selectedId) => changeChoices({ projectId: selectedId })}
         />
         <AttributeFilterChips
           entity="task"
           values={choices.attributes}
-          onChange={(attributes) => choose({ attributes })}
+          onChange={(attributes) => changeChoices({ attributes })}
         />
       </ChipRow>
     </ListScreen>

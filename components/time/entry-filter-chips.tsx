@@ -41,11 +41,11 @@ export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): R
   const people = usePersonOptions();
   const projects = useProjectPickerOptions({ includeArchived: true });
   const branches = useBranchOptions();
-  const update = (changes: EntryFilter): void => onChange({ ...filter, ...changes });
+  const changeFilter = (changes: EntryFilter): void => onChange({ ...filter, ...changes });
 
   function selectKind(value: string | null): void {
     const choice = KIND_CHOICES.find((candidate) => candidate.value === value);
-    update({ kind: choice?.kind, billable: choice?.billable });
+    changeFilter({ kind: choice?.kind, billable: choice?.billable });
   }
 
   return (
@@ -55,7 +55,7 @@ export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): R
           selected
           label="One task"
           trailingIcon="x"
-          onPress={() => update({ taskId: undefined })}
+          onPress={() => changeFilter({ taskId: undefined })}
         />
       ) : null}
       {canViewTeamTime && (
@@ -63,21 +63,23 @@ export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): R
           label="Person"
           options={people}
           value={filter.userId}
-          onChange={(userId) => update({ userId: userId ?? undefined })}
+          onChange={(userId) => changeFilter({ userId: userId ?? undefined })}
         />
       )}
       <FilterChip
         label="Project"
         options={projects}
         value={filter.projectId}
-        onChange={(projectId) => update({ projectId: projectId ?? undefined, taskId: undefined })}
+        onChange={(projectId) =>
+          changeFilter({ projectId: projectId ?? undefined, taskId: undefined })
+        }
       />
       {branches.length > 1 && (
         <FilterChip
           label="Branch"
           options={branches}
           value={filter.branchId}
-          onChange={(branchId) => update({ branchId: branchId ?? undefined })}
+          onChange={(branchId) => changeFilter({ branchId: branchId ?? undefined })}
         />
       )}
       <FilterChip
@@ -91,7 +93,7 @@ export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): R
         options={STATE_CHOICES}
         value={filter.state && [...filter.state].sort().join(",")}
         onChange={(value) =>
-          update({ state: STATE_CHOICES.find((choice) => choice.value === value)?.states })
+          changeFilter({ state: STATE_CHOICES.find((choice) => choice.value === value)?.states })
         }
       />
     </>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { AttributeFilterChips } from "@/components/attributes/attribute-filter-chips";
-import { DateRangeChips, useDateRange } from "@/components/date-range/date-range-chips";
+import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import { useTimerControls } from "@/components/timer/use-timer-controls";
 import { ChipRow, EmptyState, ListScreen, NoResultsState } from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
@@ -22,7 +22,7 @@ export function EntryListScreen({ initialFilter }: { initialFilter: EntryFilter 
   const { startDate, endDate, ...initialChoices } = initialFilter;
   const [choices, setChoices] = useState<EntryFilter>(initialChoices);
   const [attributes, setAttributes] = useState<AttributeValues>({});
-  const dates = useDateRange(
+  const dates = useRangeSelection(
     endDate ? { startDate: startDate ?? "1970-01-01", endDate } : "allTime",
   );
   const { query, entries, rejectedIds } = useFilteredEntries(

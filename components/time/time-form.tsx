@@ -53,7 +53,7 @@ function buildDefaultValues(values: TimeFormProps["initialValues"]): TimeFormInp
 export function TimeForm({ initialValues, entry, rejectionCode }: TimeFormProps): ReactNode {
   const { device } = useAdapters();
   const { lockDate, weekStartDay } = useCurrentUser().organization;
-  const [id] = useState(() => entry?.id ?? device.createId());
+  const [id] = useState(() => entry?.id ?? device.generateId());
   const form = useZodForm(timeFormSchema, buildDefaultValues(initialValues));
   const [mode, date] = useWatch({ control: form.control, name: ["mode", "date"] });
   const weekQuery = useWeekQuery(getWeekStart(date, weekStartDay));

@@ -86,7 +86,7 @@ export async function launchFakePhone() {
     flush: () => advanceUntilSettled(app.queue.flush()),
     /** Resolves to the receipt's key. */
     async takePhoto(): Promise<string> {
-      const key = adapters.device.createId();
+      const key = adapters.device.generateId();
       const photo = await adapters.files.writeTemporaryFile(`${key}.jpg`, "image/jpeg", "photo");
       await advanceUntilSettled(app.queue.addReceipt(key, photo));
       return key;

@@ -16,19 +16,19 @@ jest.mock("expo-secure-store", () => ({
 }));
 
 test("an id is a UUIDv7", () => {
-  const id = device.createId();
+  const id = device.generateId();
 
   expect([validate(id), version(id)]).toEqual([true, 7]);
 });
 
 test("ids created within one millisecond are distinct and in order", () => {
-  const ids = Array.from({ length: 100 }, () => device.createId());
+  const ids = Array.from({ length: 100 }, () => device.generateId());
 
   expect([...new Set(ids)].sort()).toEqual(ids);
 });
 
 test("a secret is 32 bytes from expo-crypto in hexadecimal", () => {
-  expect(device.createSecret()).toBe(
+  expect(device.generateSecret()).toBe(
     "000102030405060708090a0b0c0d0e0f101112131415161718191a1b1c1d1e1f",
   );
 });

@@ -31,7 +31,7 @@ async function renderActions(handler: RouteHandler = () => ({})) {
   return { adapters, listBodies };
 }
 
-async function deny(reason: string): Promise<void> {
+async function denyWithReason(reason: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText("Reason"), reason);
   // The last match is in the sheet. The first is the button that opened it.
   fireEvent.press(screen.getAllByRole("button", { name: "Deny" }).at(-1)!);
@@ -63,7 +63,7 @@ describe("DecisionActions", () => {
     const { listBodies } = await renderActions();
     await pressButton("Deny Priya");
 
-    await deny(reason);
+    await denyWithReason(reason);
 
     expect(screen.getByText("Give a reason of at least 3 characters.")).toBeOnTheScreen();
     expect(listBodies(DENY_ROUTE)).toEqual([]);
@@ -74,7 +74,7 @@ describe("DecisionActions", () => {
     await pressButton("Deny Priya");
     fireEvent.press(screen.getByText(/Live update/i, { includeHiddenElements: true }));
 
-    await deny("Wrong project");
+    await denyWithReason("Wrong project");
 
     expect(listBodies(DENY_ROUTE)).toEqual([{ version: 2, reason: "Wrong project" }]);
   });
@@ -83,7 +83,7 @@ describe("DecisionActions", () => {
     await renderActions(refuseAsStale);
     await pressButton("Deny Priya");
 
-    await deny("Wrong project");
+    await denyWithReason("Wrong project");
 
     expect(screen.queryByLabelText("Reason")).toBeNull();
   });
@@ -93,7 +93,7 @@ describe("DecisionActions", () => {
     await pressButton("Deny Priya");
     await act(async () => adapters.network.setConnected(false));
 
-    await deny("Wrong project");
+    await denyWithReason("Wrong project");
 
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Wrong project");

@@ -60,7 +60,7 @@ async function chooseFile({
   return { adapters, listImports };
 }
 
-async function press(role: string, name: string | RegExp): Promise<void> {
+async function pressControl(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(100);
 }
@@ -100,7 +100,7 @@ it("shares the invalid rows as a file to fix", async () => {
 it("imports on confirmation", async () => {
   const { listImports } = await chooseFile();
 
-  await press("button", "Import 1 expense");
+  await pressControl("button", "Import 1 expense");
 
   expect(listImports().map(({ dryRun }) => dryRun)).toEqual([true, false]);
   expect(screen.getByText("Imported 1 expense")).toBeOnTheScreen();
@@ -120,7 +120,7 @@ it("asks for the date order and previews with the answer", async () => {
     },
   });
 
-  await press("button", /^Day first/);
+  await pressControl("button", /^Day first/);
 
   expect(listImports().at(-1).options).toEqual({ dateOrder: "dayFirst" });
 });
@@ -128,9 +128,9 @@ it("asks for the date order and previews with the answer", async () => {
 it("takes a field from its old column when another column gets it", async () => {
   const { listImports } = await chooseFile();
 
-  await press("button", /columns matched/);
-  await press("button", "Date, Date");
-  await press("radio", "Amount");
+  await pressControl("button", /columns matched/);
+  await pressControl("button", "Date, Date");
+  await pressControl("radio", "Amount");
 
   expect(listImports().at(-1).options).toEqual({ columns: ["amount", null] });
 });
@@ -163,7 +163,7 @@ it("keeps the preview when the import fails", async () => {
   adapters.network.setConnected(false);
   await advanceTime(0);
 
-  await press("button", "Import 1 expense");
+  await pressControl("button", "Import 1 expense");
 
   expect(screen.getByText("You're offline. Connect and try again.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Import 1 expense" })).toBeEnabled();

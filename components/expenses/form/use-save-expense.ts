@@ -34,7 +34,7 @@ export function useSaveExpense(
   const { showSuccess, showWarning } = useOutcome();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const [id] = useState(() => previous?.id ?? device.createId());
+  const [id] = useState(() => previous?.id ?? device.generateId());
   const [currency, date] = useWatch({ control: form.control, name: ["currency", "date"] });
   const { storedRate, isMissing: isRateMissing } = useStoredFxRate(currency, date);
 
