@@ -1,17 +1,10 @@
-import {
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { getExpense, listExpenses, listExpenseUsage } from "@/api/expenses";
 import type {
   Expense,
   ExpenseDetail,
-  ExpensePage,
   ExpenseUpdate,
   ExpenseUsage,
   UnsubmittedExpenses,
@@ -20,11 +13,12 @@ import { toAttributeFilters } from "@/libs/attribute-values";
 import { compareNewestFirst } from "@/libs/entry-rules";
 import { matchesExpenseFilter, type ExpenseFilter } from "@/libs/expenses/filter";
 import { adjustUnsubmittedTotals } from "@/libs/expenses/totals";
+import { findNewestCopy, listCachedRecords } from "@/sync/cached-records";
 import { applyQueuedDrafts, type QueuedDraft, type QueuedDraftStatus } from "@/sync/queued-drafts";
 
 import { useApiClient } from "./use-api-client";
 import { useQueuedDrafts } from "./use-drafts";
-import { usePagedQuery, type PagedQuery } from "./use-paged-query";
+import { selectItems, usePagedQuery, type PagedQuery } from "./use-paged-query";
 
 // An expense carries names from these resources, and its flags depend on the organization's settings.
 const EXPENSE_DEPENDENCIES = ["account", "lookups", "people", "projects"] as const;
@@ -63,24 +57,6 @@ export function useExpenseList(filter: ExpenseFilter): ExpenseList {
   return { query, expenses };
 }
 
-type CachedExpense = { expense: Expense; dataUpdatedAt: number };
-
-/** The expense as the most recently fetched list has it, among those fetched after `fetchedAfter`. */
-function findListedExpense(
-  queryClient: QueryClient,
-  id: string,
-  fetchedAfter: number,
-): CachedExpense | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<ExpensePage>>({ queryKey: LIST_QUERY_KEY })
-    .flatMap(([queryKey, data]) => {
-      const dataUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-      const expense = data?.pages.flatMap(({ items }) => items).find((item) => item.id === id);
-      return expense && dataUpdatedAt > fetchedAfter ? [{ expense, dataUpdatedAt }] : [];
-    })
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0];
-}
-
 export type ExpenseState = {
   query: UseQueryResult<ExpenseDetail>;
   /** Undefined until it is loaded, unless a cached list or a queued write holds it. */
@@ -95,19 +71,25 @@ export function useExpense(id: string): ExpenseState {
   const isUnsent = useQueuedDrafts("expenses", Infinity).some(
     (draft) => draft.id === id && draft.previous === null,
   );
+  const queryKey = ["expenses", "detail", id];
   const query = useQuery({
-    queryKey: ["expenses", "detail", id],
+    queryKey,
     queryFn: () => getExpense(api, id),
     enabled: !isUnsent,
     meta: { dependsOn: EXPENSE_DEPENDENCIES },
   });
-  // A form reads its expense once, so it must not start from an older copy than the list showed.
-  const listed = findListedExpense(queryClient, id, query.dataUpdatedAt);
-  const draft = useQueuedDrafts("expenses", (listed ?? query).dataUpdatedAt).find(
+  const copy = findNewestCopy(
+    [
+      ...listCachedRecords(queryClient, queryKey, (detail: Expense) => [detail]),
+      ...listCachedRecords(queryClient, LIST_QUERY_KEY, selectItems<Expense>),
+    ],
+    id,
+  );
+  const draft = useQueuedDrafts("expenses", copy?.dataUpdatedAt ?? 0).find(
     (draft) => draft.id === id,
   );
   const { history = [], lacksApprover = false } = query.data ?? {};
-  const record = draft?.record ?? listed?.expense ?? query.data;
+  const record = draft?.record ?? copy?.record;
   const expense = record && {
     ...record,
     history,

@@ -23,7 +23,7 @@ interface PagedQueryOptions<TItem> {
 
 export type PagedQuery<TItem> = UseInfiniteQueryResult<TItem[]> & { loadMore: () => void };
 
-function selectItems<TItem>(data: InfiniteData<Page<TItem>>): TItem[] {
+export function selectItems<TItem>(data: InfiniteData<Page<TItem>>): TItem[] {
   return data.pages.flatMap((page) => page.items);
 }
 

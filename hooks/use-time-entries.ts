@@ -9,6 +9,7 @@ import { useMemo } from "react";
 import type { Home, TimeEntry, TimeEntryDetail, Week } from "@/api/generated/types.gen";
 import { getTimeEntry, getWeek, listTimeEntries, type TimeEntryFilter } from "@/api/time-entries";
 import { compareNewestFirst } from "@/libs/entry-rules";
+import { findNewestCopy, listCachedRecords } from "@/sync/cached-records";
 import { applyQueuedDrafts } from "@/sync/queued-drafts";
 
 import { useApiClient } from "./use-api-client";
@@ -16,9 +17,10 @@ import { useCurrentWeekStart } from "./use-clock";
 import { useCan } from "./use-current-user";
 import { useQueuedDrafts } from "./use-drafts";
 import { HOME_QUERY_KEY, useHomeQuery } from "./use-home";
-import { usePagedQuery, type PagedQuery } from "./use-paged-query";
+import { selectItems, usePagedQuery, type PagedQuery } from "./use-paged-query";
 
 const WEEK_QUERY_KEY = ["time", "week"];
+const LIST_QUERY_KEY = ["time", "entries"];
 // Entries show the names of their project and task.
 const NAME_RESOURCES = ["projects", "tasks"] as const;
 
@@ -37,7 +39,7 @@ export function useWeekQuery(weekStart: string): UseQueryResult<Week> {
 export function useTimeEntriesQuery(filter: TimeEntryFilter): PagedQuery<TimeEntry> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: ["time", "entries", filter],
+    queryKey: [...LIST_QUERY_KEY, filter],
     fetchPage: (cursor) => listTimeEntries(api, { ...filter, cursor }),
     meta: { dependsOn: NAME_RESOURCES },
     keepsPreviousItems: true,
@@ -75,11 +77,12 @@ export function useHomeEntries(): MergedEntries {
 }
 
 function findCachedEntry(queryClient: QueryClient, id: string): TimeEntry | undefined {
-  const homeEntries = queryClient.getQueryData<Home>(HOME_QUERY_KEY)?.weekEntries ?? [];
-  const weekEntries = queryClient
-    .getQueriesData<Week>({ queryKey: WEEK_QUERY_KEY })
-    .flatMap(([, week]) => week?.entries ?? []);
-  return [...homeEntries, ...weekEntries].find((entry) => entry.id === id);
+  const cachedEntries = [
+    ...listCachedRecords(queryClient, HOME_QUERY_KEY, (home: Home) => home.weekEntries),
+    ...listCachedRecords(queryClient, WEEK_QUERY_KEY, (week: Week) => week.entries),
+    ...listCachedRecords(queryClient, LIST_QUERY_KEY, selectItems<TimeEntry>),
+  ];
+  return findNewestCopy(cachedEntries, id)?.record;
 }
 
 type TimeEntryQuery = Pick<UseQueryResult, "error" | "isPaused" | "refetch"> & {
@@ -87,7 +90,7 @@ type TimeEntryQuery = Pick<UseQueryResult, "error" | "isPaused" | "refetch"> & {
   rejectionCode: string | null;
 };
 
-/** Looks in the queue, on the server and in the cached weeks, so that it also works offline. */
+/** Looks in the queue, on the server and in the cached lists, so that it also works offline. */
 export function useTimeEntryQuery(id: string): TimeEntryQuery {
   const api = useApiClient();
   const queryClient = useQueryClient();
