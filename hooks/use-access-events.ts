@@ -4,7 +4,7 @@ import type { AccessEvent } from "@/api/generated/types.gen";
 import { useApiClient } from "./use-api-client";
 import { usePagedQuery, type PagedQuery } from "./use-paged-query";
 
-export function useAccessEvents(filter: AccessEventFilter): PagedQuery<AccessEvent> {
+export function useAccessEventsQuery(filter: AccessEventFilter): PagedQuery<AccessEvent> {
   const api = useApiClient();
   return usePagedQuery({
     queryKey: ["people", "accessEvents", filter],

@@ -6,7 +6,7 @@ import type { AccessList, AccessListUpdate } from "@/api/generated/types.gen";
 import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
-export function useAccessLists(): UseQueryResult<AccessList[]> {
+export function useAccessListsQuery(): UseQueryResult<AccessList[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["people", "accessLists"],

@@ -8,7 +8,7 @@ import { signInBrandingAtom } from "@/state/session";
 import { saveSignInBranding } from "@/sync/sign-in-branding";
 
 import { useCurrentUser } from "./use-current-user";
-import { useThumbnail } from "./use-files";
+import { useThumbnailQuery } from "./use-files";
 import { useSessionManager } from "./use-session-manager";
 
 /** Applies changes to the user's profile, permissions and organization without a new sign-in. */
@@ -33,7 +33,7 @@ function useSignInBrandingSync(): void {
   const setBranding = useSetAtom(signInBrandingAtom);
   const { user, organization } = useCurrentUser();
   const imageKey = organization.signInImage === "photo" ? user.photoKey : organization.logoKey;
-  const { data: thumbnail } = useThumbnail(imageKey);
+  const { data: thumbnail } = useThumbnailQuery(imageKey);
   const imageUri = imageKey === null ? null : thumbnail;
 
   useEffect(() => {

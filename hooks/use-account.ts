@@ -25,7 +25,7 @@ import { useSessionManager } from "./use-session-manager";
 
 type Mutation<Variables, Data = void> = UseMutationResult<Data, Error, Variables>;
 
-export function useSignUpStatus(): UseQueryResult<SignUpStatus> {
+export function useSignUpStatusQuery(): UseQueryResult<SignUpStatus> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["signUpStatus"],

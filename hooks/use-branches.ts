@@ -7,7 +7,7 @@ import { useApiClient } from "./use-api-client";
 import { useCurrentUser } from "./use-current-user";
 import { useOnlineMutation } from "./use-online-mutation";
 
-export function useBranches(): UseQueryResult<Branch[]> {
+export function useBranchesQuery(): UseQueryResult<Branch[]> {
   const api = useApiClient();
   return useQuery({ queryKey: ["account", "branches"], queryFn: () => listBranches(api) });
 }

@@ -14,7 +14,7 @@ import type { BrandAssets } from "@/libs/report-document/brand";
 import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
-export function useBranding(): UseQueryResult<Branding> {
+export function useBrandingQuery(): UseQueryResult<Branding> {
   const api = useApiClient();
   return useQuery({ queryKey: ["branding"], queryFn: () => getBranding(api) });
 }
@@ -27,7 +27,7 @@ export function useUpdateBranding(): UseMutationResult<Branding, Error, Branding
   });
 }
 
-export function useBrandAssets(
+export function useBrandAssetsQuery(
   font: ReportFont,
   logoKey: string | null,
 ): UseQueryResult<BrandAssets> {

@@ -12,7 +12,9 @@ import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
 /** Includes inactive attributes, whose values old records still show. One request serves all. */
-export function useCustomAttributes(entity?: AttributeEntity): UseQueryResult<CustomAttribute[]> {
+export function useCustomAttributesQuery(
+  entity?: AttributeEntity,
+): UseQueryResult<CustomAttribute[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["customAttributes"],

@@ -31,7 +31,7 @@ import { useOnlineMutation } from "./use-online-mutation";
 import { usePagedQuery, type PagedQuery } from "./use-paged-query";
 import type { PrintableReport } from "./use-report-document";
 
-export function useDeliveries(projectId: string): PagedQuery<Delivery> {
+export function useDeliveriesQuery(projectId: string): PagedQuery<Delivery> {
   const api = useApiClient();
   return usePagedQuery({
     queryKey: ["deliveries", "list", projectId],
@@ -77,7 +77,7 @@ export function useRecordMailAppDelivery(): UseMutationResult<Delivery, Error, M
   });
 }
 
-export function useProgressUpdatePreview(
+export function useProgressUpdatePreviewQuery(
   projectId: string,
   update: ProgressUpdateCreate,
 ): UseQueryResult<ProgressUpdatePreview> {
@@ -103,7 +103,7 @@ export function useSendProgressUpdate(
   });
 }
 
-export function useProgressSchedule(projectId: string): UseQueryResult<ProgressSchedule> {
+export function useProgressScheduleQuery(projectId: string): UseQueryResult<ProgressSchedule> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["deliveries", "schedule", projectId],

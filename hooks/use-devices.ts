@@ -9,7 +9,7 @@ import { useOnlineMutation } from "./use-online-mutation";
 import { usePagedQuery, type PagedQuery } from "./use-paged-query";
 
 /** Pending devices come first. */
-export function useDevices(userId?: string): PagedQuery<Device> {
+export function useDevicesQuery(userId?: string): PagedQuery<Device> {
   const api = useApiClient();
   return usePagedQuery({
     queryKey: ["devices", "list", userId],

@@ -7,7 +7,7 @@ import type { Favorite, FavoriteCreate } from "@/api/generated/types.gen";
 import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
-export function useFavorites(): UseQueryResult<Favorite[]> {
+export function useFavoritesQuery(): UseQueryResult<Favorite[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["favorites", "list"],

@@ -11,7 +11,7 @@ const FILE_GC_TIME_MS = 60_000;
 const FILE_QUERY_OPTIONS = { staleTime: Infinity, meta: { isTransient: true } };
 
 /** `data` is a data URI, or null for a PDF. A null `key` fetches nothing. */
-export function useThumbnail(key: string | null): UseQueryResult<string | null> {
+export function useThumbnailQuery(key: string | null): UseQueryResult<string | null> {
   const api = useApiClient();
   return useQuery({
     ...FILE_QUERY_OPTIONS,
@@ -22,7 +22,7 @@ export function useThumbnail(key: string | null): UseQueryResult<string | null> 
 }
 
 /** `data` is a data URI. A null `key` fetches nothing. */
-export function useFullSizeImage(key: string | null): UseQueryResult<string> {
+export function useFullSizeImageQuery(key: string | null): UseQueryResult<string> {
   const api = useApiClient();
   return useQuery({
     ...FILE_QUERY_OPTIONS,

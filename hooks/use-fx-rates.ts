@@ -15,7 +15,7 @@ import { useOnlineMutation } from "./use-online-mutation";
 import { usePagedQuery, type PagedQuery } from "./use-paged-query";
 
 /** Today's rate into the base currency, for every currency that has one. */
-export function useLatestFxRates(): UseQueryResult<ResolvedFxRate[]> {
+export function useLatestFxRatesQuery(): UseQueryResult<ResolvedFxRate[]> {
   const api = useApiClient();
   const { baseCurrency } = useCurrentUser().organization;
   return useQuery({
@@ -39,14 +39,14 @@ export function useStoredFxRate(currency: string, date: string): StoredRateState
     enabled: isForeign,
     meta: { isTransient: true },
   });
-  const latestRate = useLatestFxRates().data?.find(
+  const latestRate = useLatestFxRatesQuery().data?.find(
     (rate) => rate.base === currency && rate.date <= date,
   );
   const storedRate = rateQuery.data === undefined ? (latestRate ?? null) : rateQuery.data;
   return { storedRate, isMissing: isForeign && storedRate === null && !rateQuery.isLoading };
 }
 
-export function useFxRateHistory(currency: string | null): PagedQuery<FxRate> {
+export function useFxRateHistoryQuery(currency: string | null): PagedQuery<FxRate> {
   const api = useApiClient();
   return usePagedQuery({
     queryKey: ["fxRates", "history", currency],

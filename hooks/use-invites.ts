@@ -6,7 +6,7 @@ import { cancelInvite, createInvite, listInvites, resendInvite } from "@/api/inv
 import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
-export function useInvites(): UseQueryResult<Invite[]> {
+export function useInvitesQuery(): UseQueryResult<Invite[]> {
   const api = useApiClient();
   return useQuery({ queryKey: ["people", "invites"], queryFn: () => listInvites(api) });
 }

@@ -21,7 +21,7 @@ import { useOnlineMutation } from "./use-online-mutation";
 type Option = { value: string; label: string; detail?: string };
 
 /** Includes inactive lookups, which old entries still show. All kinds share one request. */
-export function useLookups(kind?: LookupKind): UseQueryResult<Lookup[]> {
+export function useLookupsQuery(kind?: LookupKind): UseQueryResult<Lookup[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["lookups", "list"],
@@ -33,7 +33,7 @@ export function useLookups(kind?: LookupKind): UseQueryResult<Lookup[]> {
 
 /** The active lookups as picker options. A currency's value is its code, and any other's its id. */
 export function useLookupOptions(kind: LookupKind): Option[] {
-  const lookups = useLookups(kind).data ?? [];
+  const lookups = useLookupsQuery(kind).data ?? [];
   return lookups
     .filter((lookup) => lookup.active)
     .map(({ id, name, currencyName }) => ({

@@ -1,12 +1,12 @@
 import { useCurrentWeekStart } from "./use-clock";
-import { useCustomAttributes } from "./use-custom-attributes";
+import { useCustomAttributesQuery } from "./use-custom-attributes";
 import { useExpenseUsage } from "./use-expenses";
-import { useFavorites } from "./use-favorites";
-import { useLatestFxRates } from "./use-fx-rates";
+import { useFavoritesQuery } from "./use-favorites";
+import { useLatestFxRatesQuery } from "./use-fx-rates";
 import { useHomeQuery } from "./use-home";
-import { useLookups } from "./use-lookups";
-import { useProjectOptions } from "./use-projects";
-import { useTaskStatuses } from "./use-task-statuses";
+import { useLookupsQuery } from "./use-lookups";
+import { useProjectOptionsQuery } from "./use-projects";
+import { useTaskStatusesQuery } from "./use-task-statuses";
 import { useTaskOptionsQuery } from "./use-tasks";
 import { useWeekQuery } from "./use-time-entries";
 
@@ -14,12 +14,12 @@ import { useWeekQuery } from "./use-time-entries";
 export function useOfflinePrefetch(): void {
   useHomeQuery();
   useWeekQuery(useCurrentWeekStart());
-  useProjectOptions();
+  useProjectOptionsQuery();
   useTaskOptionsQuery();
-  useTaskStatuses();
-  useLookups();
-  useCustomAttributes();
-  useLatestFxRates();
+  useTaskStatusesQuery();
+  useLookupsQuery();
+  useCustomAttributesQuery();
+  useLatestFxRatesQuery();
   useExpenseUsage();
-  useFavorites();
+  useFavoritesQuery();
 }

@@ -79,7 +79,7 @@ function sortByUsageCount(options: ProjectOption[]): ProjectOption[] {
 }
 
 /** Every project of the user's branches, archived ones included, the most used first. */
-export function useProjectOptions(): UseQueryResult<ProjectOption[]> {
+export function useProjectOptionsQuery(): UseQueryResult<ProjectOption[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["projects", "options"],
@@ -90,7 +90,7 @@ export function useProjectOptions(): UseQueryResult<ProjectOption[]> {
 }
 
 export function useProjectPickerOptions({ includeArchived = false } = {}): ProjectPickerOption[] {
-  const { data: projects } = useProjectOptions();
+  const { data: projects } = useProjectOptionsQuery();
   return useMemo(() => {
     const spansBranches = new Set(projects?.map((project) => project.branchId)).size > 1;
     const describeProject = (project: ProjectOption): string | undefined => {

@@ -7,7 +7,7 @@ import { buildFileName, downloadFile, PDF_MIME_TYPE } from "@/api/files";
 import { localReceiptsAtom, type LocalReceipt } from "@/state/queue";
 
 import { useApiClient } from "./use-api-client";
-import { useThumbnail } from "./use-files";
+import { useThumbnailQuery } from "./use-files";
 import { useOnlineMutation } from "./use-online-mutation";
 
 export function useLocalReceipt(key: string): LocalReceipt | undefined {
@@ -20,7 +20,7 @@ export type ReceiptPreview =
 /** Uses the copy on this device while there is one, and the server's thumbnail afterwards. */
 export function useReceiptPreview(key: string): ReceiptPreview {
   const localReceipt = useLocalReceipt(key);
-  const thumbnail = useThumbnail(localReceipt ? null : key);
+  const thumbnail = useThumbnailQuery(localReceipt ? null : key);
   if (localReceipt?.mimeType === PDF_MIME_TYPE || thumbnail.data === null) return { kind: "pdf" };
   const uri = localReceipt?.uri ?? thumbnail.data;
   if (uri) return { kind: "image", uri };

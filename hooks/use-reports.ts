@@ -13,7 +13,7 @@ import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
 /** The report without its rows. The previous figures stay while changed options load. */
-export function useReportTotals(options: ReportOptions): UseQueryResult<Report> {
+export function useReportTotalsQuery(options: ReportOptions): UseQueryResult<Report> {
   const api = useApiClient();
   const query = buildTotalsQuery(options);
   return useQuery({

@@ -6,7 +6,7 @@ import { deleteRole, listRoles, saveRole } from "@/api/roles";
 import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
-export function useRoles(): UseQueryResult<Role[]> {
+export function useRolesQuery(): UseQueryResult<Role[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["people", "roles"],

@@ -13,7 +13,7 @@ import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
 /** In board order, inactive statuses included. */
-export function useTaskStatuses(): UseQueryResult<TaskStatus[]> {
+export function useTaskStatusesQuery(): UseQueryResult<TaskStatus[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["lookups", "taskStatuses"],

@@ -6,12 +6,12 @@ import { getUser, listUsers, setUserActive, updateUser } from "@/api/people";
 import { useApiClient } from "./use-api-client";
 import { useOnlineMutation } from "./use-online-mutation";
 
-export function useUsers(): UseQueryResult<User[]> {
+export function useUsersQuery(): UseQueryResult<User[]> {
   const api = useApiClient();
   return useQuery({ queryKey: ["people", "users"], queryFn: () => listUsers(api) });
 }
 
-export function useUser(id: string): UseQueryResult<UserDetail> {
+export function useUserQuery(id: string): UseQueryResult<UserDetail> {
   const api = useApiClient();
   return useQuery({
     queryKey: ["people", "user", id],

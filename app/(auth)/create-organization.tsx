@@ -9,14 +9,14 @@ import { AuthScreen } from "@/components/auth/auth-screen";
 import { RecoveryCodeStep } from "@/components/auth/recovery-code-step";
 import { SignUpForm } from "@/components/auth/sign-up-form";
 import { Banner, Button, Stack } from "@/components/ui";
-import { useSignUpStatus } from "@/hooks/use-account";
+import { useSignUpStatusQuery } from "@/hooks/use-account";
 
 const openSignIn = (): void => router.push("/sign-in");
 const openJoin = (): void => router.push("/join");
 
 export default function CreateOrganizationScreen(): ReactNode {
   const queryClient = useQueryClient();
-  const statusQuery = useSignUpStatus();
+  const statusQuery = useSignUpStatusQuery();
   const isSignUpClosed = statusQuery.data?.isOpen === false;
   const isUnreachable = statusQuery.isError || statusQuery.isPaused;
   const [createdSession, setCreatedSession] = useState<SignUpSession>();

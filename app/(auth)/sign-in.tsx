@@ -6,7 +6,7 @@ import { BiometricUnlockButton } from "@/components/auth/biometric-unlock-button
 import { BrandMark } from "@/components/auth/brand-mark";
 import { SignInForm } from "@/components/auth/sign-in-form";
 import { Banner, Button } from "@/components/ui";
-import { useSignUpStatus } from "@/hooks/use-account";
+import { useSignUpStatusQuery } from "@/hooks/use-account";
 import { useIsLocked } from "@/hooks/use-lock";
 import { useSession, useSignInBranding, useSignOut } from "@/hooks/use-session";
 import type { SignOutReason } from "@/state/session";
@@ -17,7 +17,7 @@ const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
 };
 
 function NewAccountLinks(): ReactNode {
-  const isSignUpClosed = useSignUpStatus().data?.isOpen === false;
+  const isSignUpClosed = useSignUpStatusQuery().data?.isOpen === false;
   return (
     <>
       <Button

@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { AdministratorOnly } from "@/components/admin/administrator-only";
 import { FormSource } from "@/components/form";
 import { BRANDING_TITLE, BrandingForm } from "@/components/reports/branding-form";
-import { useBranding } from "@/hooks/use-branding";
+import { useBrandingQuery } from "@/hooks/use-branding";
 
 export default function BrandingFormScreen(): ReactNode {
-  const brandingQuery = useBranding();
+  const brandingQuery = useBrandingQuery();
   return (
     <AdministratorOnly isSheet title={BRANDING_TITLE}>
       <FormSource title={BRANDING_TITLE} query={brandingQuery}>

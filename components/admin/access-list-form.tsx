@@ -9,7 +9,7 @@ import { RowGroup, useOutcome } from "@/components/ui";
 import { useSaveAccessList } from "@/hooks/use-access-lists";
 import { useBranchOptions } from "@/hooks/use-branches";
 import { usePersonOptions } from "@/hooks/use-people";
-import { useRoles } from "@/hooks/use-roles";
+import { useRolesQuery } from "@/hooks/use-roles";
 
 import { PermissionGrid } from "./permission-grid";
 
@@ -26,7 +26,10 @@ type AccessListFormProps = { accessList?: AccessList; onClose: () => void };
 export function AccessListForm({ accessList, onClose }: AccessListFormProps): ReactNode {
   const saveAccessList = useSaveAccessList(accessList?.id);
   const personOptions = usePersonOptions();
-  const roleOptions = (useRoles().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const roleOptions = (useRolesQuery().data ?? []).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
   const branchOptions = useBranchOptions();
   const { showSuccess } = useOutcome();
   const form = useZodForm(

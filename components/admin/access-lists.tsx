@@ -12,7 +12,7 @@ import {
   SectionHeader,
   useEditor,
 } from "@/components/ui";
-import { useAccessLists, useDeleteAccessList } from "@/hooks/use-access-lists";
+import { useAccessListsQuery, useDeleteAccessList } from "@/hooks/use-access-lists";
 import { formatCount } from "@/libs/number-format";
 
 import { AccessListForm } from "./access-list-form";
@@ -28,7 +28,7 @@ function describeMembers({ userIds, roleIds, branchIds }: AccessList): string {
 }
 
 export function AccessLists(): ReactNode {
-  const query = useAccessLists();
+  const query = useAccessListsQuery();
   const buildDeleteAction = useDeleteAction(
     useDeleteAccessList().mutateAsync,
     "Everyone on it loses its permissions at once.",

@@ -12,7 +12,7 @@ import {
   Row,
   Text,
 } from "@/components/ui";
-import { useAccessEvents } from "@/hooks/use-access-events";
+import { useAccessEventsQuery } from "@/hooks/use-access-events";
 import { usePersonOptions } from "@/hooks/use-people";
 import { toCalendarDate } from "@/libs/calendar";
 import { formatRelativeDate, formatTime } from "@/libs/date-format";
@@ -46,7 +46,7 @@ export function AccessLog({ initialUserId }: { initialUserId?: string }): ReactN
   const [userId, setUserId] = useState(initialUserId ?? null);
   const [action, setAction] = useState<AccessAction | null>(null);
   const { range, selection, setSelection } = useRangeSelection("allTime");
-  const query = useAccessEvents({ userId, action, ...range });
+  const query = useAccessEventsQuery({ userId, action, ...range });
   const personOptions = usePersonOptions();
 
   return (

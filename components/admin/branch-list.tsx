@@ -12,8 +12,8 @@ import {
   Screen,
   useEditor,
 } from "@/components/ui";
-import { useBranches, useDeleteBranch } from "@/hooks/use-branches";
-import { usePeople } from "@/hooks/use-people";
+import { useBranchesQuery, useDeleteBranch } from "@/hooks/use-branches";
+import { usePeopleQuery } from "@/hooks/use-people";
 import { formatCount } from "@/libs/number-format";
 
 import { BranchForm } from "./branch-form";
@@ -21,8 +21,8 @@ import { BRANCH_KINDS } from "./branch-kinds";
 import { useDeleteAction } from "./use-delete-action";
 
 export function BranchList(): ReactNode {
-  const query = useBranches();
-  const people = usePeople().data;
+  const query = useBranchesQuery();
+  const people = usePeopleQuery().data;
   const buildDeleteAction = useDeleteAction(
     useDeleteBranch().mutateAsync,
     "People in it stay, and keep their other branches.",

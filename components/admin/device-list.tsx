@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import type { DeviceState } from "@/api/generated/types.gen";
 import { ChipRow, FilterChip, ListScreen, NoResultsState } from "@/components/ui";
-import { useDevices } from "@/hooks/use-devices";
+import { useDevicesQuery } from "@/hooks/use-devices";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useCurrentDeviceId } from "@/hooks/use-session";
 
@@ -16,7 +16,7 @@ const SECTION_TITLES: Record<DeviceState, string> = {
 
 export function DeviceList({ initialUserId }: { initialUserId?: string }): ReactNode {
   const [userId, setUserId] = useState(initialUserId ?? null);
-  const query = useDevices(userId ?? undefined);
+  const query = useDevicesQuery(userId ?? undefined);
   const personOptions = usePersonOptions();
   const currentDeviceId = useCurrentDeviceId();
 

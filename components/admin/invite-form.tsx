@@ -7,7 +7,7 @@ import { FormSheet, FormSource, nameSchema, TextField, useZodForm } from "@/comp
 import { Sheet } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useCreateInvite } from "@/hooks/use-invites";
-import { useRoles } from "@/hooks/use-roles";
+import { useRolesQuery } from "@/hooks/use-roles";
 
 import { InviteCode } from "./invite-code";
 import { MembershipFields, membershipSchema } from "./membership-fields";
@@ -69,7 +69,7 @@ function InviteForm({ roles, onInvited }: InviteFormProps): ReactNode {
 
 /** The invite form, followed by the code that it produced. */
 export function InviteSheet(): ReactNode {
-  const rolesQuery = useRoles();
+  const rolesQuery = useRolesQuery();
   const { haptics } = useAdapters();
   const [invite, setInvite] = useState<IssuedInvite | null>(null);
 

@@ -13,8 +13,8 @@ import {
   SearchField,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useInvites } from "@/hooks/use-invites";
-import { useUsers } from "@/hooks/use-users";
+import { useInvitesQuery } from "@/hooks/use-invites";
+import { useUsersQuery } from "@/hooks/use-users";
 import { searchItems } from "@/libs/search";
 
 import { summarizeBranches } from "./describe-branches";
@@ -22,8 +22,8 @@ import { InviteList } from "./invite-list";
 
 export function PeopleList(): ReactNode {
   const currentUser = useCurrentUser();
-  const usersQuery = useUsers();
-  const invitesQuery = useInvites();
+  const usersQuery = useUsersQuery();
+  const invitesQuery = useInvitesQuery();
   const [searchText, setSearchText] = useState("");
   const users = searchItems(
     usersQuery.data ?? [],

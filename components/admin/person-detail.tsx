@@ -16,8 +16,8 @@ import {
   useConfirmedAction,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useRoles } from "@/hooks/use-roles";
-import { useSetUserActive, useUser } from "@/hooks/use-users";
+import { useRolesQuery } from "@/hooks/use-roles";
+import { useSetUserActive, useUserQuery } from "@/hooks/use-users";
 import { formatMoney } from "@/libs/number-format";
 
 import { describeBranches } from "./describe-branches";
@@ -106,8 +106,8 @@ function PersonSections({ user }: { user: UserDetail }): ReactNode {
 }
 
 export function PersonDetail({ userId }: { userId: string }): ReactNode {
-  const query = useUser(userId);
-  const roles = useRoles().data;
+  const query = useUserQuery(userId);
+  const roles = useRolesQuery().data;
   const [isEditing, setIsEditing] = useState(false);
   const user = query.data;
 

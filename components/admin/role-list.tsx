@@ -10,14 +10,14 @@ import {
   SectionHeader,
   useEditor,
 } from "@/components/ui";
-import { useDeleteRole, useRoles } from "@/hooks/use-roles";
+import { useDeleteRole, useRolesQuery } from "@/hooks/use-roles";
 
 import { describeRole } from "./role-descriptions";
 import { PredefinedRoleSheet, RoleForm, type RoleDraft } from "./role-form";
 import { useDeleteAction } from "./use-delete-action";
 
 export function RoleList(): ReactNode {
-  const query = useRoles();
+  const query = useRolesQuery();
   const buildDeleteAction = useDeleteAction(
     useDeleteRole().mutateAsync,
     "It is also removed from every access list.",

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
 import { Screen } from "@/components/ui";
-import { useAccessLists } from "@/hooks/use-access-lists";
-import { useRoles } from "@/hooks/use-roles";
+import { useAccessListsQuery } from "@/hooks/use-access-lists";
+import { useRolesQuery } from "@/hooks/use-roles";
 
 import { AccessLists } from "./access-lists";
 import { RoleList } from "./role-list";
 
 export function RolesAndAccessLists(): ReactNode {
-  const rolesQuery = useRoles();
-  const accessListsQuery = useAccessLists();
+  const rolesQuery = useRolesQuery();
+  const accessListsQuery = useAccessListsQuery();
   return (
     <Screen
       title="Roles and access"

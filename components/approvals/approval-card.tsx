@@ -6,7 +6,7 @@ import type { ApprovalItem, BudgetUsage } from "@/api/generated/types.gen";
 import { PersonAvatar } from "@/components/people/person-avatar";
 import { Card, CheckMark, Stack, Text, Touchable } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { usePeople } from "@/hooks/use-people";
+import { usePeopleQuery } from "@/hooks/use-people";
 import { listItemBudgetLabels } from "@/libs/approval-flags";
 import { getWeekEnd } from "@/libs/calendar";
 import { formatDate, formatDateRange } from "@/libs/date-format";
@@ -44,7 +44,8 @@ type ApprovalCardProps = {
 export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;
   const heading = buildHeading(item, baseCurrency);
-  const photoKey = usePeople().data?.find(({ id }) => id === heading?.userId)?.photoKey ?? null;
+  const photoKey =
+    usePeopleQuery().data?.find(({ id }) => id === heading?.userId)?.photoKey ?? null;
   if (!heading) return null;
 
   const budgetLabels = listItemBudgetLabels(item, budgets);

@@ -4,7 +4,7 @@ import { get, useController, type FieldValues } from "react-hook-form";
 import type { AttributeEntity } from "@/api/generated/types.gen";
 import type { FieldProps } from "@/components/form";
 import { RowGroup } from "@/components/ui";
-import { useCustomAttributes } from "@/hooks/use-custom-attributes";
+import { useCustomAttributesQuery } from "@/hooks/use-custom-attributes";
 import { setAttributeValue, type AttributeValues } from "@/libs/attribute-values";
 
 import { AttributeInput } from "./attribute-input";
@@ -20,7 +20,7 @@ export function AttributeFields<Values extends FieldValues>({
   entity,
 }: AttributeFieldsProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const attributes = useCustomAttributes(entity).data ?? [];
+  const attributes = useCustomAttributesQuery(entity).data ?? [];
   const values: AttributeValues = field.value ?? {};
 
   return (

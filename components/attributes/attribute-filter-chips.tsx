@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import type { AttributeEntity, CustomAttribute } from "@/api/generated/types.gen";
 import { Button, Chip, FilterChip, ModalSheet, RowGroup } from "@/components/ui";
-import { useCustomAttributes } from "@/hooks/use-custom-attributes";
+import { useCustomAttributesQuery } from "@/hooks/use-custom-attributes";
 import {
   formatAttributeValue,
   setAttributeValue,
@@ -80,7 +80,7 @@ type AttributeFilterChipsProps = {
 /** One chip for each active attribute of `entity`, to place in a `ChipRow`. */
 export function AttributeFilterChips(props: AttributeFilterChipsProps): ReactNode {
   const { entity, values, onChange } = props;
-  const attributes = useCustomAttributes(entity).data ?? [];
+  const attributes = useCustomAttributesQuery(entity).data ?? [];
   return attributes
     .filter((attribute) => attribute.active || attribute.id in values)
     .map((attribute) => (

@@ -12,13 +12,16 @@ import {
   useConfirmedAction,
   useEditor,
 } from "@/components/ui";
-import { useCustomAttributes, useDeactivateCustomAttribute } from "@/hooks/use-custom-attributes";
+import {
+  useCustomAttributesQuery,
+  useDeactivateCustomAttribute,
+} from "@/hooks/use-custom-attributes";
 
 import { AttributeForm } from "./attribute-form";
 import { ATTRIBUTE_ENTITY_LABELS, ATTRIBUTE_TYPES } from "./attribute-labels";
 
 export function AttributeList(): ReactNode {
-  const query = useCustomAttributes();
+  const query = useCustomAttributesQuery();
   const deactivateAttribute = useDeactivateCustomAttribute();
   const runConfirmed = useConfirmedAction();
   const editor = useEditor<CustomAttribute>();

@@ -16,7 +16,7 @@ import {
 } from "@/components/ui";
 import { useBranchOptions } from "@/hooks/use-branches";
 import { useCanViewTeamEntries, useCurrentUser } from "@/hooks/use-current-user";
-import { useLookups } from "@/hooks/use-lookups";
+import { useLookupsQuery } from "@/hooks/use-lookups";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useProjectPickerOptions } from "@/hooks/use-projects";
 import { getToday } from "@/libs/calendar";
@@ -88,7 +88,7 @@ function SubjectChips({ filter, onChange }: FilterProps): ReactNode {
   const canViewTeamEntries = useCanViewTeamEntries();
   const projectOptions = useProjectPickerOptions({ includeArchived: true });
   const branchOptions = useBranchOptions();
-  const types = useLookups("expenseType").data ?? [];
+  const types = useLookupsQuery("expenseType").data ?? [];
   const typeOptions = types.map(({ id, name }) => ({ value: id, label: name }));
   const bindChip = (key: "projectId" | "typeId" | "branchId") => ({
     value: filter[key],

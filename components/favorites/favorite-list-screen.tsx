@@ -12,8 +12,8 @@ import {
   useConfirmedAction,
   useEditor,
 } from "@/components/ui";
-import { useDeleteFavorite, useFavorites } from "@/hooks/use-favorites";
-import { useLookups } from "@/hooks/use-lookups";
+import { useDeleteFavorite, useFavoritesQuery } from "@/hooks/use-favorites";
+import { useLookupsQuery } from "@/hooks/use-lookups";
 import { formatDuration } from "@/libs/duration-format";
 import { formatDecimal, formatMoney } from "@/libs/number-format";
 
@@ -33,7 +33,7 @@ type FavoriteRowProps = { favorite: Favorite; onRename: () => void };
 
 function FavoriteRow({ favorite, onRename }: FavoriteRowProps): ReactNode {
   const { id, kind, name, expense } = favorite;
-  const type = useLookups("expenseType").data?.find((lookup) => lookup.id === expense?.typeId);
+  const type = useLookupsQuery("expenseType").data?.find((lookup) => lookup.id === expense?.typeId);
   const deleteMutation = useDeleteFavorite();
   const runConfirmed = useConfirmedAction();
   const pathname = kind === "time" ? "/time-form" : "/expense-form";
@@ -74,7 +74,7 @@ function FavoriteRow({ favorite, onRename }: FavoriteRowProps): ReactNode {
 }
 
 export function FavoriteListScreen(): ReactNode {
-  const query = useFavorites();
+  const query = useFavoritesQuery();
   const editor = useEditor<Favorite>();
   const favorites = query.data ?? [];
   return (

@@ -13,7 +13,11 @@ import {
   useEditor,
 } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
-import { useDeleteFxRate, useFxRateHistory, useLatestFxRates } from "@/hooks/use-fx-rates";
+import {
+  useDeleteFxRate,
+  useFxRateHistoryQuery,
+  useLatestFxRatesQuery,
+} from "@/hooks/use-fx-rates";
 import { formatDate, formatRelativeDate } from "@/libs/date-format";
 import { formatDecimal } from "@/libs/number-format";
 
@@ -58,8 +62,8 @@ function FxRateRow({ rate, onEdit }: { rate: FxRate; onEdit: () => void }): Reac
 
 export function FxRateListScreen(): ReactNode {
   const [currency, setCurrency] = useState<string | null>(null);
-  const query = useFxRateHistory(currency);
-  const latestRates = useLatestFxRates().data ?? [];
+  const query = useFxRateHistoryQuery(currency);
+  const latestRates = useLatestFxRatesQuery().data ?? [];
   const editor = useEditor<FxRate>();
   const can = useCan();
   const canAdd = can("fxRate", "add");

@@ -12,7 +12,7 @@ import {
   useOutcome,
 } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
-import { useLookups, useUpdateLookup } from "@/hooks/use-lookups";
+import { useLookupsQuery, useUpdateLookup } from "@/hooks/use-lookups";
 import { searchItems } from "@/libs/search";
 
 import { LOOKUP_KINDS } from "./lookup-kinds";
@@ -26,7 +26,7 @@ const STATE_OPTIONS = [
 export function CurrencyList(): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;
   const canEdit = useCan()("lookup", "update");
-  const query = useLookups("currency");
+  const query = useLookupsQuery("currency");
   const updateLookup = useUpdateLookup();
   const { showError } = useOutcome();
   const [searchText, setSearchText] = useState("");

@@ -14,7 +14,7 @@ import {
   useEditor,
 } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
-import { useLookups, useRemoveLookup } from "@/hooks/use-lookups";
+import { useLookupsQuery, useRemoveLookup } from "@/hooks/use-lookups";
 import { formatMoney } from "@/libs/number-format";
 import { searchItems } from "@/libs/search";
 
@@ -41,7 +41,7 @@ export function LookupList({ kind }: { kind: LookupKind }): ReactNode {
   const { title, noun, purpose, icon } = LOOKUP_KINDS[kind];
   const can = useCan();
   const { baseCurrency } = useCurrentUser().organization;
-  const query = useLookups(kind);
+  const query = useLookupsQuery(kind);
   const removeLookup = useRemoveOption(useRemoveLookup().mutateAsync);
   const editor = useEditor<Lookup>();
   const [searchText, setSearchText] = useState("");

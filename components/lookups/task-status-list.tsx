@@ -17,7 +17,7 @@ import { useCan } from "@/hooks/use-current-user";
 import {
   useRemoveTaskStatus,
   useReorderTaskStatuses,
-  useTaskStatuses,
+  useTaskStatusesQuery,
 } from "@/hooks/use-task-statuses";
 
 import { TaskStatusForm } from "./task-status-form";
@@ -31,7 +31,7 @@ function moveStatusId(statuses: TaskStatus[], statusId: string, targetIndex: num
 
 export function TaskStatusList(): ReactNode {
   const can = useCan();
-  const query = useTaskStatuses();
+  const query = useTaskStatusesQuery();
   const reorderStatuses = useReorderTaskStatuses();
   const removeStatus = useRemoveOption(useRemoveTaskStatus().mutateAsync);
   const editor = useEditor<TaskStatus>();

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { useThumbnail } from "@/hooks/use-files";
+import { useThumbnailQuery } from "@/hooks/use-files";
 
 type StoredImageProps = Pick<ImageProps, "style" | "contentFit"> & {
   fileKey: string;
@@ -17,7 +17,7 @@ export function StoredImage({
   style = StyleSheet.absoluteFill,
   contentFit = "cover",
 }: StoredImageProps): ReactNode {
-  const { data: uri } = useThumbnail(fileKey);
+  const { data: uri } = useThumbnailQuery(fileKey);
   return (
     <Image
       source={uri}

@@ -3,7 +3,7 @@ import { useWatch, type FieldValues } from "react-hook-form";
 
 import { PickerField, type FieldProps } from "@/components/form";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { usePeople } from "@/hooks/use-people";
+import { usePeopleQuery } from "@/hooks/use-people";
 
 type PersonFieldProps<Values extends FieldValues> = FieldProps<Values> & {
   clearLabel?: string;
@@ -16,7 +16,7 @@ export function PersonField<Values extends FieldValues>({
   ...fieldProps
 }: PersonFieldProps<Values>): ReactNode {
   const currentUserId = useCurrentUser().user.id;
-  const people = usePeople().data ?? [];
+  const people = usePeopleQuery().data ?? [];
   const personId = useWatch({ control: fieldProps.control, name: fieldProps.name });
 
   const options = people

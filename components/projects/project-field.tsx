@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWatch, type FieldValues } from "react-hook-form";
 
 import { PickerField, type FieldProps } from "@/components/form";
-import { useProjectOptions, useProjectPickerOptions } from "@/hooks/use-projects";
+import { useProjectOptionsQuery, useProjectPickerOptions } from "@/hooks/use-projects";
 
 type ProjectFieldProps<Values extends FieldValues> = Omit<FieldProps<Values>, "label"> & {
   clearLabel?: string;
@@ -19,7 +19,7 @@ export function ProjectField<Values extends FieldValues>({
   const options = useProjectPickerOptions({ includeArchived });
   const projectId = useWatch({ control: fieldProps.control, name: fieldProps.name });
   // A draft keeps its project after that is archived and leaves the options.
-  const currentProject = useProjectOptions().data?.find((project) => project.id === projectId);
+  const currentProject = useProjectOptionsQuery().data?.find((project) => project.id === projectId);
   return (
     <PickerField
       {...fieldProps}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { ProjectRate } from "@/api/generated/types.gen";
 import { Avatar, EmptyState, ListScreen, Row, Text, useEditor } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
-import { useProjectOptions, useProjectRatesQuery } from "@/hooks/use-projects";
+import { useProjectOptionsQuery, useProjectRatesQuery } from "@/hooks/use-projects";
 import { formatMoney } from "@/libs/number-format";
 
 import { ProjectRateForm } from "./project-rate-form";
@@ -17,7 +17,7 @@ function describeRate({ hourlyRate, defaultHourlyRate }: ProjectRate, currency: 
 export function ProjectRateList({ projectId }: { projectId: string }): ReactNode {
   const canEdit = useCan()("project", "update");
   const { baseCurrency } = useCurrentUser().organization;
-  const project = useProjectOptions().data?.find(({ id }) => id === projectId);
+  const project = useProjectOptionsQuery().data?.find(({ id }) => id === projectId);
   const ratesQuery = useProjectRatesQuery(projectId);
   const editor = useEditor<ProjectRate>();
 

@@ -10,7 +10,7 @@ import {
   Stack,
   useConfirm,
 } from "@/components/ui";
-import { useFullSizeImage, useThumbnail } from "@/hooks/use-files";
+import { useFullSizeImageQuery, useThumbnailQuery } from "@/hooks/use-files";
 import { useLocalReceipt, useReceiptPreview, useShareReceipt } from "@/hooks/use-receipts";
 import { getErrorMessage, getMessageForCode } from "@/libs/error-messages";
 import { isUploadPending } from "@/sync/receipt-queue";
@@ -101,8 +101,8 @@ function ReceiptContent({ receiptKey, label }: { receiptKey: string; label: stri
   const preview = useReceiptPreview(receiptKey);
   const localReceipt = useLocalReceipt(receiptKey);
   const serverKey = localReceipt ? null : receiptKey;
-  const thumbnail = useThumbnail(serverKey);
-  const fullSize = useFullSizeImage(preview.kind === "image" ? serverKey : null);
+  const thumbnail = useThumbnailQuery(serverKey);
+  const fullSize = useFullSizeImageQuery(preview.kind === "image" ? serverKey : null);
 
   if (preview.kind === "image") {
     // The thumbnail shows until the full-size image has arrived.

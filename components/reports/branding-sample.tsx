@@ -6,7 +6,7 @@ import { useAdapters } from "@/adapters/adapters-context";
 import type { Branding } from "@/api/generated/types.gen";
 import { hexColorSchema } from "@/components/form";
 import { CardSkeleton, QueryBoundary, useDebouncedValue } from "@/components/ui";
-import { useBrandAssets } from "@/hooks/use-branding";
+import { useBrandAssetsQuery } from "@/hooks/use-branding";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { renderBrandingSample, SAMPLE_ASPECT_RATIO } from "@/libs/report-document/branding-sample";
 import { radius } from "@/theme";
@@ -27,7 +27,7 @@ export function BrandingSample({ control, savedColor }: BrandingSampleProps): Re
   const headerText = useDebouncedValue(useWatch({ control, name: "headerText" }));
   const footerText = useDebouncedValue(useWatch({ control, name: "footerText" }));
   const primaryColor = hexColorSchema.safeParse(typedColor).data ?? savedColor;
-  const assetsQuery = useBrandAssets(font, logoKey ?? organization.logoKey);
+  const assetsQuery = useBrandAssetsQuery(font, logoKey ?? organization.logoKey);
 
   const assets = assetsQuery.data;
   const html = useMemo(() => {

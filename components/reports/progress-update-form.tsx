@@ -12,7 +12,7 @@ import {
   useDebouncedValue,
   useOutcome,
 } from "@/components/ui";
-import { useProgressUpdatePreview, useSendProgressUpdate } from "@/hooks/use-deliveries";
+import { useProgressUpdatePreviewQuery, useSendProgressUpdate } from "@/hooks/use-deliveries";
 import { getMessageForCode } from "@/libs/error-messages";
 import { radius, useTheme } from "@/theme";
 
@@ -29,7 +29,7 @@ export function ProgressUpdateForm({ projectId }: { projectId: string }): ReactN
   const typedMessage = useDebouncedValue(useWatch({ control: form.control, name: "message" }));
   // The field reports a message that is too long when it is sent.
   const validMessage = messageFormSchema.safeParse({ message: typedMessage }).data;
-  const previewQuery = useProgressUpdatePreview(projectId, { ...range, ...validMessage });
+  const previewQuery = useProgressUpdatePreviewQuery(projectId, { ...range, ...validMessage });
   const sendUpdate = useSendProgressUpdate(projectId);
 
   return (

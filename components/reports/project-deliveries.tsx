@@ -12,7 +12,7 @@ import {
   SectionHeader,
 } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
-import { useDeliveries, useProgressSchedule } from "@/hooks/use-deliveries";
+import { useDeliveriesQuery, useProgressScheduleQuery } from "@/hooks/use-deliveries";
 import { formatLongDate } from "@/libs/date-format";
 
 import { DeliveryRow } from "./delivery-row";
@@ -26,7 +26,7 @@ function describeSchedule({ enabled, nextDate, senderName }: ProgressSchedule): 
 
 function UpdateRows({ projectId }: { projectId: string }): ReactNode {
   const canSend = useCan()("report", "add");
-  const schedule = useProgressSchedule(projectId).data;
+  const schedule = useProgressScheduleQuery(projectId).data;
   const [isScheduleOpen, setIsScheduleOpen] = useState(false);
   return (
     <>
@@ -62,7 +62,7 @@ function UpdateRows({ projectId }: { projectId: string }): ReactNode {
 }
 
 function DeliveryList({ projectId }: { projectId: string }): ReactNode {
-  const query = useDeliveries(projectId);
+  const query = useDeliveriesQuery(projectId);
   return (
     <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={2} />}>
       {(deliveries) => (

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import { Button, CardSkeleton, QueryBoundary, Screen, SegmentedControl } from "@/components/ui";
-import { useReportTotals } from "@/hooks/use-reports";
+import { useReportTotalsQuery } from "@/hooks/use-reports";
 import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from "@/libs/report-options";
 
 import { InvoiceCard } from "./invoice-card";
@@ -27,7 +27,7 @@ export function ReportBuilder({ initialProjectId, backLabel }: ReportBuilderProp
   });
   // Without dates, the server reports from the first entry to the last.
   const options = selection === "allTime" ? choices : { ...choices, ...range };
-  const totalsQuery = useReportTotals(options);
+  const totalsQuery = useReportTotalsQuery(options);
   const isOutdated = totalsQuery.isPlaceholderData;
   // Offline, the figures of the earlier options would stay on screen indefinitely.
   const report = isOutdated && totalsQuery.isPaused ? undefined : totalsQuery.data;

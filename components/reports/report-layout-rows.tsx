@@ -13,7 +13,7 @@ import {
   type PickerOption,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useCustomAttributes } from "@/hooks/use-custom-attributes";
+import { useCustomAttributesQuery } from "@/hooks/use-custom-attributes";
 import { formatInteger } from "@/libs/number-format";
 import { MAX_ATTRIBUTE_COLUMNS } from "@/libs/report-options";
 
@@ -86,7 +86,7 @@ export function ReportLayoutRows({
   onChange,
 }: ReportLayoutRowsProps): ReactNode {
   const { isAdministrator } = useCurrentUser();
-  const columnChoices = (useCustomAttributes().data ?? [])
+  const columnChoices = (useCustomAttributesQuery().data ?? [])
     .filter(({ entity }) => ENTITIES_BY_TYPE[options.type].includes(entity))
     .map(({ id, name, entity }) => ({ value: id, label: name, detail: ENTITY_NAMES[entity] }));
   const listsRows = options.includeRows && rowLimit === null;

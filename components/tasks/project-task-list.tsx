@@ -6,7 +6,7 @@ import { PersonAvatar } from "@/components/people/person-avatar";
 import { Button, EmptyState, IconTile, QueryBoundary, Row, RowGroup } from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
 import { useCan } from "@/hooks/use-current-user";
-import { useProjectOptions } from "@/hooks/use-projects";
+import { useProjectOptionsQuery } from "@/hooks/use-projects";
 import { useTasksQuery } from "@/hooks/use-tasks";
 
 import { TaskStatusMenu } from "./task-status-menu";
@@ -44,7 +44,7 @@ function ProjectTaskRow({ task, today }: { task: Task; today: string }): ReactNo
 export function ProjectTaskList({ projectId }: { projectId: string }): ReactNode {
   const can = useCan();
   const today = useToday();
-  const project = useProjectOptions().data?.find(({ id }) => id === projectId);
+  const project = useProjectOptionsQuery().data?.find(({ id }) => id === projectId);
   const query = useTasksQuery({ projectId, closed: false, limit: ROW_COUNT });
   const addAction =
     can("task", "add") && project?.status === "active"

@@ -4,7 +4,7 @@ import type { Task } from "@/api/generated/types.gen";
 import { FormSource } from "@/components/form";
 import { NoPermissionSheet } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
-import { useProjectOptions } from "@/hooks/use-projects";
+import { useProjectOptionsQuery } from "@/hooks/use-projects";
 import { useTaskQuery } from "@/hooks/use-tasks";
 
 import { TaskForm } from "./task-form";
@@ -13,7 +13,7 @@ export type TaskFormParameters = { id?: string; projectId?: string };
 
 function FormWithProjects({ task, projectId }: { task?: Task; projectId?: string }): ReactNode {
   return (
-    <FormSource title={task ? "Edit task" : "New task"} query={useProjectOptions()}>
+    <FormSource title={task ? "Edit task" : "New task"} query={useProjectOptionsQuery()}>
       {(projects) => <TaskForm projects={projects} task={task} initialProjectId={projectId} />}
     </FormSource>
   );

@@ -17,7 +17,7 @@ import {
 import { PersonField } from "@/components/people/person-field";
 import { ProjectField } from "@/components/projects/project-field";
 import { RowGroup, useOutcome } from "@/components/ui";
-import { useTaskStatuses } from "@/hooks/use-task-statuses";
+import { useTaskStatusesQuery } from "@/hooks/use-task-statuses";
 import { useSaveTask } from "@/hooks/use-tasks";
 
 const taskFormSchema = z.object({
@@ -51,7 +51,7 @@ export function TaskForm({ projects, task, initialProjectId }: TaskFormProps): R
   );
   const { control } = form;
   const project = findProject(useWatch({ control, name: "projectId" }));
-  const statuses = (useTaskStatuses().data ?? []).filter(({ active }) => active);
+  const statuses = (useTaskStatusesQuery().data ?? []).filter(({ active }) => active);
   const saveTask = useSaveTask(task?.id);
   const { showSuccess } = useOutcome();
 

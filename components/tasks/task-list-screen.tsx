@@ -19,7 +19,7 @@ import { useToday } from "@/hooks/use-clock";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useProjectPickerOptions } from "@/hooks/use-projects";
-import { useTaskStatuses } from "@/hooks/use-task-statuses";
+import { useTaskStatusesQuery } from "@/hooks/use-task-statuses";
 import { useTasksQuery } from "@/hooks/use-tasks";
 import { toAttributeFilters, type AttributeValues } from "@/libs/attribute-values";
 import { formatDuration } from "@/libs/duration-format";
@@ -60,7 +60,7 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
   const timerControls = useTimerControls();
   const people = usePersonOptions();
   const projects = useProjectPickerOptions({ includeArchived: true });
-  const statuses = useTaskStatuses().data ?? [];
+  const statuses = useTaskStatusesQuery().data ?? [];
   const initialChoices = { ...NO_CHOICES, ...(projectId ? { projectId } : { assigneeId: userId }) };
   const [choices, setChoices] = useState<TaskChoices>(initialChoices);
   const search = useDebouncedValue(choices.search.trim());

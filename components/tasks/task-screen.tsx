@@ -19,7 +19,7 @@ import {
 } from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
 import { useCan } from "@/hooks/use-current-user";
-import { useTaskStatuses } from "@/hooks/use-task-statuses";
+import { useTaskStatusesQuery } from "@/hooks/use-task-statuses";
 import { useDeleteTask, useTaskQuery } from "@/hooks/use-tasks";
 import { useRunningTimer } from "@/hooks/use-timer";
 import { formatLongDate } from "@/libs/date-format";
@@ -82,7 +82,7 @@ function TaskTimeActions({ task }: { task: Task }): ReactNode {
 function TaskDetails({ task }: { task: Task }): ReactNode {
   const can = useCan();
   const today = useToday();
-  const statuses = useTaskStatuses().data ?? [];
+  const statuses = useTaskStatusesQuery().data ?? [];
   const { canChange, pendingChange, changeStatus } = useTaskStatus(task);
   const { id: taskId, projectId, dueDate, loggedMinutes } = task;
   const openEntries = (): void =>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useAdapters } from "@/adapters/adapters-context";
 import type { TaskSummary } from "@/api/generated/types.gen";
 import { Badge } from "@/components/ui";
-import { useTaskStatuses } from "@/hooks/use-task-statuses";
+import { useTaskStatusesQuery } from "@/hooks/use-task-statuses";
 import { TOUCH_TARGET } from "@/theme";
 
 import { useTaskStatus } from "./use-task-status";
@@ -12,7 +12,7 @@ import { useTaskStatus } from "./use-task-status";
 /** The task's status as a badge, which opens a menu of statuses for a user who may change it. */
 export function TaskStatusMenu({ task }: { task: TaskSummary }): ReactNode {
   const { Menu } = useAdapters();
-  const statuses = (useTaskStatuses().data ?? []).filter(({ active }) => active);
+  const statuses = (useTaskStatusesQuery().data ?? []).filter(({ active }) => active);
   const { canChange, changeStatus } = useTaskStatus(task);
   const isStarted =
     statuses.length > 0 && statuses.find(({ closed }) => !closed)?.id !== task.statusId;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Button, EmptyState, QueryBoundary, RowGroup } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
-import { useProjectOptions } from "@/hooks/use-projects";
+import { useProjectOptionsQuery } from "@/hooks/use-projects";
 import { formatRelativeDate } from "@/libs/date-format";
 
 import { TimeEntryRow } from "./time-entry-row";
@@ -14,7 +14,7 @@ const ROW_COUNT = 20;
 /** A project's latest business time, for a screen that scrolls by itself. */
 export function ProjectTimeList({ projectId }: { projectId: string }): ReactNode {
   const can = useCan();
-  const project = useProjectOptions().data?.find(({ id }) => id === projectId);
+  const project = useProjectOptionsQuery().data?.find(({ id }) => id === projectId);
   const filter = { projectId, kind: "business" } as const;
   const { query, entries, rejectedIds } = useFilteredEntries(filter);
   const logAction =

@@ -4,9 +4,9 @@ import { z } from "zod";
 import { FormSource } from "@/components/form";
 import { EmptyState, NoPermissionSheet, Sheet } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
-import { useFavorites } from "@/hooks/use-favorites";
+import { useFavoritesQuery } from "@/hooks/use-favorites";
 import { useHomeQuery } from "@/hooks/use-home";
-import { useProjectOptions } from "@/hooks/use-projects";
+import { useProjectOptionsQuery } from "@/hooks/use-projects";
 import { useRecentWork } from "@/hooks/use-recent-work";
 import { useTaskQuery } from "@/hooks/use-tasks";
 import { useTimeEntryQuery } from "@/hooks/use-time-entries";
@@ -54,7 +54,7 @@ function DuplicatedEntryForm({ id }: { id: string }): ReactNode {
 
 function FavoriteEntryForm({ id }: { id: string }): ReactNode {
   return (
-    <FormSource title={NEW_TITLE} query={useFavorites()}>
+    <FormSource title={NEW_TITLE} query={useFavoritesQuery()}>
       {(favorites) => {
         const favorite = favorites.find((candidate) => candidate.id === id);
         return (
@@ -75,7 +75,7 @@ function TaskEntryForm({ id }: { id: string }): ReactNode {
 
 /** Starts from the latest work, or from the most used project. */
 function NewEntryForm({ projectId, date }: TimeFormParameters): ReactNode {
-  const projectsQuery = useProjectOptions();
+  const projectsQuery = useProjectOptionsQuery();
   const isRecentWorkLoading = useHomeQuery().isLoading;
   const recentWork = useRecentWork();
   const query = { ...projectsQuery, data: isRecentWorkLoading ? undefined : projectsQuery.data };

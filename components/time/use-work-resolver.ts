@@ -1,4 +1,4 @@
-import { useProjectOptions } from "@/hooks/use-projects";
+import { useProjectOptionsQuery } from "@/hooks/use-projects";
 import { useTaskOptionsQuery } from "@/hooks/use-tasks";
 import type { Work } from "@/libs/time-entries";
 
@@ -6,7 +6,7 @@ import type { TimeFormValues } from "./time-form-values";
 
 /** Adds the names to a form's values. `initialWork` supplies those of a task that is closed. */
 export function useWorkResolver(initialWork: Partial<Work>): (values: TimeFormValues) => Work {
-  const projects = useProjectOptions().data;
+  const projects = useProjectOptionsQuery().data;
   const tasks = useTaskOptionsQuery().data;
   return ({ projectId, taskId, kind, billable, note, attributes }) => {
     const project = projects?.find(({ id }) => id === projectId);

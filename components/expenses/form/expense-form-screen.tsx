@@ -6,7 +6,7 @@ import { FormSource } from "@/components/form";
 import { Banner, EmptyState, NoPermissionSheet, QueryBoundary, Sheet } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 import { useExpense } from "@/hooks/use-expenses";
-import { useFavorites } from "@/hooks/use-favorites";
+import { useFavoritesQuery } from "@/hooks/use-favorites";
 import { isEditable } from "@/libs/entry-rules";
 import { getMessageForCode } from "@/libs/error-messages";
 import { buildExpensePreset } from "@/libs/expenses/preset";
@@ -83,7 +83,7 @@ function DuplicateForm({ id, context }: ContextProp & { id: string }): ReactNode
 
 function FavoriteForm({ id, context }: ContextProp & { id: string }): ReactNode {
   return (
-    <FormSource title="New expense" query={useFavorites()}>
+    <FormSource title="New expense" query={useFavoritesQuery()}>
       {(favorites) => {
         const preset = favorites.find((favorite) => favorite.id === id)?.expense;
         const values = preset

@@ -1,16 +1,16 @@
 import type { QueryState } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useExpenseUsage } from "@/hooks/use-expenses";
-import { useLookups } from "@/hooks/use-lookups";
-import { useProjectOptions } from "@/hooks/use-projects";
+import { useLookupsQuery } from "@/hooks/use-lookups";
+import { useProjectOptionsQuery } from "@/hooks/use-projects";
 
 import type { ExpenseFormContext } from "./form-context";
 
 /** Combines the form's queries into one. The form also opens when its usage cannot be loaded. */
 export function useExpenseFormContext(): QueryState<ExpenseFormContext> {
   const currentUser = useCurrentUser();
-  const lookupsQuery = useLookups();
-  const projectsQuery = useProjectOptions();
+  const lookupsQuery = useLookupsQuery();
+  const projectsQuery = useProjectOptionsQuery();
   const { usage, isLoading: isUsageLoading } = useExpenseUsage();
   const { data: lookups } = lookupsQuery;
   const { data: projects } = projectsQuery;
