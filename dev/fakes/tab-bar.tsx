@@ -11,9 +11,10 @@ import { typography } from "@/theme";
 const BAR_HEIGHT = 52;
 
 // The browser keeps inactive tabs in the page, where a test would find their content too.
+// They keep their layout, as on a phone: a list whose rows have no height mounts all of them.
 function TabContent({ children }: PropsWithChildren) {
   return (
-    <div style={{ display: useIsFocused() ? "contents" : "none" }}>
+    <div style={{ display: "contents", visibility: useIsFocused() ? undefined : "hidden" }}>
       <ConsumedInset edge="bottom">{children}</ConsumedInset>
     </div>
   );

@@ -26,6 +26,11 @@
       textarea {
         outline: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Without it, a list mounts all its rows. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

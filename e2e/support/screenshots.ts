@@ -36,7 +36,9 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
 function measureScrollOverflow(page: Page): Promise<number> {
   return page.evaluate(() => {
     const scrollViews = [...document.querySelectorAll("div")].filter(
-      (element) => getComputedStyle(element).overflowY === "auto",
+      (element) =>
+        getComputedStyle(element).overflowY === "auto" &&
+        element.checkVisibility({ visibilityProperty: true }),
     );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
   });
