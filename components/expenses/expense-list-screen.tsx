@@ -13,6 +13,7 @@ import {
   TextButton,
   useDebouncedValue,
 } from "@/components/ui";
+import { useToday } from "@/hooks/use-clock";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useExpenseList } from "@/hooks/use-expenses";
 import { getExpenseAbilities } from "@/libs/expenses/abilities";
@@ -52,6 +53,7 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
   const { title, initialFilter, backLabel } = props;
   const currentUser = useCurrentUser();
   const can = useCan();
+  const today = useToday();
   const [filter, setFilter] = useState(initialFilter);
   // Null unless the user is choosing expenses to submit.
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
@@ -69,7 +71,7 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
   );
   const items = isSelecting ? submittable : expenses;
   const lastLoadedDate = query.hasNextPage ? query.data?.at(-1)?.date : undefined;
-  const getSection = useExpenseSections(items, lastLoadedDate);
+  const getSection = useExpenseSections(items, today, lastLoadedDate);
 
   const changedKeys = listChangedKeys(filter, initialFilter);
   const isTab = backLabel === undefined;
@@ -117,6 +119,7 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
       renderItem={(expense) => (
         <ExpenseRow
           expense={expense}
+          today={today}
           selection={selectedIds ? buildSelection(expense, selectedIds) : undefined}
         />
       )}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Expense } from "@/api/generated/types.gen";
@@ -19,8 +19,8 @@ const THUMBNAIL_SIZE = 38;
 /** On a narrower screen the text needs the menu's room. The detail screen has every action too. */
 const MINIMUM_WIDTH_FOR_MENU = 350;
 
-function ContextLine({ expense, hidesProject = false }: ExpenseRowProps): ReactNode {
-  const { subject, details } = describeRowContext(expense, useCurrentUser(), hidesProject);
+function ContextLine({ expense, today, hidesProject = false }: ExpenseRowProps): ReactNode {
+  const { subject, details } = describeRowContext(expense, useCurrentUser(), today, hidesProject);
   if (expense.reason) {
     return (
       <Text variant="caption" color="danger" numberOfLines={2} style={styles.lineStart}>
@@ -55,12 +55,15 @@ function ExpenseMenu({ expense }: { expense: Expense }): ReactNode {
 
 type ExpenseRowProps = {
   expense: ListedExpense;
+  today: string;
   hidesProject?: boolean;
   /** Makes the row a checkbox. */
   selection?: { isSelected: boolean; onToggle: () => void };
 };
 
-export function ExpenseRow({ expense, hidesProject, selection }: ExpenseRowProps): ReactNode {
+// Memoized, so that a saved expense renders one row and not every mounted one.
+export const ExpenseRow = memo(function ExpenseRow(props: ExpenseRowProps): ReactNode {
+  const { expense, today, hidesProject, selection } = props;
   const { baseCurrency } = useCurrentUser().organization;
   const { width, fontScale } = useWindowDimensions();
   const [receiptKey] = expense.receiptKeys;
@@ -89,7 +92,7 @@ export function ExpenseRow({ expense, hidesProject, selection }: ExpenseRowProps
             </Text>
           </View>
           <View style={styles.line}>
-            <ContextLine expense={expense} hidesProject={hidesProject} />
+            <ContextLine expense={expense} today={today} hidesProject={hidesProject} />
             <ExpenseBadge expense={expense} />
           </View>
           {warnings.length > 0 && (
@@ -104,7 +107,7 @@ export function ExpenseRow({ expense, hidesProject, selection }: ExpenseRowProps
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },

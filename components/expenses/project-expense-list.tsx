@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 
 import { Button, EmptyState, QueryBoundary, RowGroup } from "@/components/ui";
+import { useToday } from "@/hooks/use-clock";
 import { useCan } from "@/hooks/use-current-user";
 import { useExpenseList } from "@/hooks/use-expenses";
 
@@ -15,6 +16,7 @@ type ProjectExpenseListProps = { projectId: string; isArchived?: boolean };
 export function ProjectExpenseList({ projectId, isArchived }: ProjectExpenseListProps): ReactNode {
   const filter = useMemo(() => ({ projectId }), [projectId]);
   const { query, expenses } = useExpenseList(filter);
+  const today = useToday();
   const canAdd = useCan()("expense", "add") && !isArchived;
   const addAction = {
     label: "Add expense",
@@ -39,7 +41,7 @@ export function ProjectExpenseList({ projectId, isArchived }: ProjectExpenseList
     <>
       <RowGroup>
         {expenses.slice(0, PREVIEW_ROW_COUNT).map((expense) => (
-          <ExpenseRow key={expense.id} expense={expense} hidesProject />
+          <ExpenseRow key={expense.id} expense={expense} today={today} hidesProject />
         ))}
       </RowGroup>
       {expenses.length > PREVIEW_ROW_COUNT && (

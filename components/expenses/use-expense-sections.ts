@@ -2,7 +2,6 @@ import { useMemo } from "react";
 
 import type { Expense } from "@/api/generated/types.gen";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { getToday } from "@/libs/calendar";
 import { getSectionTitle, sumSections } from "@/libs/expenses/sections";
 import { formatMoney } from "@/libs/number-format";
 
@@ -11,10 +10,10 @@ type SectionGetter = (expense: Expense) => { title: string; detail?: string };
 /** `lastLoadedDate` is set while more pages follow. */
 export function useExpenseSections(
   expenses: readonly Expense[],
+  today: string,
   lastLoadedDate: string | undefined,
 ): SectionGetter {
   const { baseCurrency, weekStartDay } = useCurrentUser().organization;
-  const today = getToday();
   return useMemo(() => {
     // Formatting dates and money is slow on Hermes, so it runs once per date and per section.
     const dates = new Set(expenses.map((expense) => expense.date));

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import type { TimeEntry } from "@/api/generated/types.gen";
 import { ApprovalStateBadge } from "@/components/approvals/approval-state-badge";
@@ -21,7 +21,8 @@ type TimeEntryRowProps = {
   onStartTimer?: (work: Work) => void;
 };
 
-export function TimeEntryRow({
+// Memoized, so that a saved entry renders one row and not every mounted one.
+export const TimeEntryRow = memo(function TimeEntryRow({
   entry,
   subtitle = describeWork(entry),
   getProjectAccent,
@@ -53,4 +54,4 @@ export function TimeEntryRow({
       onPress={openEntry}
     />
   );
-}
+});

@@ -6,7 +6,15 @@ import { SyncBanner } from "@/components/sync/sync-banner";
 import { RecentWorkChips } from "@/components/timer/recent-work-chips";
 import { RunningTimerRow } from "@/components/timer/running-timer-row";
 import { useTimerControls } from "@/components/timer/use-timer-controls";
-import { Card, EmptyState, IconButton, ListScreen, RowGroup, TextButton } from "@/components/ui";
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  RowGroup,
+  TextButton,
+  useStableCallback,
+} from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useMergedEntries, useWeekQuery } from "@/hooks/use-time-entries";
@@ -48,7 +56,7 @@ export function WeekScreen(): ReactNode {
   const merged = useMergedEntries(query.data?.entries, query.dataUpdatedAt);
   const timer = useRunningTimer();
   const runningMinutes = filterByWeek(useRunningMinutes(), weekStart);
-  const { start } = useTimerControls();
+  const startTimer = useStableCallback(useTimerControls().start);
 
   const entries = filterByWeek(merged.entries, weekStart);
   const timesheets = query.data?.timesheets ?? [];
@@ -96,7 +104,7 @@ export function WeekScreen(): ReactNode {
             entry={item}
             showsState={hasMixedStates}
             isRejected={merged.rejectedIds.has(item.id)}
-            onStartTimer={start}
+            onStartTimer={startTimer}
           />
         )
       }

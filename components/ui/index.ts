@@ -38,3 +38,4 @@ export { useConfirm, useConfirmedAction } from "./use-confirm";
 export { useDebouncedValue } from "./use-debounced-value";
 export { useEditor } from "./use-editor";
 export { useOutcome } from "./use-outcome";
+export { useStableCallback } from "./use-stable-callback";

@@ -1,12 +1,11 @@
 import type { CurrentUser, Expense } from "@/api/generated/types.gen";
-import { getToday, getWeekStart } from "@/libs/calendar";
+import { getWeekStart } from "@/libs/calendar";
 import { formatDate, formatWeekday } from "@/libs/date-format";
 import { formatMoney } from "@/libs/number-format";
 
 import { FLAG_TEXTS, formatTrip } from "./text";
 
-function formatDay(date: string, weekStartDay: number): string {
-  const today = getToday();
+function formatDay(date: string, today: string, weekStartDay: number): string {
   const isThisWeek = date < today && date >= getWeekStart(today, weekStartDay);
   return isThisWeek ? formatWeekday(date, "short") : formatDate(date);
 }
@@ -15,6 +14,7 @@ function formatDay(date: string, weekStartDay: number): string {
 export function describeRowContext(
   expense: Expense,
   { user, organization }: CurrentUser,
+  today: string,
   hidesProject: boolean,
 ): { subject: string; details: string[] } {
   const { amount, currency, baseAmount, date } = expense;
@@ -24,7 +24,7 @@ export function describeRowContext(
     subject: expense.userId === user.id ? purpose : `${expense.userName} · ${purpose}`,
     details: [
       ...(isConverted ? [formatMoney(amount, currency)] : []),
-      ...(date === getToday() ? [] : [formatDay(date, organization.weekStartDay)]),
+      ...(date === today ? [] : [formatDay(date, today, organization.weekStartDay)]),
     ],
   };
 }
