@@ -69,7 +69,7 @@ module.exports = defineConfig([
       "import/no-restricted-paths": ["error", { zones: [{ target: ".", from: "./dev" }] }],
     },
   },
-  { files: ["scripts/**"], rules: { "no-console": "off" } },
+  { files: ["scripts/**", "e2e/benchmarks/**"], rules: { "no-console": "off" } },
   {
     // Playwright runs in Node, and a fixture must have the parameters `({}, use)`.
     files: ["e2e/**"],

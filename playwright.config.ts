@@ -22,5 +22,11 @@ export default defineConfig({
       testMatch: "*.screens.ts",
       timeout: 240_000,
     },
+    {
+      name: "benchmark",
+      testDir: "e2e/benchmarks",
+      testMatch: "*.benchmark.ts",
+      timeout: 600_000,
+    },
   ],
 });
