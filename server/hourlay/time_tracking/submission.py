@@ -53,6 +53,7 @@ def submit_week(session: Session, caller: Caller, selection: schemas.WeekSelecti
     submit_item(session, caller, timesheet)
     former_timesheet_ids = {entry.timesheet_id for entry in entries if entry.timesheet_id}
     attach_entries(session, timesheet, entries)
+    detach_skipped_entries(session, timesheet)
     merge_emptied_timesheets(session, timesheet, former_timesheet_ids - {timesheet.id})
     mark_changed(session, caller.organization_id, Resource.TIME)
     return Submission(timesheet, {entry.project_id for entry in entries}, skipped_locked_count)
@@ -127,6 +128,21 @@ def attach_entries(session: Session, timesheet: Timesheet, entries: Sequence[Tim
         entry.billable_amount = compute_billable_amount(
             entry.minutes, entry.billable, entry.hourly_rate
         )
+
+
+def detach_skipped_entries(session: Session, timesheet: Timesheet) -> None:
+    """A reused timesheet drops the entries not submitted again, or its decision would cover them.
+
+    These are on or before the lock date, or in a branch that the owner has left.
+    """
+    skipped_entries = session.scalars(
+        select(TimeEntry).where(
+            TimeEntry.timesheet_id == timesheet.id, TimeEntry.state != ApprovalState.SUBMITTED
+        )
+    )
+    for entry in skipped_entries:
+        entry.timesheet_id = None
+        entry.state = ApprovalState.DRAFT
 
 
 def merge_emptied_timesheets(

@@ -86,10 +86,11 @@ def get_timesheet_for_decision(session: Session, caller: Caller, timesheet_id: U
 
 def require_changeable_entries(session: Session, caller: Caller, timesheet: Timesheet) -> None:
     """Entries in a locked period, or already on an invoice, do not become drafts again."""
+    # The lock waits for an invoicing in progress, which locks the entries and not the timesheet.
     first_date, invoiced_count = session.execute(
-        select(func.min(TimeEntry.date), func.count(TimeEntry.invoiced_at)).where(
-            TimeEntry.timesheet_id == timesheet.id
-        )
+        select(func.min(TimeEntry.date), func.count(TimeEntry.invoiced_at))
+        .where(TimeEntry.timesheet_id == timesheet.id)
+        .with_for_update()
     ).one()
     require_unlocked_date(caller, first_date)
     if invoiced_count:

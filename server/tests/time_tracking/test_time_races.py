@@ -1,10 +1,14 @@
+import time
 from collections import Counter
 from decimal import Decimal
 from functools import partial
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
+from hourlay.clock import get_current_instant
+from hourlay.time_tracking.models import TimeEntry
 from tests.factories.time_tracking import MONDAY
 
 # Each race runs several times, because one run may not interleave.
@@ -90,3 +94,25 @@ def test_withdraw_against_approve_has_one_winner(
 
     outcome = (approval.status_code, withdrawal.status_code, *list_week_states(member_client))
     assert outcome in {(200, 403, "approved"), (409, 200, "draft")}
+
+
+def test_reopen_waits_for_invoicing_in_progress(
+    session, admin_client, create_user, create_timesheet, run_concurrently
+):
+    timesheet = create_timesheet(create_user(), state="approved", billable=True)
+    session.execute(
+        update(TimeEntry)
+        .where(TimeEntry.timesheet_id == timesheet.id)
+        .values(invoiced_at=get_current_instant())
+    )
+
+    def commit_invoicing():
+        time.sleep(0.5)
+        session.commit()
+
+    response, _ = run_concurrently(
+        partial(admin_client.post, f"/timesheets/{timesheet.id}/reopen", json={"reason": "Wrong"}),
+        commit_invoicing,
+    )
+
+    assert response.json().get("code") == "already_invoiced"
