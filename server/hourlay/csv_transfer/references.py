@@ -108,7 +108,7 @@ class References:
         if name is None:
             return None
         kind = LOOKUP_KINDS[field_key]
-        lookup = self.lookups.get((kind, normalize_name(name)))
+        lookup = self.lookups_by_key.get((kind, normalize_name(name)))
         missing_kind = MISSING_LOOKUP_KINDS.get(field_key)
         if lookup is None:
             return self.add_pending(Lookup, field_key, missing_kind, name, kind=kind)
@@ -164,7 +164,7 @@ class References:
         return record_id
 
     def is_active_currency(self, code: str) -> bool:
-        lookup = self.lookups.get((LookupKind.CURRENCY, code.lower()))
+        lookup = self.lookups_by_key.get((LookupKind.CURRENCY, code.lower()))
         return lookup is not None and lookup.active
 
     def get_project_branch_id(self, project_id: UUID) -> UUID:
@@ -225,7 +225,7 @@ class References:
         return branch_id
 
     @cached_property
-    def lookups(self) -> dict[tuple[LookupKind, str], Lookup]:
+    def lookups_by_key(self) -> dict[tuple[LookupKind, str], Lookup]:
         lookups = self.plan.session.scalars(
             select(Lookup)
             .where(Lookup.organization_id == self.plan.organization.id)
@@ -242,7 +242,7 @@ class References:
         """The oldest active payment type that the employee pays, and the oldest other one."""
         return {
             lookup.employee_paid: lookup.id
-            for lookup in reversed(self.lookups.values())
+            for lookup in reversed(self.lookups_by_key.values())
             if lookup.kind == LookupKind.PAYMENT_TYPE and lookup.active
         }
 

@@ -1,7 +1,7 @@
 """Converts stored expenses again, at the rates that apply now."""
 
 import datetime as dt
-from collections.abc import Sequence
+from collections.abc import Collection
 from contextlib import suppress
 from uuid import UUID
 
@@ -21,7 +21,7 @@ def load_rates_into_base(
     session: Session,
     organization: Organization,
     currencies: set[str],
-    dates: Sequence[dt.date],
+    dates: Collection[dt.date],
 ) -> RateTable:
     """Load the rates from `currencies` into the base currency. The base alone needs no query."""
     if currencies <= {organization.base_currency}:

@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 import pytest
 
 from tests.csv_transfer.files import build_expense_file
@@ -214,6 +216,35 @@ def test_longer_version_of_an_imported_file_adds_only_the_new_row(run_import):
     run_import("expense", [header, row])
 
     assert run_import("expense", [header, row, row])["createdCount"] == 1
+
+
+@pytest.mark.parametrize(
+    "cells", [{"Type": "Travel"}, {"Payment type": "Cash"}, {"Location": "Oslo"}], ids=str
+)
+def test_row_that_differs_only_in_a_lookup_is_another_expense(run_import, cells):
+    run_import("expense", build_expense_file())
+
+    assert run_import("expense", build_expense_file(**cells))["createdCount"] == 1
+
+
+def test_other_default_type_does_not_import_a_file_again(run_import, get_lookup):
+    file = build_expense_file(Type="")
+    run_import("expense", file, typeId=str(get_lookup("expenseType", "Meals").id))
+
+    result = run_import("expense", file, typeId=str(get_lookup("expenseType", "Travel").id))
+
+    assert (result["createdCount"], result["unchangedCount"]) == (0, 1)
+
+
+def test_new_mileage_rate_does_not_import_a_trip_again(run_import, organization, save):
+    file = build_expense_file(Amount="", Distance="120")
+    run_import("expense", file)
+    organization.mileage_rate = Decimal("0.55")
+    save(organization)
+
+    result = run_import("expense", file)
+
+    assert (result["createdCount"], result["unchangedCount"]) == (0, 1)
 
 
 def test_edited_expense_is_not_imported_again(export_with_edits, run_import):

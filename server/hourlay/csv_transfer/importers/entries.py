@@ -1,7 +1,7 @@
 """The rules that imported expenses and time entries share."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Callable, Iterable
 from hashlib import blake2b
 from uuid import UUID
 
@@ -56,7 +56,7 @@ def drop_imported_entries(
     plan: ImportPlan,
     model: type[Expense] | type[TimeEntry],
     records: list[PlannedRecord],
-    fingerprint_columns: Sequence[str],
+    list_fingerprint_values: Callable[[PlannedRecord], Iterable[object]],
 ) -> list[PlannedRecord]:
     """Return the records that no earlier import of the same rows created.
 
@@ -73,7 +73,7 @@ def drop_imported_entries(
         stored = record.row.stored
         fingerprint = stored["import_fingerprint"] if stored else None
         if not record.row.values.get("id"):
-            content = "\0".join([str(record.columns[name]) for name in fingerprint_columns])
+            content = "\0".join(map(str, list_fingerprint_values(record)))
             occurrences[content] += 1
             digest = blake2b(f"{content}\0{occurrences[content]}".encode(), digest_size=16)
             fingerprint = digest.digest()

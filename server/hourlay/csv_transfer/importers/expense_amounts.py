@@ -13,8 +13,9 @@ from hourlay.csv_transfer.plan import ImportPlan
 from hourlay.csv_transfer.references import References
 from hourlay.csv_transfer.rows import Row, RowError
 from hourlay.expenses.amounts import MILEAGE_RATE_STEP, build_conversion, compute_amount_columns
+from hourlay.expenses.conversions import load_rates_into_base
 from hourlay.expenses.schemas import ExpenseAmountInput
-from hourlay.fx_rates.resolver import RateTable, load_rate_table
+from hourlay.fx_rates.resolver import RateTable
 from hourlay.names import normalize_name
 from hourlay.organizations.models import DistanceUnit
 
@@ -34,10 +35,7 @@ def load_rates(plan: ImportPlan, rows: list[Row]) -> RateTable:
         if label
     }
     currencies = {code for label in labels for code in list_currencies(label)}
-    if currencies <= {plan.organization.base_currency}:
-        return RateTable([])
-    currencies.add(plan.organization.base_currency)
-    return load_rate_table(plan.session, plan.organization.id, min(dates), max(dates), currencies)
+    return load_rates_into_base(plan.session, plan.organization, currencies, dates)
 
 
 def build_amount_columns(

@@ -21,17 +21,19 @@ from hourlay.expenses.models import Expense
 from hourlay.fx_rates.resolver import RateTable
 from hourlay.lookups.models import LookupKind
 from hourlay.lookups.references import require_lookup
+from hourlay.money import round_amount
+from hourlay.names import normalize_name
 
 FINGERPRINT_COLUMNS = (
     "user_id",
     "date",
     "project_id",
     "merchant_id",
-    "amount",
     "currency",
     "is_mileage",
     "note",
 )
+FINGERPRINT_LOOKUP_KEYS = ("type", "paymentType", "location")
 
 
 def plan_expenses(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
@@ -42,11 +44,21 @@ def plan_expenses(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
     rows = select_changed_rows(plan, Expense, rows)
     rate_table = load_rates(plan, rows)
     records = plan.build_records(rows, partial(build_expense, plan, references, people, rate_table))
-    records = drop_imported_entries(plan, Expense, records, FINGERPRINT_COLUMNS)
+    records = drop_imported_entries(plan, Expense, records, list_fingerprint_values)
     records = plan.filter_records(records, partial(check_entry, plan, references, people))
     for record in records:
         record.columns["version"] = record.row.stored["version"] + 1 if record.row.stored else 1
     return filter_permitted_records(plan, records)
+
+
+def list_fingerprint_values(record: PlannedRecord) -> list[object]:
+    """Leave out defaults, such as the mileage rate, which can differ when a file is repeated."""
+    columns, cells = record.columns, record.row.values
+    return [
+        *(columns[name] for name in FINGERPRINT_COLUMNS),
+        *(normalize_name(cells.get(key) or "") for key in FINGERPRINT_LOOKUP_KEYS),
+        round_amount(columns["distance"] if columns["is_mileage"] else columns["amount"]),
+    ]
 
 
 def build_expense(
@@ -77,7 +89,7 @@ def build_expense(
 
 def resolve_type_id(plan: ImportPlan, references: References, row: Row, is_mileage: bool) -> UUID:
     type_id = references.resolve_lookup_id(row, "type", "type_id")
-    mileage_type = references.lookups.get((LookupKind.EXPENSE_TYPE, "mileage"))
+    mileage_type = references.lookups_by_key.get((LookupKind.EXPENSE_TYPE, "mileage"))
     if type_id is None and is_mileage and mileage_type and mileage_type.active:
         return mileage_type.id
     type_id = type_id or plan.options.type_id

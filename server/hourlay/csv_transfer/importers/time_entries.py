@@ -47,7 +47,7 @@ def plan_time_entries(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
     rows = select_changed_rows(plan, TimeEntry, rows)
     tasks = load_tasks(plan, rows)
     records = plan.build_records(rows, partial(build_time_entry, plan, references, people, tasks))
-    records = drop_imported_entries(plan, TimeEntry, records, FINGERPRINT_COLUMNS)
+    records = drop_imported_entries(plan, TimeEntry, records, list_fingerprint_values)
     records = plan.filter_records(records, partial(check_entry, plan, references, people))
     records = filter_permitted_records(plan, records)
     records = plan.filter_records(records, partial(add_to_day, load_day_totals(plan, records)))
@@ -56,6 +56,10 @@ def plan_time_entries(plan: ImportPlan, rows: list[Row]) -> list[PlannedRecord]:
     if plan.options.as_history:
         fix_hourly_rates(plan, people, records)
     return records
+
+
+def list_fingerprint_values(record: PlannedRecord) -> list[object]:
+    return [record.columns[name] for name in FINGERPRINT_COLUMNS]
 
 
 def build_time_entry(
