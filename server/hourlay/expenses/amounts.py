@@ -12,6 +12,7 @@ from hourlay.organizations.models import DistanceUnit, Organization
 
 KILOMETERS_PER_MILE = Decimal("1.609344")
 MILEAGE_RATE_STEP = Decimal("0.0001")
+MAX_MILEAGE_RATE = Decimal("99999999.9999")
 
 
 class ConversionColumns(TypedDict):
@@ -79,6 +80,10 @@ def price_trip(fields: ExpenseAmountInput, organization: Organization) -> PriceC
     unit = fields.distance_unit or organization.distance_unit
     default_rate = convert_mileage_rate(organization.mileage_rate, organization.distance_unit, unit)
     rate = fields.rate or default_rate
+    if rate > MAX_MILEAGE_RATE:
+        raise InvalidFieldError(
+            "rate", "missing", f"rate is required: the default {rate} exceeds {MAX_MILEAGE_RATE}."
+        )
     amount = round_amount(fields.distance * rate)
     if not CENT <= amount <= MAX_AMOUNT:
         raise InvalidFieldError(

@@ -58,6 +58,15 @@ def test_trip_worth_less_than_one_cent_is_invalid(post_trip):
     assert post_trip(distance="0.01", rate="0.01").json()["code"] == "mileage_amount_out_of_range"
 
 
+def test_default_rate_that_converts_past_the_limit_is_invalid(post_trip, organization, save):
+    organization.mileage_rate = Decimal("99999999.9999")
+    save(organization)
+
+    response = post_trip(distance="1", distanceUnit="mi")
+
+    assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "rate")
+
+
 def test_draft_is_converted_at_stored_rate(post_expense, create_fx_rate):
     create_fx_rate(rate="1.005", date="2026-03-02")
 
