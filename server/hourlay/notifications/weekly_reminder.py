@@ -14,7 +14,9 @@ from hourlay.mail.formatting import format_duration, format_period
 from hourlay.mail.outbox import enqueue_email
 from hourlay.notifications.recipients import OPT_OUT_FOOTNOTE, list_recipients
 from hourlay.organizations.models import Organization
+from hourlay.projects.scope import select_project_ids
 from hourlay.time_tracking.models import TimeEntry
+from hourlay.time_tracking.rules import get_week_end
 from hourlay.users.models import User
 from hourlay.workflow.models import EDITABLE_STATES
 
@@ -37,13 +39,14 @@ def send_weekly_reminders(session: Session, organization: Organization) -> None:
 def sum_unsubmitted_time(
     session: Session, organization: Organization, caller: Caller, before_date: dt.date
 ) -> Counter[dt.date]:
-    """Map week starts to minutes. Leaves out locked dates, which can no longer be submitted."""
+    """Map week starts to minutes. Leaves out locked dates and branches that the user left."""
     rows = session.execute(
         select(TimeEntry.date, func.sum(TimeEntry.minutes))
         .where(
             TimeEntry.state.in_(EDITABLE_STATES),
             TimeEntry.user_id == caller.user_id,
             TimeEntry.date < before_date,
+            TimeEntry.project_id.in_(select_project_ids(caller)),
         )
         .group_by(TimeEntry.date)
     )
@@ -57,7 +60,7 @@ def sum_unsubmitted_time(
 def build_reminder(minutes_by_week: Counter[dt.date]) -> EmailContent:
     total = format_duration(minutes_by_week.total())
     weeks = [
-        ListItem(format_period(start, start + dt.timedelta(days=6)), value=format_duration(minutes))
+        ListItem(format_period(start, get_week_end(start)), value=format_duration(minutes))
         for start, minutes in sorted(minutes_by_week.items(), reverse=True)
     ]
     return EmailContent(

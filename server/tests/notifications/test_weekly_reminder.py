@@ -55,6 +55,16 @@ def test_opted_out_user_gets_no_reminder(run_job, create_user, create_time_entry
     assert read_outbox() == []
 
 
+def test_time_in_a_former_branch_causes_no_reminder(
+    run_job, create_user, create_branch, create_time_entry, read_outbox
+):
+    create_time_entry(create_user(branches=[create_branch()]))
+
+    run_job()
+
+    assert read_outbox() == []
+
+
 def test_locked_time_causes_no_reminder(
     run_job, create_user, create_time_entry, organization, save, read_outbox
 ):
