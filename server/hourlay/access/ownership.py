@@ -3,12 +3,11 @@
 from typing import Any, Protocol, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
 from hourlay.errors import ConflictError
-from hourlay.users.models import User
+from hourlay.users.locks import lock_users
 
 
 class OwnedRecord(Protocol):
@@ -24,8 +23,7 @@ def find_own_repeated_create(
     """Return the record that the caller's earlier create call with the same id stored."""
     if record_id is None:
         return None
-    # The lock makes the second of two concurrent repeats wait for the first one's commit.
-    session.execute(select(User.id).where(User.id == caller.user_id).with_for_update())
+    lock_users(session, [caller.user_id])
     record = session.get(model, record_id)
     if record is not None and record.user_id != caller.user_id:
         raise ConflictError("id_conflict", f"id {record_id} belongs to another user's record.")

@@ -12,7 +12,7 @@ from hourlay.errors import ConflictError, UnavailableError
 from hourlay.media.models import StoredFile
 from hourlay.media.processing import ProcessedFile, process_file
 from hourlay.media.storage import MediaStorage, get_thumbnail_name
-from hourlay.users.models import User
+from hourlay.users.locks import lock_users
 
 UNATTACHED_UPLOAD_LIFETIME = dt.timedelta(days=1)
 
@@ -25,8 +25,7 @@ def store_upload(
     """Store `content` under `key`. Its uploader repeating the call gets the existing file."""
     processed_file = process_file(content)
     key = key or generate_id()
-    # Locking the uploader serializes concurrent repeats.
-    session.execute(select(User.id).where(User.id == caller.user_id).with_for_update())
+    lock_users(session, [caller.user_id])
     if existing_file := session.get(StoredFile, key):
         if existing_file.uploader_id != caller.user_id:
             raise ConflictError("id_conflict", f"key {key} belongs to another user's upload.")

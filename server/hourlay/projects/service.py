@@ -20,14 +20,13 @@ from hourlay.records import (
     find_repeated_create,
     require_references,
 )
-from hourlay.users.models import User
+from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 
 
 def create_project(session: Session, caller: Caller, values: schemas.ProjectCreate) -> Project:
     require_permission(caller, Entity.PROJECT, Action.ADD)
-    # Serializes concurrent repeats of one create call.
-    session.get_one(User, caller.user_id, with_for_update=True)
+    lock_users(session, [caller.user_id])
     if project := find_repeated_create(session, Project, caller.organization_id, values.id):
         if not caller.can_access_branch(project.branch_id):
             raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")

@@ -11,6 +11,7 @@ from hourlay.expenses.scope import build_expense_scope, build_owed_condition
 from hourlay.records import find_repeated_create, require_references
 from hourlay.reimbursements.models import Reimbursement
 from hourlay.reimbursements.schemas import ReimbursementCreate
+from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 
@@ -19,8 +20,7 @@ def record_reimbursement(session: Session, caller: Caller, values: Reimbursement
     """Mark everything owed to `values.user_ids` as paid, and return the reimbursement's id."""
     require_permission(caller, Entity.EXPENSE, Action.APPROVE)
     require_references(session, User, caller.organization_id, values.user_ids, "userIds")
-    # Serializes concurrent repeats of one call.
-    session.get_one(User, caller.user_id, with_for_update=True)
+    lock_users(session, [caller.user_id])
     if repeated := find_repeated_create(session, Reimbursement, caller.organization_id, values.id):
         if repeated.recorded_by_id != caller.user_id:
             raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")

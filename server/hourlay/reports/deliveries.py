@@ -23,6 +23,7 @@ from hourlay.reports.branding import load_email_brand
 from hourlay.reports.customer_projects import get_customer_email
 from hourlay.reports.delivery_schemas import DeliveryCreate, DeliveryState
 from hourlay.reports.models import Delivery, DeliveryKind
+from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 
@@ -54,7 +55,7 @@ def find_repeated_delivery(
     """Return the delivery that an earlier or concurrent request with the same id stored."""
     if delivery_id is None:
         return None
-    session.get_one(User, caller.user_id, with_for_update=True)
+    lock_users(session, [caller.user_id])
     delivery = session.get(Delivery, delivery_id)
     if delivery and (delivery.sender_id, delivery.project_id) != (caller.user_id, project.id):
         raise ConflictError("id_conflict", f"id {delivery_id} belongs to another record.")

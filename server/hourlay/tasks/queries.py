@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
@@ -13,7 +13,7 @@ from hourlay.lookups.models import TaskStatus
 from hourlay.names import normalize_name
 from hourlay.pagination import fetch_page
 from hourlay.projects.models import Project, ProjectStatus
-from hourlay.projects.scope import build_project_scope, select_project_ids
+from hourlay.projects.scope import build_project_scope
 from hourlay.tasks import schemas
 from hourlay.tasks.models import Task
 from hourlay.users.models import User
@@ -51,10 +51,6 @@ TASK_SUMMARIES = (
     .join(TaskStatus, TaskStatus.id == Task.status_id)
     .outerjoin(User, User.id == Task.assignee_id)
 )
-
-
-def build_task_scope(caller: Caller) -> ColumnElement[bool]:
-    return Task.project_id.in_(select_project_ids(caller))
 
 
 def get_task_row(session: Session, caller: Caller, task_id: UUID) -> TaskRow:

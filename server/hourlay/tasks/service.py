@@ -8,7 +8,7 @@ from hourlay.changes import Resource, mark_changed
 from hourlay.clock import get_current_instant
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import validate_attributes
-from hourlay.errors import ForbiddenError, InvalidFieldError
+from hourlay.errors import ConflictError, InvalidFieldError
 from hourlay.lookups.models import TaskStatus
 from hourlay.names import normalize_name
 from hourlay.projects.models import Project
@@ -17,11 +17,13 @@ from hourlay.records import delete_if_unreferenced, find_record, find_repeated_c
 from hourlay.tasks import schemas
 from hourlay.tasks.assignment import notify_assignee, require_assignable
 from hourlay.tasks.models import Task
+from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 
 
 def create_task(session: Session, caller: Caller, values: schemas.TaskCreate) -> Task:
     require_permission(caller, Entity.TASK, Action.ADD)
+    lock_users(session, [caller.user_id])
     if task := find_repeated_create(session, Task, caller.organization_id, values.id):
         return task
     project = get_open_project(session, caller, values.project_id)
@@ -73,7 +75,7 @@ def delete_task(session: Session, caller: Caller, task_id: UUID) -> None:
         return
     get_writable_project(session, caller, task.project_id)
     if not delete_if_unreferenced(session, task):
-        raise ForbiddenError("task_has_entries", f"Task {task_id} has time entries.")
+        raise ConflictError("task_has_entries", f"Task {task_id} has time entries.")
     mark_changed(session, caller.organization_id, Resource.TASKS)
 
 

@@ -1,15 +1,9 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from hourlay.users.models import User
-
-# Ordered, so that two transactions lock the same users in the same order.
-LOCK_USERS = (
-    select(User.id).where(User.id.in_(bindparam("user_ids"))).order_by(User.id).with_for_update()
-)
+from hourlay.users.locks import lock_users
 
 
 def lock_owners(session: Session, user_ids: Collection[UUID]) -> None:
@@ -17,4 +11,4 @@ def lock_owners(session: Session, user_ids: Collection[UUID]) -> None:
 
     Call it before reading what the write depends on: a day's total, or an entry's state.
     """
-    session.execute(LOCK_USERS, {"user_ids": list(user_ids)})
+    lock_users(session, user_ids)

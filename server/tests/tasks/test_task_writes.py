@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -23,6 +24,14 @@ def test_repeated_create_changes_nothing(manager_client, task_body):
     response = manager_client.post("/tasks", json=body | {"title": "Changed"})
 
     assert response.json()["title"] == "Lighting plan"
+
+
+def test_concurrent_repeats_of_one_create_all_succeed(manager_client, task_body, run_concurrently):
+    post_task = partial(manager_client.post, "/tasks", json=task_body | {"id": str(uuid4())})
+
+    responses = run_concurrently(*[post_task] * 5)
+
+    assert {response.status_code for response in responses} == {201}
 
 
 def test_member_cannot_create_task(member_client, task_body):
@@ -145,7 +154,9 @@ def test_task_with_entries_cannot_be_deleted(manager_client, create_task, create
     task = create_task()
     create_time_entry(manager_client.user, task=task)
 
-    assert manager_client.delete(f"/tasks/{task.id}").json()["code"] == "task_has_entries"
+    response = manager_client.delete(f"/tasks/{task.id}")
+
+    assert (response.status_code, response.json()["code"]) == (409, "task_has_entries")
 
 
 def test_task_with_entries_cannot_move_to_another_project(
