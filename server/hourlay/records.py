@@ -69,12 +69,16 @@ def require_references(
         raise InvalidFieldError(field, "not_found", f"{field} names an unknown {model.__name__}.")
 
 
+def is_duplicate_entry(error: IntegrityError) -> bool:
+    return error.orig is not None and error.orig.args[0] == DUPLICATE_ENTRY_ERROR_NUMBER
+
+
 def flush_unique_name(session: Session, name: str) -> None:
     """Flush, and report a violated unique index as an error of the `name` field."""
     try:
         session.flush()
     except IntegrityError as error:
-        if error.orig is None or error.orig.args[0] != DUPLICATE_ENTRY_ERROR_NUMBER:
+        if not is_duplicate_entry(error):
             raise
         raise InvalidFieldError("name", "name_taken", f"name {name!r} is in use.") from error
 

@@ -7,7 +7,7 @@ from hourlay.mail.message import LOGO_CONTENT_ID
 from hourlay.mail.models import MAX_SUBJECT_LENGTH, OutboxEmail
 from hourlay.mail.rendering import render_html, render_text
 from hourlay.organizations.models import Organization
-from hourlay.records import DUPLICATE_ENTRY_ERROR_NUMBER
+from hourlay.records import is_duplicate_entry
 
 
 def enqueue_email(
@@ -26,6 +26,10 @@ def enqueue_email(
     Returns None, and adds nothing, if the organization already used `deduplication_key`.
     `brand` defaults to the organization's name, logo and theme color.
     """
+    # The unique index decides a race. This read spares every other repeat the rendering, and the
+    # gap lock that a refused insert holds until the commit.
+    if deduplication_key and is_deduplication_key_used(session, organization, deduplication_key):
+        return None
     brand = brand or EmailBrand(
         name=organization.name,
         color=organization.theme_color,
@@ -51,7 +55,7 @@ def enqueue_email(
         with session.begin_nested():
             session.add(email)
     except IntegrityError as error:
-        if error.orig is None or error.orig.args[0] != DUPLICATE_ENTRY_ERROR_NUMBER:
+        if not is_duplicate_entry(error):
             raise
         return None
     return email

@@ -29,7 +29,7 @@ def send_due_emails(
             if email is None:
                 return
             send_email(email, mailer, read_file)
-            # Only emails to customers have a Reply-To, and projects show their state.
+            # Projects show the state of emails to customers, each of which has a Reply-To.
             if email.reply_to:
                 mark_changed(session, email.organization_id, Resource.DELIVERIES)
             if email.state == EmailState.PENDING:

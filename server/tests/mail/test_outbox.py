@@ -22,6 +22,29 @@ def test_repeated_deduplication_key_adds_no_email(create_email, read_outbox):
     assert len(read_outbox()) == 1
 
 
+def test_repeated_deduplication_key_attempts_no_insert(create_email, record_queries):
+    create_email(deduplication_key="digest:1")
+
+    with record_queries() as statements:
+        create_email(deduplication_key="digest:1")
+
+    assert [statement for statement in statements if statement.startswith("INSERT")] == []
+
+
+def test_concurrent_uses_of_one_deduplication_key_add_one_email(
+    app, organization, run_concurrently, read_outbox
+):
+    content = EmailContent(subject="A", heading="A")
+
+    def commit_email():
+        with app.state.session_factory.begin() as session:
+            enqueue_email(session, organization, "a@example.com", content, deduplication_key="1")
+
+    run_concurrently(commit_email, commit_email)
+
+    assert len(read_outbox()) == 1
+
+
 def test_repeated_deduplication_key_keeps_other_writes(session, organization, create_email):
     create_email(deduplication_key="digest:1")
     organization.name = "Renamed"
