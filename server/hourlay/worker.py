@@ -53,8 +53,7 @@ def create_worker(settings: Settings, mailer: Mailer, media_storage: MediaStorag
 
     @worker.task(shared=False)
     def enqueue_budget_alerts() -> None:
-        with session_factory.begin() as session:
-            send_budget_alerts(session)
+        run_for_each_organization(session_factory, send_budget_alerts)
 
     @worker.task(shared=False)
     def delete_expired_records() -> None:

@@ -46,15 +46,12 @@ def review_budgets(
     return warnings
 
 
-def send_budget_alerts(session: Session) -> None:
+def send_budget_alerts(session: Session, organization: Organization) -> None:
     """A scheduled job for what no request saw: imports, and concurrent submissions."""
-    for organization_id in session.scalars(select(Organization.id)).all():
-        projects = list_budgeted_projects(
-            session,
-            Project.organization_id == organization_id,
-            Project.status == ProjectStatus.ACTIVE,
-        )
-        alert_approvers(session, organization_id, projects, load_budget_totals(session, projects))
+    projects = list_budgeted_projects(
+        session, Project.organization_id == organization.id, Project.status == ProjectStatus.ACTIVE
+    )
+    alert_approvers(session, organization.id, projects, load_budget_totals(session, projects))
 
 
 def alert_approvers(

@@ -32,9 +32,9 @@ def read_subjects(read_outbox):
 
 
 @pytest.fixture
-def run_job(session):
+def run_job(session, organization):
     def run():
-        send_budget_alerts(session)
+        send_budget_alerts(session, organization)
         session.commit()
 
     return run
