@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from decimal import Decimal
 
 from hourlay.budgets.schemas import SpendPoint
-from hourlay.budgets.totals import ZERO_AMOUNT
+from hourlay.money import ZERO_AMOUNT
 
 PACE_DAY_COUNT = 28
 MIN_SPEND_DAY_COUNT = 3

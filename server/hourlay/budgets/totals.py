@@ -10,12 +10,11 @@ from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
 from hourlay.expenses.models import Expense
+from hourlay.money import ZERO_AMOUNT
 from hourlay.projects.models import Project
 from hourlay.projects.schemas import Spending
 from hourlay.time_tracking.models import TimeEntry, TimeKind
 from hourlay.workflow.models import COUNTED_STATES, ApprovalState
-
-ZERO_AMOUNT = Decimal("0.00")
 
 IS_COUNTED_EXPENSE = Expense.state.in_(COUNTED_STATES)
 IS_COUNTED_TIME = and_(TimeEntry.state.in_(COUNTED_STATES), TimeEntry.kind == TimeKind.BUSINESS)

@@ -1,5 +1,4 @@
 import datetime as dt
-from decimal import Decimal
 
 from sqlalchemy import exists, func, or_, select
 from sqlalchemy.orm import Session
@@ -10,6 +9,7 @@ from hourlay.clock import get_current_date, get_week_start
 from hourlay.expenses.models import Expense
 from hourlay.expenses.scope import build_expense_scope
 from hourlay.home import schemas
+from hourlay.money import ZERO_AMOUNT
 from hourlay.organizations.models import Organization
 from hourlay.projects.scope import build_project_scope
 from hourlay.tasks.queries import list_task_rows
@@ -93,7 +93,7 @@ def count_unsubmitted_expenses(session: Session, caller: Caller) -> schemas.Unsu
         )
         .group_by(Expense.state)
     )
-    totals = schemas.UnsubmittedExpenses(draft_amount=Decimal("0.00"))
+    totals = schemas.UnsubmittedExpenses(draft_amount=ZERO_AMOUNT)
     for state, expense_count, base_amount in rows:
         if state == ApprovalState.DENIED:
             totals.denied_count = expense_count

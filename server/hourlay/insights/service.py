@@ -6,7 +6,7 @@ from sqlalchemy import func, select, union_all
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
-from hourlay.budgets.totals import IS_COUNTED_EXPENSE, IS_COUNTED_TIME, ZERO_AMOUNT
+from hourlay.budgets.totals import IS_COUNTED_EXPENSE, IS_COUNTED_TIME
 from hourlay.errors import ForbiddenError
 from hourlay.expenses.models import Expense
 from hourlay.insights import schemas
@@ -14,6 +14,7 @@ from hourlay.insights.periods import Period, choose_trend_interval, split_into_p
 from hourlay.insights.scope import build_entry_conditions, find_entry_scope
 from hourlay.insights.sums import sum_periods, sum_shares
 from hourlay.lookups.models import Lookup, LookupKind
+from hourlay.money import ZERO_AMOUNT
 from hourlay.organizations.models import Branch, Organization
 from hourlay.projects.models import Project
 from hourlay.projects.scope import build_project_scope

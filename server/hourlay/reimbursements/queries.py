@@ -13,6 +13,7 @@ from hourlay.access.caller import Caller
 from hourlay.errors import NotFoundError
 from hourlay.expenses.models import Expense
 from hourlay.expenses.scope import build_expense_scope, build_owed_condition, require_expense_reader
+from hourlay.money import ZERO_AMOUNT
 from hourlay.pagination import PageQuery, fetch_page
 from hourlay.reimbursements import schemas
 from hourlay.reimbursements.models import Reimbursement
@@ -103,4 +104,4 @@ def describe_reimbursements(
 
 
 def sum_amounts(people: Iterable[schemas.PersonAmount]) -> Decimal:
-    return sum((person.amount for person in people), Decimal("0.00"))
+    return sum((person.amount for person in people), ZERO_AMOUNT)

@@ -1,7 +1,6 @@
 """Subtotals and totals, summed by the database so that they are complete at any size."""
 
 from collections.abc import Sequence
-from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import Label, and_, case, func, select
@@ -9,6 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from hourlay.expenses.models import Expense
 from hourlay.lookups.models import Lookup
+from hourlay.money import ZERO_AMOUNT
 from hourlay.names import normalize_name
 from hourlay.projects.models import Project
 from hourlay.reports.schemas import ReportGroup, ReportGrouping, ReportTotals
@@ -17,8 +17,6 @@ from hourlay.tasks.models import Task
 from hourlay.time_tracking.models import TimeEntry
 from hourlay.users.models import User
 from hourlay.workflow.models import ApprovalState
-
-ZERO_AMOUNT = Decimal("0.00")
 
 
 def resolve_grouping(model: EntryModel, grouping: ReportGrouping) -> ReportGrouping:

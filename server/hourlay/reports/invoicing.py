@@ -9,10 +9,10 @@ from hourlay.access.caller import Caller, require_permission
 from hourlay.changes import Resource, mark_changed
 from hourlay.clock import get_current_instant
 from hourlay.errors import ConflictError
+from hourlay.money import ZERO_AMOUNT
 from hourlay.projects.scope import get_writable_project
 from hourlay.records import require_references
 from hourlay.reports.customer_projects import require_customer_project
-from hourlay.reports.groups import ZERO_AMOUNT
 from hourlay.reports.schemas import InvoiceMarking, InvoiceStatus, InvoiceTotal, ReportFilter
 from hourlay.reports.selection import EntrySelection, build_invoiceable_condition, select_entries
 from hourlay.users.models import User

@@ -13,6 +13,7 @@ from hourlay.clock import get_current_date
 from hourlay.custom_attributes.models import AttributeEntity, CustomAttribute
 from hourlay.errors import NotFoundError
 from hourlay.expenses.models import Expense
+from hourlay.money import ZERO_AMOUNT
 from hourlay.organizations.models import Branch, Organization
 from hourlay.projects.models import Project, ProjectType
 from hourlay.projects.schemas import BudgetUsage
@@ -22,7 +23,7 @@ from hourlay.reports import schemas
 from hourlay.reports.chart import DailyTotals, build_chart
 from hourlay.reports.customer_projects import find_customer
 from hourlay.reports.file_names import build_file_name
-from hourlay.reports.groups import ZERO_AMOUNT, list_groups, resolve_grouping, sum_totals
+from hourlay.reports.groups import list_groups, resolve_grouping, sum_totals
 from hourlay.reports.invoicing import get_invoice_status
 from hourlay.reports.rows import list_rows
 from hourlay.reports.schemas import ReportGrouping, ReportQuery, ReportSection
