@@ -33,7 +33,7 @@ from hourlay.organizations.models import Organization
 from hourlay.projects.models import Project
 from hourlay.tasks.models import Task
 from hourlay.time_tracking.models import TimeEntry
-from hourlay.time_tracking.owner_lock import lock_owners
+from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 
 
@@ -64,7 +64,7 @@ def import_rows(session: Session, caller: Caller, request: ImportRequest) -> Imp
 
     if not request.dry_run:
         # A repeated request waits for the first one, and then finds its records.
-        lock_owners(session, [caller.user_id])
+        lock_users(session, [caller.user_id])
     organization = session.get_one(Organization, caller.organization_id)
     plan = ImportPlan(session, caller, organization, entity, options, request.dry_run, attributes)
     plan.errors = [(row, error) for row in rows for error in row.errors]

@@ -14,8 +14,8 @@ from hourlay.records import find_record, find_repeated_create, get_record
 from hourlay.time_tracking import schemas
 from hourlay.time_tracking.entry_target import EntryTarget, load_entry_target
 from hourlay.time_tracking.models import TimeEntry, Timesheet
-from hourlay.time_tracking.owner_lock import lock_owners
 from hourlay.time_tracking.rules import get_week_end, require_within_daily_limit, resolve_billable
+from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import ApprovalState
 from hourlay.workflow.service import require_editable, require_owner, require_owner_or_custodian
@@ -25,7 +25,7 @@ def create_entry(
     session: Session, caller: Caller, values: schemas.TimeEntryCreate
 ) -> schemas.TimeEntry:
     require_permission(caller, Entity.TIME, Action.ADD)
-    lock_owners(session, [caller.user_id])
+    lock_users(session, [caller.user_id])
     if entry := find_repeated_create(session, TimeEntry, caller.organization_id, values.id):
         if entry.user_id != caller.user_id:
             raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")
@@ -45,7 +45,7 @@ def update_entry(
     session: Session, caller: Caller, entry_id: UUID, values: schemas.TimeEntryUpdate
 ) -> schemas.TimeEntry:
     require_permission(caller, Entity.TIME, Action.UPDATE)
-    lock_owners(session, [caller.user_id])
+    lock_users(session, [caller.user_id])
     entry = get_record(session, TimeEntry, caller.organization_id, entry_id)
     require_owner(caller, entry.user_id)
     get_writable_project(session, caller, entry.project_id)
@@ -66,7 +66,7 @@ def delete_entry(session: Session, caller: Caller, entry_id: UUID) -> None:
     if entry is None:
         return
     require_owner_or_custodian(session, caller, entry.user_id)
-    lock_owners(session, [entry.user_id])
+    lock_users(session, [entry.user_id])
     # Read again, because the entry may have been submitted or deleted before the lock was granted.
     entry = session.get(TimeEntry, entry_id, populate_existing=True)
     if entry is None:

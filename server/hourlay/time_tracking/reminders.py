@@ -16,10 +16,10 @@ from hourlay.organizations.models import Organization
 from hourlay.records import require_references
 from hourlay.time_tracking import schemas
 from hourlay.time_tracking.models import WeekReminder
-from hourlay.time_tracking.owner_lock import lock_owners
 from hourlay.time_tracking.rules import get_week_end
 from hourlay.time_tracking.team_week import get_team_week
 from hourlay.time_tracking.weeks import require_week_start
+from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 
@@ -31,7 +31,7 @@ def send_reminders(
     require_permission(caller, Entity.TIME, Action.APPROVE)
     require_week_start(session, caller, week_start)
     require_references(session, User, caller.organization_id, user_ids, "userIds")
-    lock_owners(session, user_ids)
+    lock_users(session, user_ids)
     recipients = [
         member
         for member in get_team_week(session, caller, week_start).members

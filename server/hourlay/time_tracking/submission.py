@@ -16,9 +16,9 @@ from hourlay.records import get_record
 from hourlay.time_tracking import schemas
 from hourlay.time_tracking.hourly_rates import load_hourly_rates
 from hourlay.time_tracking.models import TimeEntry, Timesheet
-from hourlay.time_tracking.owner_lock import lock_owners
 from hourlay.time_tracking.rules import compute_billable_amount, get_week_end
 from hourlay.time_tracking.weeks import require_week_start
+from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import COUNTED_STATES, EDITABLE_STATES, ApprovalState, Transition
@@ -71,7 +71,7 @@ def lock_week_owner(session: Session, caller: Caller, selection: schemas.WeekSel
     owner = get_record(session, User, caller.organization_id, selection.user_id or caller.user_id)
     require_owner_or_custodian(session, caller, owner.id)
     require_week_start(session, caller, selection.week_start)
-    lock_owners(session, [owner.id])
+    lock_users(session, [owner.id])
     return owner.id
 
 

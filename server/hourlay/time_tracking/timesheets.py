@@ -14,8 +14,8 @@ from hourlay.access.caller import (
 from hourlay.changes import Resource, mark_changed
 from hourlay.errors import ForbiddenError, NotFoundError
 from hourlay.time_tracking.models import TimeEntry, Timesheet
-from hourlay.time_tracking.owner_lock import lock_owners
 from hourlay.time_tracking.scope import build_branch_coverage_condition
+from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import EDITABLE_STATES
 from hourlay.workflow.schemas import Approval, Denial, Reopening
@@ -43,7 +43,7 @@ def deny_timesheet(
 def withdraw_timesheet(session: Session, caller: Caller, timesheet_id: UUID) -> Timesheet:
     require_submit_permission(caller, Entity.TIME)
     # Submission locks the owner before the timesheet. The same order here prevents a deadlock.
-    lock_owners(session, [caller.user_id])
+    lock_users(session, [caller.user_id])
     timesheet = get_timesheet_for_update(session, caller, timesheet_id)
     if withdraw_item(session, caller, timesheet):
         require_changeable_entries(session, caller, timesheet)
@@ -54,7 +54,7 @@ def withdraw_timesheet(session: Session, caller: Caller, timesheet_id: UUID) -> 
 def reopen_timesheet(
     session: Session, caller: Caller, timesheet_id: UUID, reopening: Reopening
 ) -> Timesheet:
-    lock_owners(session, [caller.user_id])
+    lock_users(session, [caller.user_id])
     timesheet = get_timesheet_for_update(session, caller, timesheet_id)
     if reopen_item(session, caller, timesheet, reopening):
         require_changeable_entries(session, caller, timesheet)

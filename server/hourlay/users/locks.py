@@ -15,7 +15,7 @@ LOCK_USERS = (
 def lock_users(session: Session, user_ids: Collection[UUID]) -> None:
     """Lock the users' rows until the transaction ends.
 
-    A create call locks its caller before it looks for the client-generated id, so that the second
-    of two concurrent repeats waits and then finds the first one's record.
+    Call it before reading what a write depends on: the owner's total for a day, the state of their
+    time entry, or the record that a concurrent repeat of a create call stored.
     """
     session.execute(LOCK_USERS, {"user_ids": list(user_ids)})

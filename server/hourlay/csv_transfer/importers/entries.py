@@ -14,7 +14,7 @@ from hourlay.csv_transfer.references import References
 from hourlay.csv_transfer.rows import Row, RowError
 from hourlay.expenses.models import Expense
 from hourlay.time_tracking.models import TimeEntry
-from hourlay.time_tracking.owner_lock import lock_owners
+from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import ApprovalState
 from hourlay.workflow.service import require_editable, require_owner
@@ -65,7 +65,7 @@ def drop_imported_entries(
     owner_ids: set[UUID] = {record.columns["user_id"] for record in records}
     if not plan.is_dry_run:
         # A repeated request waits here for the first one, and then finds its fingerprints.
-        lock_owners(plan.session, owner_ids)
+        lock_users(plan.session, owner_ids)
 
     occurrences: Counter[str] = Counter()
     fingerprints = []
