@@ -36,8 +36,14 @@ def build_timesheet_scope(caller: Caller) -> ColumnElement[bool]:
     if caller.has_permission(Entity.TIME, Action.VIEW):
         conditions.append(Timesheet.user_id == caller.user_id)
     if caller.can_view_team_entries(Entity.TIME):
+        # A denied timesheet whose entries were deleted is in no branch.
+        has_entries = exists().where(TimeEntry.timesheet_id == Timesheet.id).correlate(Timesheet)
         conditions.append(
-            and_(Timesheet.state != ApprovalState.DRAFT, build_branch_coverage_condition(caller))
+            and_(
+                Timesheet.state != ApprovalState.DRAFT,
+                has_entries,
+                build_branch_coverage_condition(caller),
+            )
         )
     return and_(Timesheet.organization_id == caller.organization_id, or_(*conditions))
 

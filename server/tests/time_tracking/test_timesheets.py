@@ -125,6 +125,16 @@ def test_invoiced_timesheet_cannot_be_reopened(admin_client, create_user, create
     assert response.json()["code"] == "already_invoiced"
 
 
+def test_emptied_timesheet_is_hidden_from_approver_of_another_branch(
+    member_client, create_client, create_branch, create_timesheet
+):
+    timesheet = create_timesheet(member_client.user, state="denied")
+    member_client.post("/timesheets/discard-drafts", json={"weekStart": "2026-03-02"})
+    other_manager_client = create_client("manager", branches=[create_branch()])
+
+    assert other_manager_client.get(f"/timesheets/{timesheet.id}").status_code == 404
+
+
 def test_breakdown_by_project_leaves_out_personal_time(
     manager_client, member_client, timesheet, create_time_entry, create_project
 ):
