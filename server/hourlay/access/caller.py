@@ -39,6 +39,10 @@ class Caller:
             Entity.REPORT, Action.VIEW
         )
 
+    def can_view_rates(self) -> bool:
+        """Whether hourly rates, and the amounts computed from them, are visible."""
+        return self.has_permission(Entity.REPORT, Action.VIEW)
+
     def is_date_locked(self, date: dt.date) -> bool:
         return self.lock_date is not None and date <= self.lock_date
 
@@ -52,6 +56,12 @@ def require_submit_permission(caller: Caller, entity: Entity) -> None:
     """Guards submit and withdraw. `add` suffices, or its drafts could never be submitted."""
     if not caller.has_permission(entity, Action.ADD):
         require_permission(caller, entity, Action.UPDATE)
+
+
+def require_entry_reader(caller: Caller, entity: Entity) -> None:
+    """Require access to the caller's own or the team's entries of `entity` (time or expense)."""
+    if not caller.can_view_team_entries(entity):
+        require_permission(caller, entity, Action.VIEW)
 
 
 def require_administrator(caller: Caller) -> None:

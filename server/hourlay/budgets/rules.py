@@ -3,7 +3,6 @@ from decimal import Decimal
 from hourlay.access.caller import Caller
 from hourlay.projects.models import Project
 from hourlay.projects.schemas import BudgetStatus
-from hourlay.users.permissions import Action, Entity
 
 WARNING_PERCENT = 90
 
@@ -23,4 +22,4 @@ def compute_budget_status(used: Decimal | int, budget: Decimal | int) -> BudgetS
 
 def can_view_spending(caller: Caller, project: Project) -> bool:
     """A total that includes billable time, divided by the hours, is an hourly rate."""
-    return not project.budget_includes_time or caller.has_permission(Entity.REPORT, Action.VIEW)
+    return not project.budget_includes_time or caller.can_view_rates()

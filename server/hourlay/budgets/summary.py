@@ -38,7 +38,7 @@ def get_project_summary(session: Session, caller: Caller, project_id: UUID) -> P
     usage = describe_budget_usage(caller, project, totals)
     spending = compute_spending(project, totals) if can_view_spending(caller, project) else None
     daily_amounts = load_daily_amounts(session, project) if spending else {}
-    can_view_rates = caller.has_permission(Entity.REPORT, Action.VIEW)
+    can_view_rates = caller.can_view_rates()
     task_counts = count_tasks_by_closed(session, project_id)
 
     return ProjectSummary(

@@ -24,7 +24,6 @@ from hourlay.tasks.models import Task
 from hourlay.time_tracking.models import TimeEntry, TimeKind
 from hourlay.time_tracking.scope import build_time_entry_scope
 from hourlay.users.models import User
-from hourlay.users.permissions import Action, Entity
 
 ExportSelect = Select[*tuple[Any, ...]]
 
@@ -78,7 +77,7 @@ def select_time_entries(caller: Caller, query: ExportQuery) -> ExportSelect:
         # The scope implies the organization. Naming it lets MySQL read a period from its index.
         .where(TimeEntry.organization_id == caller.organization_id, build_time_entry_scope(caller))
     )
-    if not caller.has_permission(Entity.REPORT, Action.VIEW):
+    if not caller.can_view_rates():
         return statement
     return statement.add_columns(
         TimeEntry.hourly_rate.label("hourlyRate"), TimeEntry.billable_amount.label("billableAmount")

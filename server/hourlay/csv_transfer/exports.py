@@ -8,7 +8,7 @@ from pydantic_core import from_json
 from sqlalchemy import CHAR, cast, func
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller, require_permission
+from hourlay.access.caller import Caller, require_entry_reader, require_permission
 from hourlay.access.events import record_event
 from hourlay.access.models import AccessAction
 from hourlay.csv_transfer.cells.durations import format_hours
@@ -25,8 +25,6 @@ from hourlay.csv_transfer.fields import (
 )
 from hourlay.csv_transfer.schemas import MAX_ROW_COUNT, CsvEntity, CsvTable, ExportQuery
 from hourlay.errors import TooLargeError
-from hourlay.expenses.scope import require_expense_reader
-from hourlay.time_tracking.entry_queries import require_time_access
 from hourlay.users.permissions import Action, Entity
 
 # Each takes a value as MySQL writes it. Text, minutes and ISO dates need no formatter.
@@ -90,10 +88,8 @@ def build_template(session: Session, caller: Caller, entity: CsvEntity) -> CsvTa
 
 
 def require_export_permission(caller: Caller, entity: CsvEntity) -> None:
-    if entity == CsvEntity.EXPENSE:
-        require_expense_reader(caller)
-    elif entity == CsvEntity.TIME:
-        require_time_access(caller)
+    if entity in (CsvEntity.EXPENSE, CsvEntity.TIME):
+        require_entry_reader(caller, Entity(entity))
     else:
         require_permission(caller, Entity(entity), Action.VIEW)
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import Session, aliased
 
-from hourlay.access.caller import Caller
+from hourlay.access.caller import Caller, require_entry_reader
 from hourlay.access.resolver import list_approvers
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import build_attribute_conditions
@@ -18,7 +18,6 @@ from hourlay.expenses.models import Expense, ExpenseReceipt
 from hourlay.expenses.scope import (
     build_expense_scope,
     build_owed_condition,
-    require_expense_reader,
     select_branch_id,
 )
 from hourlay.lookups.models import Lookup, LookupKind
@@ -63,7 +62,7 @@ EXPENSES_WITH_NAMES = (
 def list_expenses(
     session: Session, caller: Caller, query: schemas.ExpenseQuery
 ) -> schemas.ExpensePage:
-    require_expense_reader(caller)
+    require_entry_reader(caller, Entity.EXPENSE)
     # Paging without joins lets MySQL read an index in order and stop at the limit.
     statement = (
         select(Expense.date, Expense.id)
@@ -154,7 +153,7 @@ def list_receipt_keys(session: Session, expense_ids: Collection[UUID]) -> dict[U
 
 
 def get_expense(session: Session, caller: Caller, expense_id: UUID) -> schemas.ExpenseDetail:
-    require_expense_reader(caller)
+    require_entry_reader(caller, Entity.EXPENSE)
     visible_id = session.scalar(
         select(Expense.id).where(Expense.id == expense_id, build_expense_scope(caller))
     )

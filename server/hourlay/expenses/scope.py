@@ -6,12 +6,12 @@ from sqlalchemy import ColumnElement, ScalarSelect, and_, false, or_, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
-from hourlay.errors import ForbiddenError, NotFoundError
+from hourlay.access.ownership import select_deactivated_user_ids
+from hourlay.errors import NotFoundError
 from hourlay.expenses.models import Expense
 from hourlay.lookups.models import Lookup, LookupKind
 from hourlay.projects.models import Project
 from hourlay.projects.scope import get_writable_project
-from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import ApprovalState
 
@@ -42,10 +42,7 @@ def build_expense_scope(caller: Caller) -> ColumnElement[bool]:
     if caller.can_view_team_entries(Entity.EXPENSE):
         alternatives.append(Expense.state != ApprovalState.DRAFT)
     if caller.is_administrator:
-        deactivated_user_ids = select(User.id).where(
-            User.organization_id == caller.organization_id, ~User.active
-        )
-        alternatives.append(Expense.user_id.in_(deactivated_user_ids.correlate(None)))
+        alternatives.append(Expense.user_id.in_(select_deactivated_user_ids(caller)))
     return and_(build_branch_scope(caller), or_(false(), *alternatives))
 
 
@@ -73,14 +70,6 @@ def build_owed_condition() -> ColumnElement[bool]:
             Expense.is_mileage, Expense.payment_type_id.in_(employee_paid_type_ids.correlate(None))
         ),
     )
-
-
-def require_expense_reader(caller: Caller) -> None:
-    if not (
-        caller.has_permission(Entity.EXPENSE, Action.VIEW)
-        or caller.can_view_team_entries(Entity.EXPENSE)
-    ):
-        raise ForbiddenError("permission_denied", "The caller lacks view on expense.")
 
 
 def find_expense_for_update(session: Session, caller: Caller, expense_id: UUID) -> Expense | None:

@@ -20,7 +20,7 @@ from hourlay.projects.models import Project
 from hourlay.projects.scope import build_project_scope
 from hourlay.time_tracking.models import TimeEntry
 from hourlay.users.models import User
-from hourlay.users.permissions import Action, Entity
+from hourlay.users.permissions import Entity
 
 
 @dataclass(frozen=True)
@@ -153,9 +153,7 @@ def sum_hours(
         scope=scope,
         total_minutes=sum(row.minutes for row in rows),
         billable_minutes=sum(row.minutes for row in rows if row.billable),
-        billable_amount=billable_amount
-        if caller.has_permission(Entity.REPORT, Action.VIEW)
-        else None,
+        billable_amount=billable_amount if caller.can_view_rates() else None,
         by_project=build_shares([(row.project_id, row.minutes) for row in rows]),
         by_person=build_shares([(row.user_id, row.minutes) for row in person_rows]),
         by_branch=build_shares([(branch_ids[row.project_id], row.minutes) for row in rows]),

@@ -9,19 +9,20 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, exists, func, select
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller
+from hourlay.access.caller import Caller, require_entry_reader
 from hourlay.errors import NotFoundError
 from hourlay.expenses.models import Expense
-from hourlay.expenses.scope import build_expense_scope, build_owed_condition, require_expense_reader
+from hourlay.expenses.scope import build_expense_scope, build_owed_condition
 from hourlay.money import ZERO_AMOUNT
 from hourlay.pagination import PageQuery, fetch_page
 from hourlay.reimbursements import schemas
 from hourlay.reimbursements.models import Reimbursement
 from hourlay.users.models import User
+from hourlay.users.permissions import Entity
 
 
 def summarize_owed(session: Session, caller: Caller) -> schemas.OwedSummary:
-    require_expense_reader(caller)
+    require_entry_reader(caller, Entity.EXPENSE)
     rows = session.execute(select_person_amounts(caller, build_owed_condition()))
     people = [schemas.PersonAmount.model_validate(row) for row in rows]
     return schemas.OwedSummary(amount=sum_amounts(people), people=people)
@@ -30,7 +31,7 @@ def summarize_owed(session: Session, caller: Caller) -> schemas.OwedSummary:
 def list_reimbursements(
     session: Session, caller: Caller, query: PageQuery
 ) -> schemas.ReimbursementPage:
-    require_expense_reader(caller)
+    require_entry_reader(caller, Entity.EXPENSE)
     sort_columns = [Reimbursement.paid_on, Reimbursement.id]
     rows, next_cursor = fetch_page(
         session, select_reimbursements(caller), query, sort_columns, descending=True
@@ -42,7 +43,7 @@ def list_reimbursements(
 def get_reimbursement(
     session: Session, caller: Caller, reimbursement_id: UUID
 ) -> schemas.Reimbursement:
-    require_expense_reader(caller)
+    require_entry_reader(caller, Entity.EXPENSE)
     statement = select_reimbursements(caller).where(Reimbursement.id == reimbursement_id)
     rows = session.execute(statement).all()
     if not rows:

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from hourlay.access.resolver import list_callers
+from hourlay.access.resolver import list_approvers
 from hourlay.projects.models import Project
 from hourlay.time_tracking.models import TimeEntry, Timesheet
 from hourlay.users.permissions import Action, Entity
@@ -22,5 +22,5 @@ def lacks_approver(session: Session, timesheet: Timesheet) -> bool:
         person.user_id != timesheet.user_id
         and person.has_permission(Entity.TIME, Action.APPROVE)
         and all(person.can_access_branch(branch_id) for branch_id in branch_ids)
-        for person in list_callers(session, timesheet.organization_id)
+        for person in list_approvers(session, timesheet.organization_id)
     )

@@ -117,7 +117,7 @@ def detach_if_outside_week(session: Session, entry: TimeEntry) -> None:
 
 def describe_own_entry(caller: Caller, entry: TimeEntry, target: EntryTarget) -> schemas.TimeEntry:
     """Build the response from records already loaded, which saves every write a query."""
-    includes_rates = caller.has_permission(Entity.REPORT, Action.VIEW)
+    includes_rates = caller.can_view_rates()
     return schemas.TimeEntry(
         id=entry.id,
         user_id=entry.user_id,

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, null, select
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller, require_permission
+from hourlay.access.caller import Caller, require_entry_reader
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import build_attribute_conditions
 from hourlay.errors import NotFoundError
@@ -20,7 +20,7 @@ from hourlay.time_tracking import schemas
 from hourlay.time_tracking.models import TimeEntry, TimeKind
 from hourlay.time_tracking.scope import build_owner_scope
 from hourlay.users.models import User
-from hourlay.users.permissions import Action, Entity
+from hourlay.users.permissions import Entity
 
 EntrySelect = Select[*tuple[Any, ...]]
 SORT_COLUMNS = (TimeEntry.date, TimeEntry.id)
@@ -59,15 +59,10 @@ def build_entry_select(includes_rates: bool) -> EntrySelect:
 
 
 def select_visible_entries(caller: Caller) -> EntrySelect:
-    includes_rates = caller.has_permission(Entity.REPORT, Action.VIEW)
+    includes_rates = caller.can_view_rates()
     return build_entry_select(includes_rates).where(
         build_project_scope(caller), build_owner_scope(caller)
     )
-
-
-def require_time_access(caller: Caller) -> None:
-    if not caller.can_view_team_entries(Entity.TIME):
-        require_permission(caller, Entity.TIME, Action.VIEW)
 
 
 def hide_personal_note(caller: Caller, entry: schemas.TimeEntry) -> None:
@@ -85,7 +80,7 @@ def describe_entries(
 
 
 def get_entry_detail(session: Session, caller: Caller, entry_id: UUID) -> schemas.TimeEntryDetail:
-    require_time_access(caller)
+    require_entry_reader(caller, Entity.TIME)
     row = session.execute(
         select_visible_entries(caller)
         .add_columns(User.active.label("user_active"), TimeEntry.invoiced_at)
@@ -113,7 +108,7 @@ def find_entries(
 def list_entries(
     session: Session, caller: Caller, query: schemas.TimeEntryQuery
 ) -> schemas.TimeEntryPage:
-    require_time_access(caller)
+    require_entry_reader(caller, Entity.TIME)
     conditions = build_filter_conditions(query) + build_attribute_conditions(
         session, caller.organization_id, AttributeEntity.TIME, TimeEntry.attributes, query.attribute
     )

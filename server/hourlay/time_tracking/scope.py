@@ -1,12 +1,12 @@
 """Which time entries and timesheets a caller may see, as SQL conditions."""
 
-from sqlalchemy import ColumnElement, and_, exists, false, or_, select, true
+from sqlalchemy import ColumnElement, and_, exists, false, or_, true
 
 from hourlay.access.caller import Caller
+from hourlay.access.ownership import select_deactivated_user_ids
 from hourlay.projects.models import Project
 from hourlay.projects.scope import select_project_ids
 from hourlay.time_tracking.models import TimeEntry, Timesheet
-from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import ApprovalState
 
@@ -23,11 +23,7 @@ def build_owner_scope(caller: Caller) -> ColumnElement[bool]:
     if caller.can_view_team_entries(Entity.TIME):
         conditions.append(TimeEntry.state != ApprovalState.DRAFT)
     if caller.is_administrator:
-        # An Administrator submits or discards the drafts that a deactivated person left.
-        deactivated_user_ids = select(User.id).where(
-            User.organization_id == caller.organization_id, ~User.active
-        )
-        conditions.append(TimeEntry.user_id.in_(deactivated_user_ids.correlate(None)))
+        conditions.append(TimeEntry.user_id.in_(select_deactivated_user_ids(caller)))
     return or_(*conditions)
 
 

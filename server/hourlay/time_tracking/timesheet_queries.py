@@ -9,16 +9,17 @@ from uuid import UUID
 from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller
+from hourlay.access.caller import Caller, require_entry_reader
 from hourlay.errors import NotFoundError
 from hourlay.pagination import fetch_page
 from hourlay.projects.models import Project
 from hourlay.time_tracking import schemas
 from hourlay.time_tracking.approvers import lacks_approver
-from hourlay.time_tracking.entry_queries import find_entries, require_time_access
+from hourlay.time_tracking.entry_queries import find_entries
 from hourlay.time_tracking.models import TimeEntry, TimeKind, Timesheet
 from hourlay.time_tracking.scope import build_decidable_timesheet_condition, build_timesheet_scope
 from hourlay.users.models import User
+from hourlay.users.permissions import Entity
 from hourlay.workflow.service import list_history
 
 AnyRow = Row[*tuple[Any, ...]]
@@ -27,7 +28,7 @@ AnyRow = Row[*tuple[Any, ...]]
 def list_timesheets(
     session: Session, caller: Caller, query: schemas.TimesheetQuery
 ) -> schemas.TimesheetPage:
-    require_time_access(caller)
+    require_entry_reader(caller, Entity.TIME)
     statement = select(Timesheet, Timesheet.week_start, Timesheet.id).where(
         build_timesheet_scope(caller)
     )
@@ -45,7 +46,7 @@ def list_timesheets(
 def get_timesheet_detail(
     session: Session, caller: Caller, timesheet_id: UUID
 ) -> schemas.TimesheetDetail:
-    require_time_access(caller)
+    require_entry_reader(caller, Entity.TIME)
     row = session.execute(
         select(Timesheet, build_decidable_timesheet_condition(caller).label("can_decide")).where(
             Timesheet.id == timesheet_id, build_timesheet_scope(caller)
