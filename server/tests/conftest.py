@@ -75,7 +75,7 @@ def record_queries(app):
     """`with record_queries() as statements:` collects the SQL that the block runs."""
 
     @contextmanager
-    def record():
+    def _record_queries():
         statements = []
 
         def append_statement(connection, cursor, statement, *_):
@@ -87,14 +87,14 @@ def record_queries(app):
         finally:
             event.remove(app.state.engine, "before_cursor_execute", append_statement)
 
-    return record
+    return _record_queries
 
 
 @pytest.fixture
 def run_concurrently():
     """Starts the given functions at the same moment and returns their results in order."""
 
-    def run(*functions):
+    def _run_concurrently(*functions):
         barrier = Barrier(len(functions))
 
         def call_after_barrier(function):
@@ -104,4 +104,4 @@ def run_concurrently():
         with ThreadPoolExecutor(len(functions)) as executor:
             return list(executor.map(call_after_barrier, functions))
 
-    return run
+    return _run_concurrently

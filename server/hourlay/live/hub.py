@@ -51,7 +51,7 @@ class ChangeHub:
         self.listeners: dict[UUID, set[ChangeListener]] = {}
 
     @contextmanager
-    def listen(self, organization_id: UUID) -> Iterator[ChangeListener]:
+    def register_listener(self, organization_id: UUID) -> Iterator[ChangeListener]:
         if not self.is_subscribed:
             raise SubscriptionLostError
         listener = ChangeListener()

@@ -60,7 +60,7 @@ async def serve_socket(websocket: WebSocket) -> None:
     auth_session_id = await receive_auth_session_id(websocket)
     caller = await fetch_caller(websocket.app, auth_session_id)
     hub: ChangeHub = websocket.app.state.change_hub
-    with hub.listen(caller.organization_id) as listener:
+    with hub.register_listener(caller.organization_id) as listener:
         await websocket.send_json({"type": "ready"})
         forwarding = asyncio.create_task(forward_changes(websocket, listener, auth_session_id))
         disconnection = asyncio.create_task(wait_for_disconnect(websocket))

@@ -38,22 +38,22 @@ def summarize_open_items(session: Session, caller: Caller, end_date: dt.date) ->
         .with_hint(Expense, "USE INDEX (ix_expenses_reimbursement)")
     )
 
-    def aggregate(function: ColumnElement[Any], *conditions: ColumnElement[bool]) -> Any:  # noqa: ANN401
+    def fetch_total(function: ColumnElement[Any], *conditions: ColumnElement[bool]) -> Any:  # noqa: ANN401
         return session.scalar(select(function).where(*conditions)) or 0
 
     return OpenItems(
         people=list_unsubmitted(session, expense_in_period, time_in_period),
-        submitted_expense_count=aggregate(
+        submitted_expense_count=fetch_total(
             func.count(), expense_in_period, Expense.state == ApprovalState.SUBMITTED
         ),
-        submitted_timesheet_count=aggregate(
+        submitted_timesheet_count=fetch_total(
             func.count(TimeEntry.timesheet_id.distinct()),
             time_in_period,
             TimeEntry.state == ApprovalState.SUBMITTED,
         ),
         owed_amount=session.scalar(select_owed_amount),
-        uninvoiced_expense_count=aggregate(func.count(), uninvoiced_expenses.condition),
-        uninvoiced_minutes=aggregate(func.sum(TimeEntry.minutes), uninvoiced_time.condition),
+        uninvoiced_expense_count=fetch_total(func.count(), uninvoiced_expenses.condition),
+        uninvoiced_minutes=fetch_total(func.sum(TimeEntry.minutes), uninvoiced_time.condition),
     )
 
 

@@ -20,10 +20,10 @@ def approver(create_user):
 
 @pytest.fixture
 def submit_expense(member_client, create_expense):
-    def submit(amount):
+    def _submit_expense(amount):
         return member_client.post(f"/expenses/{create_expense(amount=amount).id}/submit").json()
 
-    return submit
+    return _submit_expense
 
 
 @pytest.fixture
@@ -33,11 +33,11 @@ def read_subjects(read_outbox):
 
 @pytest.fixture
 def run_job(session, organization):
-    def run():
+    def _run_job():
         send_budget_alerts(session, organization)
         session.commit()
 
-    return run
+    return _run_job
 
 
 def test_submit_that_reaches_90_percent_returns_the_warning(create_expense, submit_expense):

@@ -9,11 +9,11 @@ pytestmark = pytest.mark.usefixtures("project")
 
 @pytest.fixture
 def lock_through(save, organization):
-    def lock(date):
+    def _lock_through(date):
         organization.lock_date = dt.date.fromisoformat(date)
         save(organization)
 
-    return lock
+    return _lock_through
 
 
 def test_viewer_cannot_import(viewer_client, post_import):

@@ -57,7 +57,7 @@ def create_filled_client(
 ):
     """Stores each sample through the API in a new organization, and returns its Administrator."""
 
-    def create(sample_list):
+    def _create_filled_client(sample_list):
         organization = create_organization()
         branch = create_branch(organization=organization)
         client = create_client("administrator", organization=organization)
@@ -70,7 +70,7 @@ def create_filled_client(
             for entity in ("expense", "time", "project", "task")
         }
 
-        def post(url, entity=None, **body):
+        def post_record(url, entity=None, **body):
             if entity:
                 body["attributes"] = dict(
                     zip(attribute_ids[entity], sample["attributes"], strict=True)
@@ -81,21 +81,21 @@ def create_filled_client(
 
         for index, sample in enumerate(sample_list):
             name, date = sample["name"], sample["date"]
-            post("/fx-rates", base="EUR", quote="USD", rate=sample["rate"], date=date)
-            project_id = post(
+            post_record("/fx-rates", base="EUR", quote="USD", rate=sample["rate"], date=date)
+            project_id = post_record(
                 "/projects",
                 "project",
                 name=name,
                 branchId=str(branch.id),
                 type="customer",
-                customerId=post("/customers", name=f"{name}{' II' * index}"),
+                customerId=post_record("/customers", name=f"{name}{' II' * index}"),
                 budget=sample["amount"],
                 budgetMinutes=sample["minutes"],
             )
-            task_id = post("/tasks", "task", projectId=project_id, title=name, dueDate=date)
+            task_id = post_record("/tasks", "task", projectId=project_id, title=name, dueDate=date)
             entry = {"projectId": project_id, "date": date, "note": sample["note"]}
             entry["billable"] = sample["billable"]
-            post(
+            post_record(
                 "/time-entries",
                 "time",
                 **entry,
@@ -108,7 +108,7 @@ def create_filled_client(
                 if sample["distance"]
                 else {"amount": sample["amount"], "currency": sample["currency"]}
             )
-            expense_id = post(
+            expense_id = post_record(
                 "/expenses",
                 "expense",
                 **entry,
@@ -118,10 +118,10 @@ def create_filled_client(
                 fxRate=sample["rate"],
             )
             if sample["is_submitted"]:
-                post(f"/expenses/{expense_id}/submit")
+                post_record(f"/expenses/{expense_id}/submit")
         return client
 
-    return create
+    return _create_filled_client
 
 
 @settings(

@@ -8,7 +8,7 @@ from tests.every_route.sample_data import SampleData
 def create_sample(create_branch, create_client, organization):
     """Fills a new branch of `organization` with one record of every kind."""
 
-    def create(organization=organization):
+    def _create_sample(organization=organization):
         branch = create_branch(organization=organization)
         spare_branch = create_branch(organization=organization)
         membership = {"organization": organization, "branches": [branch]}
@@ -22,7 +22,7 @@ def create_sample(create_branch, create_client, organization):
         sample.create_records()
         return sample
 
-    return create
+    return _create_sample
 
 
 @pytest.fixture

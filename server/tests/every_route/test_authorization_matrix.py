@@ -30,7 +30,7 @@ def read_all_rows(session, organization):
 def find_breach(read_all_rows):
     """Sends a call that must fail, and describes how it did not, or returns None."""
 
-    def find(call, client, ids, forbidden_ids):
+    def _find_breach(call, client, ids, forbidden_ids):
         rows_before = None if call.method == "GET" else read_all_rows()
         response = call.send_as(client, ids)
         sent_ids = {ids[placeholder] for placeholder in call.placeholders}
@@ -44,14 +44,14 @@ def find_breach(read_all_rows):
         )
         return f"answered {response.status_code}" if must_refuse and not is_refused else None
 
-    return find
+    return _find_breach
 
 
 @pytest.fixture
 def find_outsider_breaches(sample, find_breach):
     """Sends every read, and every write that names one of `placeholders`, as `client`."""
 
-    def find(client, placeholders):
+    def _find_outsider_breaches(client, placeholders):
         forbidden_ids = {sample.ids[placeholder] for placeholder in placeholders}
         breaches = {
             name: find_breach(call, client, sample.ids, forbidden_ids)
@@ -60,14 +60,14 @@ def find_outsider_breaches(sample, find_breach):
         }
         return {name: breach for name, breach in breaches.items() if breach}
 
-    return find
+    return _find_outsider_breaches
 
 
 @pytest.fixture
 def find_foreign_id_breaches(sample, find_breach):
     """Sends each call as its allowed caller, with one id at a time taken from `foreign_sample`."""
 
-    def find(calls, foreign_sample, placeholders):
+    def _find_foreign_id_breaches(calls, foreign_sample, placeholders):
         forbidden_ids = {foreign_sample.ids[placeholder] for placeholder in placeholders}
         breaches = {
             f"{name} <{placeholder}>": find_breach(
@@ -81,7 +81,7 @@ def find_foreign_id_breaches(sample, find_breach):
         }
         return {name: breach for name, breach in breaches.items() if breach}
 
-    return find
+    return _find_foreign_id_breaches
 
 
 def collect_error_codes(calls, client, sample):

@@ -12,11 +12,11 @@ CASES = json.loads((Path(__file__).parents[1] / "rounding-cases.json").read_text
 
 @pytest.fixture
 def post_trip(post_expense):
-    def post(**overrides):
+    def _post_trip(**overrides):
         defaults = {"isMileage": True, "amount": None, "currency": None, "distance": "120"}
         return post_expense(**defaults | overrides)
 
-    return post
+    return _post_trip
 
 
 @pytest.mark.parametrize("case", CASES["conversions"])

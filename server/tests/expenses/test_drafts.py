@@ -8,15 +8,15 @@ from hourlay.media.models import StoredFile
 
 @pytest.fixture
 def put_expense(member_client, build_expense_body):
-    def put(expense, client=member_client, **overrides):
+    def _put_expense(expense, client=member_client, **overrides):
         return client.put(f"/expenses/{expense.id}", json=build_expense_body(**overrides))
 
-    return put
+    return _put_expense
 
 
 @pytest.fixture
 def create_receipt_key(save, organization, member_client):
-    def create():
+    def _create_receipt_key():
         upload = StoredFile(
             organization_id=organization.id,
             uploader_id=member_client.user.id,
@@ -25,17 +25,17 @@ def create_receipt_key(save, organization, member_client):
         )
         return str(save(upload).key)
 
-    return create
+    return _create_receipt_key
 
 
 @pytest.fixture
 def deactivate_lookup(save, get_lookup):
-    def deactivate(kind, name):
+    def _deactivate_lookup(kind, name):
         lookup = get_lookup(kind, name)
         lookup.active = False
         return save(lookup)
 
-    return deactivate
+    return _deactivate_lookup
 
 
 def test_created_expense_is_draft(post_expense):

@@ -56,7 +56,7 @@ class UserClient:
 
 @pytest.fixture
 def create_organization(session):
-    def create(**overrides):
+    def _create_organization(**overrides):
         defaults = {
             "name": "Acme",
             "base_currency": "USD",
@@ -69,7 +69,7 @@ def create_organization(session):
         session.commit()
         return organization
 
-    return create
+    return _create_organization
 
 
 @pytest.fixture
@@ -80,7 +80,7 @@ def organization(create_organization):
 
 @pytest.fixture
 def create_branch(save, organization):
-    def create(name=None, organization=organization):
+    def _create_branch(name=None, organization=organization):
         name = name or f"Branch {uuid4().hex[:8]}"
         return save(
             Branch(
@@ -91,7 +91,7 @@ def create_branch(save, organization):
             )
         )
 
-    return create
+    return _create_branch
 
 
 @pytest.fixture
@@ -101,30 +101,30 @@ def branch(create_branch):
 
 @pytest.fixture
 def get_role(session, organization):
-    def get(predefined_role, organization=organization):
+    def _get_role(predefined_role, organization=organization):
         return session.scalars(
             select(Role).filter_by(
                 organization_id=organization.id, predefined_role=PredefinedRole(predefined_role)
             )
         ).one()
 
-    return get
+    return _get_role
 
 
 @pytest.fixture
 def create_role(save, organization):
-    def create(grants, organization=organization):
+    def _create_role(grants, organization=organization):
         name = f"role {uuid4().hex[:8]}"
         return save(Role(organization_id=organization.id, name=name, name_key=name, grants=grants))
 
-    return create
+    return _create_role
 
 
 @pytest.fixture
 def create_user(save, settings, organization, branch, get_role, create_role):
     """`role` names a predefined role. `grants`, such as {"expense": ["view"]}, replaces it."""
 
-    def create(
+    def _create_user(
         role="member", *, grants=None, branches=None, organization=organization, **overrides
     ):
         if branches is None:
@@ -142,7 +142,7 @@ def create_user(save, settings, organization, branch, get_role, create_role):
         }
         return save(User(**defaults | overrides))
 
-    return create
+    return _create_user
 
 
 @pytest.fixture
@@ -202,19 +202,19 @@ def viewer_client(create_client):
 def get_lookup(session, organization):
     """Returns a default lookup, such as `get_lookup("expenseType", "Meals")`."""
 
-    def get(kind, name, organization=organization):
+    def _get_lookup(kind, name, organization=organization):
         return find_lookup(session, organization.id, LookupKind(kind), name)
 
-    return get
+    return _get_lookup
 
 
 @pytest.fixture
 def get_task_status(session, organization):
     """Returns "To do", "In progress" or "Done"."""
 
-    def get(name, organization=organization):
+    def _get_task_status(name, organization=organization):
         return session.scalars(
             select(TaskStatus).filter_by(organization_id=organization.id, name=name)
         ).one()
 
-    return get
+    return _get_task_status

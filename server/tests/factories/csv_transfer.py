@@ -16,25 +16,25 @@ from hourlay.names import normalize_name
 def post_import(member_client):
     """`file` is comma-separated text or a list of rows. `options` have camelCase names."""
 
-    def post(entity, file, *, client=member_client, dry_run=False, **options):
+    def _post_import(entity, file, *, client=member_client, dry_run=False, **options):
         is_text = isinstance(file, str)
         rows = list(csv.reader(io.StringIO(dedent(file).removeprefix("\n")))) if is_text else file
         body = {"entity": entity, "rows": rows, "dryRun": dry_run, "options": options}
         return client.post("/csv/import", json=body)
 
-    return post
+    return _post_import
 
 
 @pytest.fixture
 def run_import(post_import):
     """Like `post_import`, and returns the result of a call that succeeds."""
 
-    def run(*arguments, **options):
+    def _run_import(*arguments, **options):
         response = post_import(*arguments, **options)
         assert response.status_code == 200, response.text
         return response.json()
 
-    return run
+    return _run_import
 
 
 @pytest.fixture
@@ -52,40 +52,42 @@ def list_import_errors(run_import):
 def export_rows(member_client):
     """Returns the header and the rows of an export, as the import takes them."""
 
-    def export(entity, *, client=member_client, **filters):
+    def _export_rows(entity, *, client=member_client, **filters):
         response = client.get("/csv/export", params={"entity": entity, **filters})
         assert response.status_code == 200, response.text
         return [response.json()["header"], *response.json()["rows"]]
 
-    return export
+    return _export_rows
 
 
 @pytest.fixture
 def export_columns(export_rows):
     """Returns a tuple of the cells under `labels` for each exported record."""
 
-    def export(entity, *labels, **options):
+    def _export_columns(entity, *labels, **options):
         header, *rows = export_rows(entity, **options)
         return [tuple(row[header.index(label)] for label in labels) for row in rows]
 
-    return export
+    return _export_columns
 
 
 @pytest.fixture
 def export_with_edits(export_rows):
     """Returns an export whose first record has `edits`, a dict of cells by header."""
 
-    def export(entity, edits, **options):
+    def _export_with_edits(entity, edits, **options):
         header, row, *other_rows = export_rows(entity, **options)
         edited_row = [edits.get(label, cell) for label, cell in zip(header, row, strict=True)]
         return [header, edited_row, *other_rows]
 
-    return export
+    return _export_with_edits
 
 
 @pytest.fixture
 def define_attribute(save, organization):
-    def define(entity, name, attribute_type="text", choices=(), organization=organization):
+    def _define_attribute(
+        entity, name, attribute_type="text", choices=(), organization=organization
+    ):
         return save(
             CustomAttribute(
                 organization_id=organization.id,
@@ -97,7 +99,7 @@ def define_attribute(save, organization):
             )
         )
 
-    return define
+    return _define_attribute
 
 
 @pytest.fixture

@@ -21,7 +21,9 @@ def parse_date(date):
 
 @pytest.fixture
 def create_fx_rate(save, organization):
-    def create(base="EUR", quote="USD", rate="1.10", date="2026-03-09", organization=organization):
+    def _create_fx_rate(
+        base="EUR", quote="USD", rate="1.10", date="2026-03-09", organization=organization
+    ):
         return save(
             FxRate(
                 organization_id=organization.id,
@@ -33,14 +35,14 @@ def create_fx_rate(save, organization):
             )
         )
 
-    return create
+    return _create_fx_rate
 
 
 @pytest.fixture
 def create_expense(session, save, member_client, project, get_lookup):
     """Stores a 50.00 USD meal draft of `member_client`. `columns` override any column."""
 
-    def create(
+    def _create_expense(
         *,
         user=member_client.user,
         project=project,
@@ -67,14 +69,14 @@ def create_expense(session, save, member_client, project, get_lookup):
         assign_columns(expense, columns)
         return save(expense)
 
-    return create
+    return _create_expense
 
 
 @pytest.fixture
 def build_expense_body(project, get_lookup):
     """Returns the request body of a 50.00 USD meal. Overrides have camelCase names."""
 
-    def build(**overrides):
+    def _build_expense_body(**overrides):
         return {
             "projectId": str(project.id),
             "typeId": str(get_lookup("expenseType", "Meals").id),
@@ -84,7 +86,7 @@ def build_expense_body(project, get_lookup):
             **overrides,
         }
 
-    return build
+    return _build_expense_body
 
 
 @pytest.fixture

@@ -26,23 +26,23 @@ class RecordingMailer:
 def read_outbox(session, organization):
     """Returns the organization's emails, oldest first."""
 
-    def read(organization=organization):
+    def _read_outbox(organization=organization):
         statement = select(OutboxEmail).filter_by(organization_id=organization.id)
         ordered_statement = statement.order_by(OutboxEmail.created_at, OutboxEmail.id)
         return session.scalars(ordered_statement.execution_options(populate_existing=True)).all()
 
-    return read
+    return _read_outbox
 
 
 @pytest.fixture
 def create_email(session, organization):
-    def create(recipient="ana@example.com", content=None, **options):
+    def _create_email(recipient="ana@example.com", content=None, **options):
         content = content or EmailContent(subject="Hello", heading="Hello")
         email = enqueue_email(session, organization, recipient, content, **options)
         session.commit()
         return email
 
-    return create
+    return _create_email
 
 
 @pytest.fixture
@@ -56,7 +56,7 @@ def send_outbox(app, session, media_storage, mailer):
     session.execute(update(OutboxEmail).values(state=EmailState.SENT))
     session.commit()
 
-    def send(mailer=mailer):
+    def _send_outbox(mailer=mailer):
         send_due_emails(app.state.session_factory, mailer, media_storage.read_file)
 
-    return send
+    return _send_outbox

@@ -26,9 +26,9 @@ def post_file(user_client, content, key=None):
 def upload_file():
     """`upload_file(user_client)` uploads a small JPEG, or `content`, and returns its key."""
 
-    def upload(user_client, content=None):
+    def _upload_file(user_client, content=None):
         response = post_file(user_client, content or build_image())
         assert response.status_code == 201, response.text
         return response.json()["key"]
 
-    return upload
+    return _upload_file

@@ -10,7 +10,7 @@ from hourlay.projects.models import Project, ProjectStatus, ProjectType
 
 @pytest.fixture
 def create_customer(save, organization):
-    def create(name=None, *, email=None, organization=organization):
+    def _create_customer(name=None, *, email=None, organization=organization):
         name = name or f"Customer {uuid4().hex[:8]}"
         return save(
             Customer(
@@ -21,14 +21,14 @@ def create_customer(save, organization):
             )
         )
 
-    return create
+    return _create_customer
 
 
 @pytest.fixture
 def create_project(save, branch):
     """The project belongs to the organization of `branch`, and is internal without `customer`."""
 
-    def create(
+    def _create_project(
         name="Harbor", *, branch=branch, customer=None, budget=None, status="active", **overrides
     ):
         defaults = {
@@ -43,7 +43,7 @@ def create_project(save, branch):
         }
         return save(Project(**defaults | overrides))
 
-    return create
+    return _create_project
 
 
 @pytest.fixture

@@ -17,20 +17,22 @@ def customer_project(create_project, create_customer):
 def create_approved_time(create_time_entry, member_client):
     """`amount` makes the entry billable at that billable amount."""
 
-    def create(*, user=member_client.user, amount=None, state="approved", **overrides):
+    def _create_approved_time(
+        *, user=member_client.user, amount=None, state="approved", **overrides
+    ):
         billing = {"billable": True, "billable_amount": Decimal(amount)} if amount else {}
         return create_time_entry(user, state=ApprovalState(state), **billing | overrides)
 
-    return create
+    return _create_approved_time
 
 
 @pytest.fixture
 def fetch_report(manager_client):
     """Returns the report of March 2026. Parameters have camelCase names."""
 
-    def fetch(client=manager_client, **parameters):
+    def _fetch_report(client=manager_client, **parameters):
         response = client.get("/reports", params=REPORT_PERIOD | parameters)
         assert response.status_code == 200, response.text
         return response.json()
 
-    return fetch
+    return _fetch_report

@@ -6,7 +6,7 @@ from hourlay.tasks.models import Task
 
 @pytest.fixture
 def create_task(save, project, get_task_status):
-    def create(
+    def _create_task(
         title="Lighting plan", *, project=project, status="To do", assignee=None, **overrides
     ):
         defaults = {
@@ -19,4 +19,4 @@ def create_task(save, project, get_task_status):
         }
         return save(Task(**defaults | overrides))
 
-    return create
+    return _create_task

@@ -13,7 +13,9 @@ MONDAY = "2026-03-02"
 def create_time_entry(save, project):
     """Stores 60 business minutes on Monday 2026-03-02. A `timesheet` lends the entry its state."""
 
-    def create(user, *, project=project, date=MONDAY, task=None, timesheet=None, **overrides):
+    def _create_time_entry(
+        user, *, project=project, date=MONDAY, task=None, timesheet=None, **overrides
+    ):
         defaults = {
             "organization_id": user.organization_id,
             "user_id": user.id,
@@ -26,14 +28,16 @@ def create_time_entry(save, project):
         }
         return save(TimeEntry(**defaults | overrides))
 
-    return create
+    return _create_time_entry
 
 
 @pytest.fixture
 def create_timesheet(save, project, create_time_entry):
     """Stores a submitted timesheet with one entry, which takes `entry_overrides`."""
 
-    def create(user, *, state="submitted", week_start=MONDAY, project=project, **entry_overrides):
+    def _create_timesheet(
+        user, *, state="submitted", week_start=MONDAY, project=project, **entry_overrides
+    ):
         timesheet = save(
             Timesheet(
                 organization_id=user.organization_id,
@@ -47,4 +51,4 @@ def create_timesheet(save, project, create_time_entry):
         create_time_entry(user, project=project, timesheet=timesheet, **entry_values)
         return timesheet
 
-    return create
+    return _create_timesheet

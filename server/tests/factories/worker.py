@@ -12,8 +12,8 @@ def travel_to(instant):
 def run_organization_job(app, organization):
     """Runs a scheduled job for `organization` at an ISO 8601 instant, and commits."""
 
-    def run(job, instant):
+    def _run_organization_job(job, instant):
         with travel_to(instant), app.state.session_factory.begin() as session:
             job(session, organization)
 
-    return run
+    return _run_organization_job

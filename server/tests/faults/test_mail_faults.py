@@ -46,13 +46,13 @@ def start_worker(proxied_settings, smtp_server, send_outbox):
     }
     processes = []
 
-    def start():
+    def _start_worker():
         command = [sys.executable, "-m", "hourlay.worker"]
         processes.append(
             subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment, start_new_session=True)
         )
 
-    yield start
+    yield _start_worker
     for process in processes:
         os.killpg(process.pid, signal.SIGKILL)
         process.wait()

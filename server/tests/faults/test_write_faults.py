@@ -23,18 +23,18 @@ def count_entries(session, project):
 
 @pytest.fixture
 def post_entry(api_client, project):
-    def post(entry_id):
+    def _post_entry(entry_id):
         entry = {"id": entry_id, "projectId": str(project.id), "date": "2026-03-02", "minutes": 1}
         return api_client.post("/time-entries", json=entry)
 
-    return post
+    return _post_entry
 
 
 @pytest.fixture
 def write_entries_during(post_entry):
     """Writes like the app's queue, which repeats a write until it is acknowledged."""
 
-    def write(cause_fault):
+    def _write_entries_during(cause_fault):
         acknowledged_ids, failed_ids = [], []
 
         def try_write(entry_id):
@@ -54,7 +54,7 @@ def write_entries_during(post_entry):
             cause_fault(wait_for_failure=lambda: wait_until(lambda: failed_ids, TIMEOUT_SECONDS))
             list(results)
 
-    return write
+    return _write_entries_during
 
 
 def test_killing_the_api_during_writes_stores_each_once(api, write_entries_during, count_entries):

@@ -5,7 +5,7 @@ import pytest
 
 @pytest.fixture
 def post_favorite(member_client, project, get_lookup):
-    def post(client=member_client, favorite_id=None, **preset_overrides):
+    def _post_favorite(client=member_client, favorite_id=None, **preset_overrides):
         preset = {
             "projectId": str(project.id),
             "typeId": str(get_lookup("expenseType", "Travel").id),
@@ -14,7 +14,7 @@ def post_favorite(member_client, project, get_lookup):
         body = {"id": favorite_id, "name": "Train", "expense": preset}
         return client.post("/favorites", json=body)
 
-    return post
+    return _post_favorite
 
 
 def list_favorites(client):

@@ -14,7 +14,7 @@ def test_listener_merges_changes_that_arrive_before_it_reads():
     hub, organization_id = ChangeHub(""), uuid4()
     hub.is_subscribed = True
 
-    with hub.listen(organization_id) as listener:
+    with hub.register_listener(organization_id) as listener:
         for resource in ["expenses", "time"] * 250:
             hub.notify_changes(organization_id, [resource])
 
@@ -28,7 +28,7 @@ def test_listener_learns_that_redis_went_down(monkeypatch):
     async def listen_until_failure():
         hub = ChangeHub("")
         hub.is_subscribed = True
-        with hub.listen(uuid4()) as listener:
+        with hub.register_listener(uuid4()) as listener:
             await asyncio.gather(hub.keep_subscribed(), listener.wait_for_changes(1))
 
     monkeypatch.setattr(ChangeHub, "receive_changes", fail_to_receive)

@@ -41,12 +41,12 @@ def member_socket(app, client, member_client):
 
 @pytest.fixture
 def commit_change(session, organization):
-    def commit(resource, organization=organization):
+    def _commit_change(resource, organization=organization):
         session.connection()
         mark_changed(session, organization.id, resource)
         session.commit()
 
-    return commit
+    return _commit_change
 
 
 def test_socket_forwards_a_committed_change(member_socket, commit_change):

@@ -41,21 +41,21 @@ def smtp_port():
 def start_smtp_server(smtp_port):
     controllers = []
 
-    def start(recipient_reply="250 OK", **options):
+    def _start_smtp_server(recipient_reply="250 OK", **options):
         inbox = Inbox(recipient_reply)
         controller = Controller(inbox, hostname=LOOPBACK_ADDRESS, port=smtp_port, **options)
         controller.start()
         controllers.append(controller)
         return inbox
 
-    yield start
+    yield _start_smtp_server
     for controller in controllers:
         controller.stop()
 
 
 @pytest.fixture
 def create_mailer(smtp_port):
-    def create(**overrides):
+    def _create_mailer(**overrides):
         defaults = {
             "smtp_host": LOOPBACK_ADDRESS,
             "smtp_port": smtp_port,
@@ -64,7 +64,7 @@ def create_mailer(smtp_port):
         }
         return SmtpMailer(SmtpSettings(_env_file=None, **defaults | overrides))
 
-    return create
+    return _create_mailer
 
 
 def check_login(server, session, envelope, mechanism, credentials):

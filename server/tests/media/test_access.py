@@ -30,12 +30,12 @@ def submitted_key(member_client, draft_id, key):
 
 @pytest.fixture
 def attach_to_other_record(session, save):
-    def attach(key):
+    def _attach_to_other_record(key):
         stored_file = session.get(StoredFile, UUID(key))
         stored_file.attached_at = get_current_instant()
         save(stored_file)
 
-    return attach
+    return _attach_to_other_record
 
 
 def test_unattached_upload_is_hidden_from_an_administrator(get_status, admin_client, key):

@@ -13,11 +13,11 @@ from tests.factories.media import PDF_CONTENT
 def replace_files(session, member_client):
     caller = find_caller(session, member_client.user.id)
 
-    def replace(previous_keys, keys, content=None):
+    def _replace_files(previous_keys, keys, content=None):
         replace_attached_files(session, caller, "receiptKeys", previous_keys, keys, content)
         session.commit()
 
-    return replace
+    return _replace_files
 
 
 @pytest.fixture

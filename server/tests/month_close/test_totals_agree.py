@@ -22,7 +22,7 @@ def _log_month(create_client, manager_client, project, create_fx_rate, build_exp
         expense = owner.post("/expenses", json=build_expense_body(**fields)).json()
         return owner.post(f"/expenses/{expense['id']}/submit").json()
 
-    def decide(path, item, **body):
+    def post_decision(path, item, **body):
         url = path.format(item["id"])
         assert manager_client.post(url, json={"version": item["version"], **body}).is_success
 
@@ -31,7 +31,7 @@ def _log_month(create_client, manager_client, project, create_fx_rate, build_exp
         assert owner.post("/time-entries", json=entry | {"billable": billable}).is_success
 
     for amount in ("50.00", "1.00", "1.00", "1.00"):
-        decide("/expenses/{}/approve", submit_expense(amount=amount, currency="EUR"))
+        post_decision("/expenses/{}/approve", submit_expense(amount=amount, currency="EUR"))
     submit_expense(isMileage=True, distance="33.33", amount=None, currency=None)
     for _ in range(3):
         log_time(30, billable=True)
@@ -39,12 +39,12 @@ def _log_month(create_client, manager_client, project, create_fx_rate, build_exp
 
     # None of these counts: personal time, a denied expense and drafts.
     log_time(45, kind="personal")
-    decide("/expenses/{}/deny", submit_expense(amount="900.00"), reason="No receipt")
+    post_decision("/expenses/{}/deny", submit_expense(amount="900.00"), reason="No receipt")
     owner.post("/expenses", json=build_expense_body(amount="800.00"))
     log_time(240, date="2026-03-24")
 
     timesheet = owner.post("/timesheets/submit", json={"weekStart": "2026-03-09"}).json()
-    decide("/timesheets/{}/approve", timesheet)
+    post_decision("/timesheets/{}/approve", timesheet)
 
 
 def test_insights_totals(manager_client):

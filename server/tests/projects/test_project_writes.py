@@ -71,12 +71,12 @@ def test_member_cannot_create_a_project(member_client, body):
 
 
 def test_concurrent_repeats_of_a_create_store_one_project(manager_client, body, run_concurrently):
-    def create():
+    def post_project():
         return manager_client.post("/projects", json=repeated_body).status_code
 
     repeated_body = body | {"id": str(uuid4())}
 
-    assert run_concurrently(create, create) == [201, 201]
+    assert run_concurrently(post_project, post_project) == [201, 201]
     assert len(manager_client.get("/projects").json()["items"]) == 1
 
 

@@ -14,7 +14,7 @@ def create_owed_expense(create_expense, get_lookup):
 
 @pytest.fixture
 def post_payment(manager_client, member_client):
-    def post(client=manager_client, **overrides):
+    def _post_payment(client=manager_client, **overrides):
         body = {
             "userIds": [str(member_client.user.id)],
             "expectedAmount": "50.00",
@@ -23,7 +23,7 @@ def post_payment(manager_client, member_client):
         }
         return client.post("/reimbursements", json=body | overrides)
 
-    return post
+    return _post_payment
 
 
 def list_owed(client):

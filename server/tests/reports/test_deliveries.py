@@ -10,11 +10,11 @@ from tests.factories.reports import REPORT_PERIOD
 
 @pytest.fixture
 def email_report(manager_client, customer_project, upload_file):
-    def post(client=manager_client, project=customer_project, **overrides):
+    def _email_report(client=manager_client, project=customer_project, **overrides):
         body = REPORT_PERIOD | {"fileKey": upload_file(client, PDF_CONTENT)} | overrides
         return client.post(f"/projects/{project.id}/report-emails", json=body)
 
-    return post
+    return _email_report
 
 
 @pytest.fixture

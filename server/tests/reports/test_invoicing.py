@@ -13,11 +13,13 @@ def billable_entries(create_approved_time, create_expense, customer_project):
 
 @pytest.fixture
 def post_marking(manager_client, customer_project):
-    def post(action="mark-invoiced", client=manager_client, project=customer_project, **overrides):
+    def _post_marking(
+        action="mark-invoiced", client=manager_client, project=customer_project, **overrides
+    ):
         body = REPORT_PERIOD | {"expectedEntryCount": 2, "expectedAmount": "100.00"} | overrides
         return client.post(f"/projects/{project.id}/{action}", json=body)
 
-    return post
+    return _post_marking
 
 
 @pytest.mark.usefixtures("billable_entries")

@@ -11,13 +11,13 @@ TUESDAY_MORNING = "2026-03-10T09:05Z"
 
 @pytest.fixture
 def save_schedule(manager_client, customer_project, sign_in):
-    def put(at=MONDAY_NOON, project=customer_project, **overrides):
+    def _save_schedule(at=MONDAY_NOON, project=customer_project, **overrides):
         body = {"enabled": True, "weekday": 2, "message": "This week"} | overrides
         with travel_to(at):
             client = sign_in(manager_client.user)
             return client.put(f"/projects/{project.id}/progress-schedule", json=body)
 
-    return put
+    return _save_schedule
 
 
 @pytest.fixture

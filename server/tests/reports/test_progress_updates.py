@@ -7,15 +7,15 @@ from tests.factories.reports import REPORT_PERIOD
 
 @pytest.fixture
 def post_update(manager_client, customer_project):
-    def post(path="progress-updates", project=customer_project, **overrides):
+    def _post_update(path="progress-updates", project=customer_project, **overrides):
         return manager_client.post(f"/projects/{project.id}/{path}", json=REPORT_PERIOD | overrides)
 
-    return post
+    return _post_update
 
 
 @pytest.fixture
 def create_finished_task(create_task, customer_project):
-    def create(title, finished_at):
+    def _create_finished_task(title, finished_at):
         return create_task(
             title,
             project=customer_project,
@@ -23,7 +23,7 @@ def create_finished_task(create_task, customer_project):
             status_changed_at=dt.datetime.fromisoformat(finished_at),
         )
 
-    return create
+    return _create_finished_task
 
 
 def test_update_has_the_message_hours_and_tasks(

@@ -11,7 +11,7 @@ from tests.factories.media import PDF_CONTENT
 
 @pytest.fixture
 def create_text_attribute(save, organization):
-    def create(entity, name):
+    def _create_text_attribute(entity, name):
         attribute = CustomAttribute(
             organization_id=organization.id,
             entity=AttributeEntity(entity),
@@ -21,7 +21,7 @@ def create_text_attribute(save, organization):
         )
         return str(save(attribute).id)
 
-    return create
+    return _create_text_attribute
 
 
 def list_subtotals(section, field):

@@ -12,19 +12,19 @@ def entry_body(project):
 
 @pytest.fixture
 def submit_week():
-    def submit(client, week_start=MONDAY, **fields):
+    def _submit_week(client, week_start=MONDAY, **fields):
         return client.post("/timesheets/submit", json={"weekStart": week_start, **fields})
 
-    return submit
+    return _submit_week
 
 
 @pytest.fixture
 def lock_through(save, organization):
-    def lock(date):
+    def _lock_through(date):
         organization.lock_date = dt.date.fromisoformat(date)
         save(organization)
 
-    return lock
+    return _lock_through
 
 
 @pytest.fixture

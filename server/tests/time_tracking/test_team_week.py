@@ -7,7 +7,7 @@ def find_member(client, user):
     return next((member for member in members if member["userId"] == str(user.id)), None)
 
 
-def remind(client, *users):
+def post_reminder(client, *users):
     user_ids = [str(user.id) for user in users]
     return client.post(f"/team-weeks/{MONDAY}/remind", json={"userIds": user_ids})
 
@@ -66,7 +66,7 @@ def test_reminder_goes_only_to_people_who_have_not_submitted(
     late_user, punctual_user = create_user(), create_user()
     create_timesheet(punctual_user)
 
-    remind(manager_client, late_user, punctual_user)
+    post_reminder(manager_client, late_user, punctual_user)
 
     assert [email.recipient for email in read_outbox()] == [late_user.email]
 
@@ -74,13 +74,13 @@ def test_reminder_goes_only_to_people_who_have_not_submitted(
 def test_repeated_reminder_sends_nothing(manager_client, create_user):
     user = create_user()
 
-    assert [remind(manager_client, user).json()["sentCount"] for _ in range(2)] == [1, 0]
+    assert [post_reminder(manager_client, user).json()["sentCount"] for _ in range(2)] == [1, 0]
 
 
 def test_locked_week_sends_no_reminder(manager_client, create_user, lock_through):
     lock_through("2026-03-08")
 
-    assert remind(manager_client, create_user()).json()["sentCount"] == 0
+    assert post_reminder(manager_client, create_user()).json()["sentCount"] == 0
 
 
 def test_future_week_sends_no_reminder(manager_client, create_user):
@@ -90,7 +90,7 @@ def test_future_week_sends_no_reminder(manager_client, create_user):
 
 
 def test_viewer_cannot_remind(viewer_client, create_user):
-    assert remind(viewer_client, create_user()).status_code == 403
+    assert post_reminder(viewer_client, create_user()).status_code == 403
 
 
 def test_query_count_does_not_grow_with_team(
