@@ -8,6 +8,7 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.colleagues import require_colleagues
 from hourlay.changes import Resource, mark_changed
 from hourlay.projects import schemas
 from hourlay.projects.models import ProjectRate
@@ -78,3 +79,6 @@ def require_rate_editor(session: Session, caller: Caller, project_id: UUID, user
     require_permission(caller, Entity.REPORT, Action.VIEW)
     get_writable_project(session, caller, project_id)
     get_record(session, User, caller.organization_id, user_id)
+    # The rate of a person who has left the branch stays editable.
+    if session.get(ProjectRate, (project_id, user_id)) is None:
+        require_colleagues(session, caller, [user_id])

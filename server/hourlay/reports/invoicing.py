@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.colleagues import require_colleagues
 from hourlay.changes import Resource, mark_changed
 from hourlay.clock import get_current_instant
 from hourlay.errors import ConflictError
@@ -40,6 +41,7 @@ def set_invoiced(
     require_customer_project(get_writable_project(session, caller, project_id))
     if marking.user_id:
         require_references(session, User, caller.organization_id, [marking.user_id], "userId")
+        require_colleagues(session, caller, [marking.user_id])
     report_filter = ReportFilter(
         project_id=project_id,
         start_date=marking.start_date,

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.colleagues import require_colleagues
 from hourlay.access.rate_limits import consume_email_quota
 from hourlay.changes import Resource, mark_changed
 from hourlay.clock import get_current_instant
@@ -31,6 +32,7 @@ def send_reminders(
     require_permission(caller, Entity.TIME, Action.APPROVE)
     require_week_start(session, caller, week_start)
     require_references(session, User, caller.organization_id, user_ids, "userIds")
+    require_colleagues(session, caller, user_ids)
     lock_users(session, user_ids)
     recipients = [
         member

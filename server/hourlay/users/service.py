@@ -2,7 +2,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, String, cast, func, or_, select
+from sqlalchemy import ColumnElement, Select, String, cast, func, or_, select
 from sqlalchemy.orm import Session
 
 from hourlay.changes import Resource, mark_changed
@@ -52,16 +52,21 @@ def list_people(
     """List the Administrators and the users in `branch_ids`, or everyone when it is None."""
     statement = select_users(organization_id)
     if branch_ids is not None:
-        shares_branch = [
-            cast(User.branch_ids, String).contains(str(branch_id)) for branch_id in branch_ids
-        ]
-        statement = statement.where(or_(IS_ADMINISTRATOR, *shares_branch))
+        statement = statement.where(build_colleague_condition(branch_ids))
     rows, next_cursor = fetch_page(session, statement, query, USER_ORDER)
     page = schemas.PersonPage(items=rows, next_cursor=next_cursor)
     if branch_ids is not None:
         for person in page.items:
             person.branch_ids = [item for item in person.branch_ids if item in branch_ids]
     return page
+
+
+def build_colleague_condition(branch_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Match the Administrators and the users in `branch_ids`. Needs a join with `Role`."""
+    shares_branch = [
+        cast(User.branch_ids, String).contains(str(branch_id)) for branch_id in branch_ids
+    ]
+    return or_(IS_ADMINISTRATOR, *shares_branch)
 
 
 def list_active_administrators(session: Session, organization_id: UUID) -> list[User]:
