@@ -11,7 +11,7 @@ import { buildUser } from "./account-factories";
 import type { FakeApi, RouteHandler } from "./fake-api";
 
 export const WEEK_START = "2026-03-02";
-export const TODAY = "2026-03-04";
+const TODAY = "2026-03-04";
 
 const PROJECT: ProjectOption = {
   id: "01900000-0000-7000-8000-000000000101",
