@@ -4,7 +4,7 @@ import datetime as dt
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -12,14 +12,13 @@ from hourlay.access.caller import Caller, require_permission
 from hourlay.access.resolver import find_caller
 from hourlay.changes import Resource, mark_changed
 from hourlay.clock import get_current_date, get_current_instant, get_week_start
-from hourlay.mail.outbox import is_deduplication_key_used
 from hourlay.organizations.models import Organization
 from hourlay.projects.models import Project, ProjectStatus, ProjectType
 from hourlay.projects.scope import get_visible_project
 from hourlay.reports import delivery_schemas as schemas
 from hourlay.reports.customer_projects import find_customer_email, get_customer_email
 from hourlay.reports.deliveries import enqueue_customer_email, get_sendable_project, record_delivery
-from hourlay.reports.models import DeliveryKind, ProgressSchedule
+from hourlay.reports.models import Delivery, DeliveryKind, ProgressSchedule
 from hourlay.reports.progress_content import build_progress_content
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
@@ -94,7 +93,7 @@ def send_weekly_update(
         start_date=week_start - WEEK, end_date=week_start - DAY, message=schedule.message
     )
     content = build_progress_content(session, sender, project, values)
-    key = build_deduplication_key(schedule, week_start)
+    key = f"weekly-update:{project.id}:{week_start}"
     if email := enqueue_customer_email(session, sender, project, content, deduplication_key=key):
         record_delivery(session, sender, project, DeliveryKind.WEEKLY_UPDATE, values, email)
 
@@ -116,16 +115,25 @@ def get_next_instant(
     """Return when the next update is due, in local time. It is past if the worker is late."""
     week_start = get_current_week_start(organization)
     date = week_start + DAY * ((schedule.weekday - organization.week_start_day) % 7)
-    instant = dt.datetime.combine(date, SEND_TIME, ZoneInfo(organization.time_zone))
-    key = build_deduplication_key(schedule, week_start)
-    if instant < schedule.saved_at or is_deduplication_key_used(session, organization, key):
+    time_zone = ZoneInfo(organization.time_zone)
+    instant = dt.datetime.combine(date, SEND_TIME, time_zone)
+    week_start_instant = dt.datetime.combine(week_start, dt.time.min, time_zone)
+    if instant < schedule.saved_at or is_update_sent_since(session, schedule, week_start_instant):
         return instant + WEEK
     return instant
 
 
+def is_update_sent_since(
+    session: Session, schedule: ProgressSchedule, instant: dt.datetime
+) -> bool:
+    """Unlike the deduplication key, this holds when the organization's week start day changes."""
+    has_delivery = exists().where(
+        Delivery.project_id == schedule.project_id,
+        Delivery.kind == DeliveryKind.WEEKLY_UPDATE,
+        Delivery.created_at >= instant,
+    )
+    return bool(session.scalar(select(has_delivery)))
+
+
 def get_current_week_start(organization: Organization) -> dt.date:
     return get_week_start(get_current_date(organization.time_zone), organization.week_start_day)
-
-
-def build_deduplication_key(schedule: ProgressSchedule, week_start: dt.date) -> str:
-    return f"weekly-update:{schedule.project_id}:{week_start}"

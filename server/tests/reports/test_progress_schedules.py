@@ -62,6 +62,19 @@ def test_one_update_is_sent_per_week(
     assert len(read_outbox()) == expected_count
 
 
+def test_changed_week_start_sends_no_second_update(
+    save_schedule, run_job, organization, save, read_outbox
+):
+    save_schedule()
+    run_job()
+    organization.week_start_day = 0
+    save(organization)
+
+    run_job("2026-03-11T09:05Z")
+
+    assert len(read_outbox()) == 1
+
+
 def test_two_workers_send_one_update(
     save_schedule, app, organization, run_concurrently, read_outbox
 ):
