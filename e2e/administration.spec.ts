@@ -185,7 +185,7 @@ test("a device request is counted in More and can be authorized", async ({
   await pressButton(page, "Authorize Ben Carter's Pixel 9");
 
   await expect(page.getByText("Device authorized")).toBeVisible();
-  expect((await newDeviceApi.send("GET", "/me")).status).toBe(200);
+  expect((await newDeviceApi.sendRequest("GET", "/me")).status).toBe(200);
 });
 
 test("a revoked device is refused on its next request", async ({ page, organization }) => {
@@ -196,7 +196,7 @@ test("a revoked device is refused on its next request", async ({ page, organizat
   await answerDialog(page, "Revoke");
 
   await expect(page.getByText("Revoked by Ada Lindqvist")).toBeVisible();
-  expect(await (await member.api.send("GET", "/me")).json()).toMatchObject({
+  expect(await (await member.api.sendRequest("GET", "/me")).json()).toMatchObject({
     code: "device_revoked",
   });
 });
@@ -226,7 +226,11 @@ test("saving offline says so and keeps the input", async ({ page, organization }
 
 test("the access log is filtered by action", async ({ page, organization }) => {
   const { email, deviceKey } = await organization.createMember("Member");
-  await createTestApi().send("POST", "/auth/login", { email, deviceKey, password: "mistyped" });
+  await createTestApi().sendRequest("POST", "/auth/login", {
+    email,
+    deviceKey,
+    password: "mistyped",
+  });
   await signIn(page, organization.administrator, "/admin/access-log");
   await expect(page.getByText("Invited someone")).toBeVisible();
 

@@ -54,7 +54,7 @@ test("acceptance 11: a role that only views expenses cannot add one", async ({
 
   await openTab(page, "Expenses");
   const body = await buildExpenseBody(reader, { projectId: project.id });
-  const response = await reader.api.send("POST", "/expenses", body);
+  const response = await reader.api.sendRequest("POST", "/expenses", body);
 
   await expect(page.getByRole("heading", { name: "No expenses yet" })).toBeVisible();
   await expect(page.getByRole("button", { name: /^Add .*expense/ })).toHaveCount(0);

@@ -75,7 +75,7 @@ test("an Administrator closes last month on the demo data", async ({ page }) => 
   });
 
   const types = await maya.api.get<LookupPage>("/lookups?kind=expenseType");
-  const lateExpense = await maya.api.send("POST", "/expenses", {
+  const lateExpense = await maya.api.sendRequest("POST", "/expenses", {
     projectId: projects[0]!.id,
     typeId: types.items[0]!.id,
     date: lastMonth.endDate,

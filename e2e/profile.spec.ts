@@ -34,7 +34,7 @@ test("a changed password is the one that signs in", async ({ organization, page 
 
   await expect(page.getByText("Password changed")).toBeVisible();
   const credentials = { email, deviceKey, password: "a brand new password" };
-  expect((await createTestApi().send("POST", "/auth/login", credentials)).status).toBe(200);
+  expect((await createTestApi().sendRequest("POST", "/auth/login", credentials)).status).toBe(200);
 });
 
 test("a renewed recovery code is shown", async ({ organization, page }) => {

@@ -29,7 +29,7 @@ for (const isReloaded of [false, true]) {
     await expect(getExpenseRow(page, "Team lunch")).toContainText("Draft");
     const expenses = await listAllExpenses(member);
     expect(expenses).toMatchObject([{ amount: "50.00", receiptKeys: [expect.any(String)] }]);
-    const receipt = await member.api.send("GET", `/receipts/${expenses[0]?.receiptKeys[0]}`);
+    const receipt = await member.api.sendRequest("GET", `/receipts/${expenses[0]?.receiptKeys[0]}`);
     expect(receipt.headers.get("Content-Type")).toBe("image/jpeg");
   });
 }

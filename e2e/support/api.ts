@@ -6,11 +6,11 @@ export interface TestApi {
   post<Body = unknown>(path: string, body?: object): Promise<Body>;
   put<Body = unknown>(path: string, body: object): Promise<Body>;
   /** Resolves to the response whatever its status, for tests of refusals. */
-  send(method: string, path: string, body?: object): Promise<Response>;
+  sendRequest(method: string, path: string, body?: object): Promise<Response>;
 }
 
 export function createTestApi(accessToken?: string): TestApi {
-  function send(method: string, path: string, body?: object): Promise<Response> {
+  function sendRequest(method: string, path: string, body?: object): Promise<Response> {
     const headers = new Headers(accessToken ? { Authorization: `Bearer ${accessToken}` } : {});
     if (body instanceof FormData) return fetch(getApiUrl() + path, { method, headers, body });
     headers.set("Content-Type", "application/json");
@@ -18,7 +18,7 @@ export function createTestApi(accessToken?: string): TestApi {
   }
 
   async function requestJson<Body>(method: string, path: string, body?: object): Promise<Body> {
-    const response = await send(method, path, body);
+    const response = await sendRequest(method, path, body);
     const text = await response.text();
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
     return JSON.parse(text || "null");
@@ -28,6 +28,6 @@ export function createTestApi(accessToken?: string): TestApi {
     get: (path) => requestJson("GET", path),
     post: (path, body) => requestJson("POST", path, body),
     put: (path, body) => requestJson("PUT", path, body),
-    send,
+    sendRequest,
   };
 }

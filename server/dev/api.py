@@ -1,5 +1,6 @@
 """The development entry: `uvicorn --factory dev.api:create_dev_app`."""
 
+import email_validator
 from sqlalchemy import event
 from sqlalchemy.orm import Session, sessionmaker
 from starlette.middleware.cors import CORSMiddleware
@@ -24,6 +25,8 @@ def authorize_demo_devices(session_factory: sessionmaker[Session]) -> None:
 
 
 def create_dev_app() -> ASGIApp:
+    # Accepts addresses under the reserved `.test` domain.
+    email_validator.TEST_ENVIRONMENT = True
     settings = DevSettings()
     app = create_app(settings, settings.create_media_storage())
     authorize_demo_devices(app.state.session_factory)

@@ -10,7 +10,7 @@ from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import validate_attributes
 from hourlay.errors import ConflictError, InvalidFieldError
 from hourlay.projects.scope import get_writable_project, require_open_project
-from hourlay.records import find_record, find_repeated_create, get_record
+from hourlay.records import find_record, get_record
 from hourlay.time_tracking import schemas
 from hourlay.time_tracking.entry_target import EntryTarget, load_entry_target
 from hourlay.time_tracking.models import TimeEntry, Timesheet
@@ -26,12 +26,15 @@ def create_entry(
 ) -> schemas.TimeEntry:
     require_permission(caller, Entity.TIME, Action.ADD)
     lock_users(session, [caller.user_id])
-    if entry := find_repeated_create(session, TimeEntry, caller.organization_id, values.id):
+    target = load_entry_target(
+        session, caller, values.project_id, values.task_id, values.date, values.id
+    )
+    if target.is_id_used:
+        entry = session.get_one(TimeEntry, values.id)
         if entry.user_id != caller.user_id:
             raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")
         target = load_entry_target(session, caller, entry.project_id, entry.task_id, entry.date)
         return describe_own_entry(caller, entry, target)
-    target = load_entry_target(session, caller, values.project_id, values.task_id, values.date)
     require_open_project(caller, target.project)
     entry = TimeEntry(id=values.id, organization_id=caller.organization_id, user_id=caller.user_id)
     apply_values(session, caller, entry, values, target)

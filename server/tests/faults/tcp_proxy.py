@@ -1,6 +1,6 @@
 import socket
 from contextlib import suppress
-from threading import Event, Thread
+from threading import Thread
 
 
 class TcpProxy:
@@ -13,8 +13,6 @@ class TcpProxy:
         self.connections = []
         self.is_running = True
         self.refusal_count = 0
-        self.watched_bytes = None
-        self.watched_bytes_seen = Event()
 
     def __enter__(self):
         Thread(target=self.accept_connections, daemon=True).start()
@@ -30,11 +28,6 @@ class TcpProxy:
     def stop(self):
         self.is_running = False
         close_sockets(*self.connections)
-
-    def watch_for(self, watched_bytes):
-        """Return an event that is set once `watched_bytes` have been forwarded."""
-        self.watched_bytes = watched_bytes
-        return self.watched_bytes_seen
 
     def accept_connections(self):
         with suppress(OSError):
@@ -53,8 +46,6 @@ class TcpProxy:
         with suppress(OSError):
             while data := source.recv(65536):
                 destination.sendall(data)
-                if self.watched_bytes and self.watched_bytes in data:
-                    self.watched_bytes_seen.set()
         close_sockets(source, destination)
 
 
