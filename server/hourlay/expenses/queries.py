@@ -29,10 +29,11 @@ from hourlay.workflow.models import ApprovalState
 from hourlay.workflow.service import list_history
 
 USAGE_SAMPLE_SIZE = 200
-# Offers every declared index. Without FORCE, MariaDB ignores an upper bound on the date, such as a
-# cursor's, and reads from the newest row down to it.
-LIST_INDEX_HINT = "FORCE INDEX ({})".format(
-    ", ".join(sorted(str(index.name) for index in Expense.metadata.tables["expenses"].indexes))
+# Left to choose, MySQL and MariaDB ignore an upper bound on the date, such as a cursor's, and read
+# from the newest row down to it.
+DATE_INDEX_HINT = (
+    "FORCE INDEX (ix_expenses_organization_id_date, ix_expenses_user_id_date,"
+    " ix_expenses_project_id_date)"
 )
 
 ExpenseType, Merchant, PaymentType, Location = (aliased(Lookup) for _ in range(4))
@@ -64,11 +65,12 @@ def list_expenses(
 ) -> schemas.ExpensePage:
     require_entry_reader(caller, Entity.EXPENSE)
     # Paging without joins lets MySQL read an index in order and stop at the limit.
-    statement = (
-        select(Expense.date, Expense.id)
-        .where(build_expense_scope(caller), *build_filter_conditions(session, caller, query))
-        .with_hint(Expense, LIST_INDEX_HINT)
+    statement = select(Expense.date, Expense.id).where(
+        build_expense_scope(caller), *build_filter_conditions(session, caller, query)
     )
+    # These filters have narrower indexes of their own.
+    if not (query.state or query.owed or query.reimbursement_id):
+        statement = statement.with_hint(Expense, DATE_INDEX_HINT)
     rows, next_cursor = fetch_page(
         session, statement, query, [Expense.date, Expense.id], descending=True
     )
