@@ -54,10 +54,20 @@ function hasLightPage(page: Page): Promise<boolean> {
   );
 }
 
+// react-native-web can miss a change of scheme that arrives during a render, so it is repeated.
+async function switchColorScheme(page: Page, colorScheme: "dark" | "light"): Promise<void> {
+  const isLight = colorScheme === "light";
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: isLight ? "dark" : "light" });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(() => hasLightPage(page), { timeout: 3000 }).toBe(isLight);
+  }).toPass({ timeout: 30_000 });
+}
+
 async function captureColorSchemes(page: Page, name: string): Promise<void> {
   for (const colorScheme of ["dark", "light"] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect.poll(() => hasLightPage(page)).toBe(colorScheme === "light");
+    await switchColorScheme(page, colorScheme);
     await saveScreenshot(page, `${name}.${colorScheme}`);
     await checkAccessibility(page, `${name}.${colorScheme}`);
   }
