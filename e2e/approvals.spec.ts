@@ -19,7 +19,7 @@ async function getState(owner: Account, { id }: Expense): Promise<string> {
   return (await owner.api.get<Expense>(`/expenses/${id}`)).state;
 }
 
-test("acceptance 4: a denial needs a reason, and then the owner can edit", async ({
+test("acceptance check 4: a denial needs a reason, and then the owner can edit", async ({
   page,
   secondPage,
   organization,

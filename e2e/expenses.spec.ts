@@ -5,7 +5,7 @@ import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
 import { getExpenseRow, getVisibleText, listAllExpenses, takePhoto } from "./support/drafts";
 import { buildExpenseBody, createExpense, getUtcToday } from "./support/expenses";
 
-test("acceptance 3: submitting 50.00 EUR at 1.10 fixes a base amount of 55.00", async ({
+test("acceptance check 3: submitting 50.00 EUR at 1.10 fixes a base amount of 55.00", async ({
   page,
   organization,
 }) => {
@@ -26,7 +26,7 @@ test("acceptance 3: submitting 50.00 EUR at 1.10 fixes a base amount of 55.00", 
   ]);
 });
 
-test("acceptance 5: 120 km at 0.50, logged in two taps from Home, is 60.00", async ({
+test("acceptance check 5: 120 km at 0.50, logged in two taps from Home, is 60.00", async ({
   page,
   organization,
 }) => {
@@ -44,7 +44,7 @@ test("acceptance 5: 120 km at 0.50, logged in two taps from Home, is 60.00", asy
   await expect.poll(() => listAllExpenses(member)).toMatchObject([{ amount: "60.00" }]);
 });
 
-test("acceptance 11: a role that only views expenses cannot add one", async ({
+test("acceptance check 11: a role that only views expenses cannot add one", async ({
   page,
   organization,
 }) => {

@@ -3,7 +3,7 @@ import { approveExpense, submitExpense } from "./support/approvals";
 import { chooseMenuItem, pickOption } from "./support/controls";
 import { createExpense } from "./support/expenses";
 
-test("acceptance 8: submitting 60 on top of 850 of 1000 shows the budget warning", async ({
+test("acceptance check 8: submitting 60 on top of 850 of 1000 shows the budget warning", async ({
   page,
   secondPage,
   organization,

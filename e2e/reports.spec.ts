@@ -63,7 +63,7 @@ async function openBuilder(page: Page, organization: TestOrganization, project: 
   await signIn(page, organization.administrator, `/reports?projectId=${project.id}`);
 }
 
-test("acceptance 9: the PDF shows the branding, and the share sheet receives it", async ({
+test("acceptance check 9: the PDF shows the branding, and the share sheet receives it", async ({
   page,
   organization,
 }) => {

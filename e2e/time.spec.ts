@@ -60,7 +60,7 @@ async function expectStoredDays(account: Account, expected: [string, number][]):
   await expect.poll(listDays).toEqual(expected);
 }
 
-test("acceptance 6: an entry of 1500 minutes shows a validation error", async ({
+test("acceptance check 6: an entry of 1500 minutes shows a validation error", async ({
   page,
   organization,
 }) => {
