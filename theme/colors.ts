@@ -1,6 +1,9 @@
-import { colord } from "colord";
+import { colord, extend } from "colord";
+import lchPlugin from "colord/plugins/lch";
 
 import { blendColor, ensureContrast } from "./contrast";
+
+extend([lchPlugin]);
 
 export const DEFAULT_THEME_COLOR = "#2F4FD8";
 
@@ -21,14 +24,17 @@ export type ColorScheme = "light" | "dark";
 
 const WHITE = "#FFFFFF";
 const BLACK = "#000000";
-/** HSL lightness of the primary color in dark mode: deep colors turn pastel. */
-const DARK_PRIMARY_LIGHTNESS = 76;
+/** In HSL, which keeps the hue: deep colors turn pastel in dark mode. */
+const PASTEL_MINIMUM_LIGHTNESS = 76;
+/** In LCH, which is perceptual: at one HSL lightness, green is far brighter than blue. */
+const PASTEL_MAXIMUM_BRIGHTNESS = 74;
 
 const FIXED_COLORS = {
   light: {
     page: "#F2F2F7",
     card: WHITE,
     fill: "#EBEBF0",
+    selectedSegment: WHITE,
     text: "#111114",
     secondaryText: "#66666D",
     muted: "#8E8E96",
@@ -45,6 +51,7 @@ const FIXED_COLORS = {
     page: BLACK,
     card: "#1C1C1E",
     fill: "#2C2C2E",
+    selectedSegment: "#545458",
     text: WHITE,
     secondaryText: "#A6A6AD",
     muted: "#8E8E96",
@@ -83,7 +90,12 @@ export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: Colo
 
 function toPastel(color: string): string {
   const { h, s, l } = colord(color).toHsl();
-  return colord({ h, s: Math.min(s * 1.4, 100), l: Math.max(l, DARK_PRIMARY_LIGHTNESS) }).toHex();
+  const pastel = colord({
+    h,
+    s: Math.min(s * 1.4, 100),
+    l: Math.max(l, PASTEL_MINIMUM_LIGHTNESS),
+  }).toLch();
+  return colord({ ...pastel, l: Math.min(pastel.l, PASTEL_MAXIMUM_BRIGHTNESS) }).toHex();
 }
 
 /** Derives the palette from `themeColor` so that every text color keeps a contrast of 4.5. */

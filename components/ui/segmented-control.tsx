@@ -37,7 +37,9 @@ export function SegmentedControl<Value>({
             }}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.card }]}>
+            <View
+              style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}
+            >
               <Text
                 variant="control"
                 color={isSelected ? "text" : "secondaryText"}

@@ -2,7 +2,7 @@ import { colord } from "colord";
 import fc from "fast-check";
 
 import { buildAccents } from "../accents";
-import { buildColors, DEFAULT_THEME_COLOR, type ColorName } from "../colors";
+import { buildColors, DEFAULT_THEME_COLOR, THEME_COLOR_PRESETS, type ColorName } from "../colors";
 
 const TEXT_ON_BACKGROUND: [ColorName, ColorName][] = [
   ["primary", "page"],
@@ -13,6 +13,7 @@ const TEXT_ON_BACKGROUND: [ColorName, ColorName][] = [
   ["onHeadline", "headline"],
   ["onHeadlineSecondary", "headline"],
   ["secondaryText", "fill"],
+  ["text", "selectedSegment"],
   ["success", "successTint"],
   ["warning", "warningTint"],
   ["danger", "dangerTint"],
@@ -47,4 +48,8 @@ describe.each(["light", "dark"] as const)("in %s mode", (scheme) => {
 
 test("a theme color with enough contrast is used unchanged", () => {
   expect(buildColors("light", "#2F4FD8").primary).toBe("#2f4fd8");
+});
+
+test.each(THEME_COLOR_PRESETS)("$name is not glaring in dark mode", ({ color }) => {
+  expect(colord(buildColors("dark", color).primary).luminance()).toBeLessThan(0.5);
 });
