@@ -36,7 +36,7 @@ export function FieldLabel({ label }: { label: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { paddingHorizontal: spacing.xs, paddingBottom: 6 },
-  belowField: { paddingHorizontal: spacing.xs, paddingTop: 6 },
+  label: { paddingHorizontal: spacing.lg, paddingBottom: 6 },
+  belowField: { paddingHorizontal: spacing.lg, paddingTop: 6 },
   inRow: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: 10 },
 });

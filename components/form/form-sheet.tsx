@@ -66,10 +66,12 @@ function useFormSheet<Input extends FieldValues, Output, Result>(
       destructive: true,
     });
 
-  // The field in error may be scrolled out of view, so the header says that there is one.
+  // Among several fields, the one in error may be scrolled out of view, so the header points to it.
+  const hasFieldError = Object.keys(errors).some((name) => name !== "root");
+  const hasSeveralFields = Object.keys(form.getValues()).length > 1;
   const errorMessage =
     errors.root?.server?.message ??
-    (Object.keys(errors).some((name) => name !== "root") ? "Check the marked fields." : null);
+    (hasFieldError && hasSeveralFields ? "Check the marked fields." : null);
 
   const sheetProps = {
     title,
