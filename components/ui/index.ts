@@ -17,7 +17,7 @@ export { MultiPicker, Picker } from "./picker";
 export { sortByUsage, type PickerOption } from "./picker-options";
 export { ProgressBar } from "./progress-bar";
 export { isAccessLost, QueryBoundary, type QueryState } from "./query-boundary";
-export { DetailRow, Row } from "./row";
+export { DetailRow, Row, RowFrame } from "./row";
 export { RowGroup } from "./row-group";
 export { RowMenu, type MenuAction } from "./row-menu";
 export { Screen } from "./screen";

@@ -27,11 +27,11 @@ type RowContentProps = {
   /** A regular-weight title, for menus and settings. */
   plain?: boolean;
   destructive?: boolean;
-  /** Makes the row a checkbox. */
-  selected?: boolean;
 };
 
-type RowProps = RowContentProps & {
+type RowFrameProps = {
+  /** Makes the row a checkbox. */
+  selected?: boolean;
   /** Controls of their own, outside the row's press target. */
   leadingControl?: ReactNode;
   trailing?: ReactNode;
@@ -41,12 +41,10 @@ type RowProps = RowContentProps & {
 };
 
 function RowContent(props: RowContentProps): ReactNode {
-  const { title, subtitle, leading, value, figure, badge, chevron, plain, destructive, selected } =
-    props;
+  const { title, subtitle, leading, value, figure, badge, chevron, plain, destructive } = props;
   const minimumTextWidth = MINIMUM_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <>
-      {selected !== undefined && <CheckMark checked={selected} />}
       {leading}
       <View style={styles.columns}>
         <View
@@ -55,7 +53,6 @@ function RowContent(props: RowContentProps): ReactNode {
           <Text
             variant={plain ? "label" : "rowTitle"}
             color={destructive ? "danger" : "text"}
-
             numberOfLines={2}
           >
             {title}
@@ -71,13 +68,7 @@ function RowContent(props: RowContentProps): ReactNode {
           ) : null}
         </View>
         {value ? (
-          <Text
-            variant="label"
-            color="secondaryText"
-            align="right"
-            numberOfLines={chevron ? 2 : undefined}
-            style={styles.value}
-          >
+          <Text variant="label" color="secondaryText" align="right" style={styles.value}>
             {value}
           </Text>
         ) : null}
@@ -101,41 +92,56 @@ function RowContent(props: RowContentProps): ReactNode {
   );
 }
 
-export function Row({
+/** A row's padding, press target and controls, for content that `Row` cannot lay out. */
+export function RowFrame({
+  selected,
   leadingControl,
   trailing,
   onPress,
   disabled,
   accessibilityLabel,
-  ...content
-}: RowProps): ReactNode {
+  compact,
+  children,
+}: RowFrameProps & { compact?: boolean; children: ReactNode }): ReactNode {
   const bodyStyle = [
     styles.body,
-    content.plain && Boolean(content.leading) && styles.menuBody,
+    compact && styles.compactBody,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailing) && styles.beforeControl,
   ];
+  const content = (
+    <>
+      {selected !== undefined && <CheckMark checked={selected} />}
+      {children}
+    </>
+  );
   return (
     <View style={styles.row}>
       {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
       {onPress ? (
         <Touchable
-          role={content.selected === undefined ? "button" : "checkbox"}
-          aria-checked={content.selected}
+          role={selected === undefined ? "button" : "checkbox"}
+          aria-checked={selected}
           aria-label={accessibilityLabel}
           onPress={onPress}
           disabled={disabled}
           style={bodyStyle}
         >
-          <RowContent {...content} />
+          {content}
         </Touchable>
       ) : (
-        <View style={bodyStyle}>
-          <RowContent {...content} />
-        </View>
+        <View style={bodyStyle}>{content}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
+  );
+}
+
+export function Row(props: RowContentProps & RowFrameProps): ReactNode {
+  return (
+    <RowFrame {...props} compact={props.plain && Boolean(props.leading)}>
+      <RowContent {...props} />
+    </RowFrame>
   );
 }
 
@@ -156,7 +162,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  menuBody: { minHeight: 45, paddingVertical: spacing.sm },
+  compactBody: { minHeight: 45, paddingVertical: spacing.sm },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: spacing.xs },
   leadingControl: { paddingLeft: 5 },
