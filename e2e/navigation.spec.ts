@@ -51,3 +51,14 @@ test("a tab is still shown after the theme changed under a sheet", async ({
 
   await expect(page.getByRole("heading", { name: "Profile" })).toBeVisible();
 });
+
+test("a chip that is selected at the end of its row is scrolled into view", async ({
+  organization,
+  page,
+}) => {
+  const path = "/time-entries?startDate=2026-03-03&endDate=2026-03-20";
+
+  await signIn(page, organization.administrator, path);
+
+  await expect(page.getByRole("radio", { checked: true })).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,11 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { createContext, useContext, useRef, type ReactNode } from "react";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { radius, spacing, TOUCH_TARGET, useTheme } from "@/theme";
@@ -10,6 +16,9 @@ import { Touchable } from "./touchable";
 
 const CHIP_HEIGHT = 34;
 const TARGET_PADDING = (TOUCH_TARGET - CHIP_HEIGHT) / 2;
+
+/** Scrolls the enclosing `ChipRow` until the chip of the event is in view. */
+const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | null>(null);
 
 type ChipProps = {
   label: string;
@@ -32,6 +41,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useAdapters();
+  const revealChip = useContext(RevealChipContext);
   const foreground = selected ? "onPrimary" : "secondaryText";
   return (
     <Touchable
@@ -41,6 +51,9 @@ export function Chip({
       onPress={() => {
         haptics.playHaptic("selection");
         onPress();
+      }}
+      onLayout={(event) => {
+        if (selected && role === "radio") revealChip?.(event);
       }}
       style={styles.target}
     >
@@ -57,15 +70,24 @@ export function Chip({
 
 /** Scrolls from edge to edge of a parent that has the standard gutter. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const overflow = layout.x + layout.width + spacing.lg - windowWidth;
+    if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow, animated: false });
+  };
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }
