@@ -35,7 +35,8 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
 
 function measureScrollOverflow(page: Page): Promise<number> {
   return page.evaluate(() => {
-    const scrollViews = [...document.querySelectorAll("div")].filter(
+    const topLayer = [...document.querySelectorAll("[aria-modal]")].at(-1) ?? document;
+    const scrollViews = [...topLayer.querySelectorAll("div")].filter(
       (element) =>
         getComputedStyle(element).overflowY === "auto" &&
         element.checkVisibility({ visibilityProperty: true }),
