@@ -18,6 +18,7 @@ from hourlay.mail.smtp import SmtpMailer, SmtpSettings
 from hourlay.media.storage import MediaStorage
 from hourlay.media.uploads import delete_stale_uploads
 from hourlay.notifications.daily_digest import send_daily_digests
+from hourlay.notifications.outbox_cleanup import delete_old_emails, release_email_attachments
 from hourlay.notifications.weekly_reminder import send_weekly_reminders
 from hourlay.organizations.models import Organization
 from hourlay.reports.progress_schedules import send_scheduled_updates
@@ -60,6 +61,8 @@ def create_worker(settings: Settings, mailer: Mailer, media_storage: MediaStorag
         with session_factory.begin() as session:
             delete_expired_counters(session)
             delete_expired_auth_sessions(session)
+            release_email_attachments(session)
+            delete_old_emails(session)
         with session_factory.begin() as session:
             delete_stale_uploads(session, media_storage)
 

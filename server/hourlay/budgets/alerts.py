@@ -20,6 +20,8 @@ from hourlay.projects.models import Project, ProjectStatus
 from hourlay.projects.schemas import BudgetStatus, BudgetUsage
 from hourlay.users.models import User
 
+ALERT_KEY_PREFIX = "budget:"
+
 
 @dataclass(frozen=True, kw_only=True)
 class BudgetReading:
@@ -76,7 +78,8 @@ def alert_approvers(
                     email,
                     build_alert_content(approver, project, reading, threshold),
                     deduplication_key=(
-                        f"budget:{project.id}:{reading.limit_key}:{threshold}:{approver.user_id}"
+                        f"{ALERT_KEY_PREFIX}{project.id}:{reading.limit_key}:{threshold}:"
+                        f"{approver.user_id}"
                     ),
                 )
 

@@ -25,6 +25,9 @@ class EmailState(StrEnum):
     FAILED = "failed"
 
 
+FINISHED_STATES = (EmailState.SENT, EmailState.FAILED)
+
+
 class OutboxEmail(Base):
     """An email, written in the transaction of its cause and sent by the worker."""
 

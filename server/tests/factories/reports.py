@@ -3,6 +3,7 @@ from decimal import Decimal
 import pytest
 
 from hourlay.workflow.models import ApprovalState
+from tests.factories.media import PDF_CONTENT
 
 REPORT_PERIOD = {"startDate": "2026-03-01", "endDate": "2026-03-31"}
 
@@ -24,6 +25,20 @@ def create_approved_time(create_time_entry, member_client):
         return create_time_entry(user, state=ApprovalState(state), **billing | overrides)
 
     return _create_approved_time
+
+
+@pytest.fixture
+def email_report(manager_client, customer_project, upload_file):
+    def _email_report(client=manager_client, project=customer_project, **overrides):
+        body = REPORT_PERIOD | {"fileKey": upload_file(client, PDF_CONTENT)} | overrides
+        return client.post(f"/projects/{project.id}/report-emails", json=body)
+
+    return _email_report
+
+
+@pytest.fixture
+def list_deliveries(manager_client, customer_project):
+    return lambda: manager_client.get(f"/projects/{customer_project.id}/deliveries").json()["items"]
 
 
 @pytest.fixture

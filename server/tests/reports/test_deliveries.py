@@ -8,20 +8,6 @@ from tests.factories.media import PDF_CONTENT
 from tests.factories.reports import REPORT_PERIOD
 
 
-@pytest.fixture
-def email_report(manager_client, customer_project, upload_file):
-    def _email_report(client=manager_client, project=customer_project, **overrides):
-        body = REPORT_PERIOD | {"fileKey": upload_file(client, PDF_CONTENT)} | overrides
-        return client.post(f"/projects/{project.id}/report-emails", json=body)
-
-    return _email_report
-
-
-@pytest.fixture
-def list_deliveries(manager_client, customer_project):
-    return lambda: manager_client.get(f"/projects/{customer_project.id}/deliveries").json()["items"]
-
-
 def test_customer_receives_the_pdf(send_outbox, email_report, mailer):
     email_report()
 
