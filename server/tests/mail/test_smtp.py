@@ -1,7 +1,8 @@
 """The production mailer against a real SMTP server on loopback."""
 
 import datetime as dt
-import socket
+import ssl
+import subprocess
 from email import message_from_bytes, policy
 from uuid import uuid4
 
@@ -10,6 +11,7 @@ import time_machine
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
+from dev.api_process import find_free_port
 from hourlay.mail.content import EmailContent, PdfAttachment
 from hourlay.mail.smtp import SmtpMailer, SmtpSettings
 
@@ -33,8 +35,21 @@ class Inbox:
 
 @pytest.fixture
 def smtp_port():
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_port()
+
+
+@pytest.fixture(scope="module")
+def certificate_path(tmp_path_factory):
+    """A self-signed certificate for the loopback address, with its key in `<path>.key`."""
+    path = tmp_path_factory.mktemp("tls") / "certificate.pem"
+    command = [
+        *("openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes", "-subj", "/CN=Test"),
+        *("-addext", f"subjectAltName=IP:{LOOPBACK_ADDRESS}"),
+        *("-addext", "keyUsage=digitalSignature,keyCertSign"),
+        *("-out", path, "-keyout", f"{path}.key"),
+    ]
+    subprocess.run(command, check=True, capture_output=True)
+    return path
 
 
 @pytest.fixture
@@ -51,6 +66,20 @@ def start_smtp_server(smtp_port):
     yield _start_smtp_server
     for controller in controllers:
         controller.stop()
+
+
+@pytest.fixture
+def start_encrypted_server(start_smtp_server, certificate_path):
+    """Starts a server that takes mail only over `security`, which is "tls" or "starttls"."""
+
+    def _start_encrypted_server(security):
+        context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+        context.load_cert_chain(certificate_path, f"{certificate_path}.key")
+        if security == "tls":
+            return start_smtp_server(ssl_context=context)
+        return start_smtp_server(tls_context=context, require_starttls=True)
+
+    return _start_encrypted_server
 
 
 @pytest.fixture
@@ -158,3 +187,34 @@ def test_starttls_setting_sends_nothing_unencrypted(
     send_outbox(create_mailer(smtp_security="starttls"))
 
     assert inbox.messages == []
+
+
+@pytest.mark.parametrize("security", ["tls", "starttls"])
+def test_email_arrives_over_an_encrypted_connection(
+    send_outbox,
+    start_encrypted_server,
+    create_mailer,
+    create_email,
+    certificate_path,
+    monkeypatch,
+    security,
+):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    inbox = start_encrypted_server(security)
+    create_email()
+
+    send_outbox(create_mailer(smtp_security=security))
+
+    assert [message["To"] for message in inbox.messages] == ["ana@example.com"]
+
+
+@pytest.mark.parametrize("security", ["tls", "starttls"])
+def test_email_waits_while_the_certificate_is_untrusted(
+    send_outbox, start_encrypted_server, create_mailer, create_email, read_outbox, security
+):
+    start_encrypted_server(security)
+    create_email()
+
+    send_outbox(create_mailer(smtp_security=security))
+
+    assert [(email.state, email.attempt_count) for email in read_outbox()] == [("pending", 1)]
