@@ -21,6 +21,7 @@ export const ACCESS_ACTIONS: Record<
   data_exported: { label: "Exported data", icon: "download", accent: "blue" },
   data_imported: { label: "Imported data", icon: "upload", accent: "blue" },
   history_imported: { label: "Imported history", icon: "archive", accent: "orange" },
+  history_deleted: { label: "Deleted imported time", icon: "trash-2", accent: "orange" },
   report_sent: { label: "Sent a report", icon: "send", accent: "blue" },
   lock_date_changed: { label: "Changed the lock date", icon: "lock", accent: "orange" },
 };

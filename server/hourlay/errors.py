@@ -44,6 +44,13 @@ class ConflictError(ApiError):
     status_code = 409
 
 
+class IdConflictError(ConflictError):
+    """A create call's client-generated id is that of a record which is not the caller's."""
+
+    def __init__(self, record_id: object) -> None:
+        super().__init__("id_conflict", f"id {record_id} belongs to another record.")
+
+
 class TooLargeError(ApiError):
     status_code = 413
 

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from hourlay.errors import ConflictError, InvalidFieldError, NotFoundError
+from hourlay.errors import InvalidFieldError, NotFoundError
 
 
 class OrganizationRecord(Protocol):
@@ -39,16 +39,6 @@ def find_record(
     record = session.get(model, record_id)
     if record is not None and record.organization_id != organization_id:
         raise NotFoundError(model.__name__, record_id)
-    return record
-
-
-def find_repeated_create(
-    session: Session, model: type[RecordT], organization_id: UUID, record_id: UUID | None
-) -> RecordT | None:
-    """Return the record that an earlier create call with the same client-generated id stored."""
-    record = None if record_id is None else session.get(model, record_id)
-    if record is not None and record.organization_id != organization_id:
-        raise ConflictError("id_conflict", f"id {record_id} belongs to another record.")
     return record
 
 

@@ -7,6 +7,7 @@ from hourlay.access import schemas
 from hourlay.access.caller import Caller
 from hourlay.access.events import record_event
 from hourlay.access.models import AccessAction, AccessList
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.access.resolver import is_list_member
 from hourlay.changes import Resource, mark_changed
 from hourlay.names import normalize_name
@@ -14,7 +15,6 @@ from hourlay.organizations.models import Branch
 from hourlay.pagination import PageQuery, fetch_page
 from hourlay.records import (
     find_record,
-    find_repeated_create,
     flush_unique_name,
     get_record,
     require_references,
@@ -55,7 +55,7 @@ def list_access_lists(session: Session, caller: Caller, query: PageQuery) -> sch
 def create_access_list(
     session: Session, caller: Caller, values: schemas.AccessListCreate
 ) -> AccessList:
-    if access_list := find_repeated_create(session, AccessList, caller.organization_id, values.id):
+    if access_list := find_repeated_create(session, caller, AccessList, values.id):
         return access_list
     access_list = AccessList(id=values.id, organization_id=caller.organization_id)
     save_access_list(session, access_list, values)

@@ -1,6 +1,9 @@
+"""The other users that a caller may name or act for."""
+
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
@@ -23,3 +26,12 @@ def require_colleagues(session: Session, caller: Caller, user_ids: Collection[UU
         raise ForbiddenError(
             "branch_denied", f"User {outsider.id} is outside the caller's branches."
         )
+
+
+def select_deactivated_user_ids(caller: Caller) -> Select[UUID]:
+    """Return a subquery of the owners whose drafts an Administrator submits or discards."""
+    return (
+        select(User.id)
+        .where(User.organization_id == caller.organization_id, ~User.active)
+        .correlate(None)
+    )

@@ -36,6 +36,7 @@ class AccessAction(StrEnum):
     DATA_EXPORTED = "data_exported"
     DATA_IMPORTED = "data_imported"
     HISTORY_IMPORTED = "history_imported"
+    HISTORY_DELETED = "history_deleted"
     REPORT_SENT = "report_sent"
     LOCK_DATE_CHANGED = "lock_date_changed"
 

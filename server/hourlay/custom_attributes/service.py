@@ -4,13 +4,14 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.custom_attributes import schemas
 from hourlay.custom_attributes.models import AttributeType, CustomAttribute
 from hourlay.errors import InvalidFieldError
 from hourlay.names import normalize_name
 from hourlay.pagination import PageQuery, fetch_page
-from hourlay.records import find_repeated_create, flush_unique_name, get_record
+from hourlay.records import flush_unique_name, get_record
 
 
 def list_attributes(
@@ -27,7 +28,7 @@ def create_attribute(
     session: Session, caller: Caller, values: schemas.CustomAttributeCreate
 ) -> CustomAttribute:
     organization_id = caller.organization_id
-    if attribute := find_repeated_create(session, CustomAttribute, organization_id, values.id):
+    if attribute := find_repeated_create(session, caller, CustomAttribute, values.id):
         return attribute
     attribute = CustomAttribute(
         id=values.id,

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.customers import schemas
 from hourlay.customers.models import Customer
@@ -13,7 +14,6 @@ from hourlay.pagination import PageQuery, fetch_page
 from hourlay.records import (
     delete_if_unreferenced,
     find_record,
-    find_repeated_create,
     flush_unique_name,
     get_record,
 )
@@ -29,7 +29,7 @@ def list_customers(session: Session, caller: Caller, query: PageQuery) -> schema
 
 def create_customer(session: Session, caller: Caller, values: schemas.CustomerCreate) -> Customer:
     require_permission(caller, Entity.CUSTOMER, Action.ADD)
-    if customer := find_repeated_create(session, Customer, caller.organization_id, values.id):
+    if customer := find_repeated_create(session, caller, Customer, values.id):
         return customer
     customer = Customer(id=values.id, organization_id=caller.organization_id)
     store_customer(session, customer, values)

@@ -6,7 +6,7 @@ from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission, require_unlocked_date
-from hourlay.access.ownership import find_own_repeated_create
+from hourlay.access.repeated_creates import find_own_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.columns import generate_id
 from hourlay.custom_attributes.models import AttributeEntity

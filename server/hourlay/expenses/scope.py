@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, and_, false, or_, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller
-from hourlay.access.ownership import select_deactivated_user_ids
+from hourlay.access.colleagues import select_deactivated_user_ids
 from hourlay.errors import NotFoundError
 from hourlay.expenses.models import Expense
 from hourlay.lookups.models import Lookup, LookupKind

@@ -5,7 +5,7 @@ from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
-from hourlay.access.ownership import find_own_repeated_create
+from hourlay.access.repeated_creates import find_own_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import validate_attributes

@@ -5,6 +5,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.clock import get_current_date
 from hourlay.errors import InvalidFieldError, NotFoundError
@@ -15,7 +16,7 @@ from hourlay.lookups.models import LookupKind
 from hourlay.lookups.references import find_lookup, require_active_currency
 from hourlay.organizations.models import Organization
 from hourlay.pagination import fetch_page
-from hourlay.records import find_record, find_repeated_create
+from hourlay.records import find_record
 from hourlay.users.permissions import Action, Entity
 
 
@@ -63,10 +64,10 @@ def list_rates(session: Session, caller: Caller, query: schemas.FxRateQuery) -> 
 def save_rate(session: Session, caller: Caller, values: schemas.FxRateCreate) -> FxRate:
     """Add a rate, or replace the one that the pair has on that date."""
     require_permission(caller, Entity.FX_RATE, Action.ADD)
+    if rate := find_repeated_create(session, caller, FxRate, values.id):
+        return rate
     organization_id = caller.organization_id
     lock_currency(session, organization_id, values.base)
-    if rate := find_repeated_create(session, FxRate, organization_id, values.id):
-        return rate
     validate_pair(session, organization_id, values)
     pair_and_date = {"base": values.base, "quote": values.quote, "date": values.date}
     rate = session.scalar(

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.errors import InvalidFieldError
 from hourlay.lookups import schemas
@@ -16,7 +17,6 @@ from hourlay.pagination import fetch_page
 from hourlay.records import (
     delete_if_unreferenced,
     find_record,
-    find_repeated_create,
     flush_unique_name,
     get_record,
 )
@@ -36,7 +36,7 @@ def list_lookups(
 def create_lookup(session: Session, caller: Caller, values: schemas.LookupCreate) -> Lookup:
     """Create a lookup. A name that already exists returns that lookup, reactivated."""
     require_permission(caller, Entity.LOOKUP, Action.ADD)
-    if lookup := find_repeated_create(session, Lookup, caller.organization_id, values.id):
+    if lookup := find_repeated_create(session, caller, Lookup, values.id):
         return lookup
     if values.kind == LookupKind.CURRENCY:
         values.name = values.name.upper()

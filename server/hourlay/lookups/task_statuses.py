@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.errors import InvalidFieldError
 from hourlay.lookups import schemas
@@ -13,7 +14,6 @@ from hourlay.pagination import PageQuery, fetch_page
 from hourlay.records import (
     delete_if_unreferenced,
     find_record,
-    find_repeated_create,
     flush_unique_name,
     get_record,
     require_references,
@@ -35,7 +35,7 @@ def create_task_status(
     session: Session, caller: Caller, values: schemas.TaskStatusCreate
 ) -> TaskStatus:
     require_permission(caller, Entity.LOOKUP, Action.ADD)
-    if status := find_repeated_create(session, TaskStatus, caller.organization_id, values.id):
+    if status := find_repeated_create(session, caller, TaskStatus, values.id):
         return status
     last_order = session.execute(
         select(func.max(TaskStatus.order)).where(

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from hourlay.access.caller import Caller
 from hourlay.clock import get_current_instant
 from hourlay.columns import generate_id
-from hourlay.errors import ConflictError, UnavailableError
+from hourlay.errors import IdConflictError, UnavailableError
 from hourlay.media.models import StoredFile
 from hourlay.media.processing import ProcessedFile, process_file
 from hourlay.media.storage import MediaStorage, get_thumbnail_name
@@ -28,7 +28,7 @@ def store_upload(
     lock_users(session, [caller.user_id])
     if existing_file := session.get(StoredFile, key):
         if existing_file.uploader_id != caller.user_id:
-            raise ConflictError("id_conflict", f"key {key} belongs to another user's upload.")
+            raise IdConflictError(key)
         return existing_file
     stored_file = StoredFile(
         key=key,

@@ -12,7 +12,6 @@ from hourlay.organizations.models import Branch, BranchKind
 from hourlay.records import (
     delete_if_unreferenced,
     find_record,
-    find_repeated_create,
     flush_unique_name,
     get_record,
 )
@@ -29,8 +28,6 @@ def select_branches(
 
 
 def create_branch(session: Session, organization_id: UUID, values: schemas.BranchCreate) -> Branch:
-    if branch := find_repeated_create(session, Branch, organization_id, values.id):
-        return branch
     branch = Branch(
         organization_id=organization_id, name_key=normalize_name(values.name), **values.model_dump()
     )

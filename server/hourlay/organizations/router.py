@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 
 from hourlay.access.access_lists import remove_from_access_lists
 from hourlay.access.dependencies import AdministratorDep, CallerDep
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.auth.invites import remove_branch_from_invites
 from hourlay.dependencies import SessionDep
 from hourlay.expenses.models import Expense
@@ -67,7 +68,9 @@ def list_branches(
 def create_branch(
     session: SessionDep, caller: AdministratorDep, values: schemas.BranchCreate
 ) -> schemas.Branch:
-    branch = branches.create_branch(session, caller.organization_id, values)
+    branch = find_repeated_create(session, caller, Branch, values.id)
+    if branch is None:
+        branch = branches.create_branch(session, caller.organization_id, values)
     return schemas.Branch.model_validate(branch)
 
 

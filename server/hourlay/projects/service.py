@@ -3,11 +3,12 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_branch_access, require_permission
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import validate_attributes
 from hourlay.customers.models import Customer
-from hourlay.errors import ConflictError
+from hourlay.errors import ConflictError, IdConflictError
 from hourlay.names import normalize_name
 from hourlay.organizations.models import Branch
 from hourlay.projects import schemas
@@ -17,19 +18,16 @@ from hourlay.projects.scope import get_writable_project
 from hourlay.records import (
     delete_if_unreferenced,
     find_record,
-    find_repeated_create,
     require_references,
 )
-from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 
 
 def create_project(session: Session, caller: Caller, values: schemas.ProjectCreate) -> Project:
     require_permission(caller, Entity.PROJECT, Action.ADD)
-    lock_users(session, [caller.user_id])
-    if project := find_repeated_create(session, Project, caller.organization_id, values.id):
+    if project := find_repeated_create(session, caller, Project, values.id):
         if not caller.can_access_branch(project.branch_id):
-            raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")
+            raise IdConflictError(project.id)
         return project
     project = Project(
         id=values.id, organization_id=caller.organization_id, budget_includes_time=False

@@ -4,14 +4,14 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
-from hourlay.errors import ConflictError
+from hourlay.errors import ConflictError, IdConflictError
 from hourlay.expenses.models import Expense
 from hourlay.expenses.scope import build_expense_scope, build_owed_condition
-from hourlay.records import find_repeated_create, require_references
+from hourlay.records import require_references
 from hourlay.reimbursements.models import Reimbursement
 from hourlay.reimbursements.schemas import ReimbursementCreate
-from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 
@@ -20,10 +20,9 @@ def record_reimbursement(session: Session, caller: Caller, values: Reimbursement
     """Mark everything owed to `values.user_ids` as paid, and return the reimbursement's id."""
     require_permission(caller, Entity.EXPENSE, Action.APPROVE)
     require_references(session, User, caller.organization_id, values.user_ids, "userIds")
-    lock_users(session, [caller.user_id])
-    if repeated := find_repeated_create(session, Reimbursement, caller.organization_id, values.id):
+    if repeated := find_repeated_create(session, caller, Reimbursement, values.id):
         if repeated.recorded_by_id != caller.user_id:
-            raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")
+            raise IdConflictError(repeated.id)
         return repeated.id
 
     # A concurrent payment waits for these locks, and then finds the expenses no longer owed.

@@ -9,8 +9,9 @@ from sqlalchemy.orm import Session
 from hourlay.access.caller import Caller, require_permission
 from hourlay.access.events import record_event
 from hourlay.access.models import AccessAction
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
-from hourlay.errors import ConflictError
+from hourlay.errors import IdConflictError
 from hourlay.mail.content import EmailContent, PdfAttachment
 from hourlay.mail.models import EmailState, OutboxEmail
 from hourlay.mail.outbox import enqueue_email
@@ -23,7 +24,6 @@ from hourlay.reports.branding import load_email_brand
 from hourlay.reports.customer_projects import get_customer_email
 from hourlay.reports.delivery_schemas import DeliveryCreate, DeliveryState
 from hourlay.reports.models import Delivery, DeliveryKind
-from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 
@@ -53,12 +53,9 @@ def find_repeated_delivery(
     session: Session, caller: Caller, project: Project, delivery_id: UUID | None
 ) -> Delivery | None:
     """Return the delivery that an earlier or concurrent request with the same id stored."""
-    if delivery_id is None:
-        return None
-    lock_users(session, [caller.user_id])
-    delivery = session.get(Delivery, delivery_id)
+    delivery = find_repeated_create(session, caller, Delivery, delivery_id)
     if delivery and (delivery.sender_id, delivery.project_id) != (caller.user_id, project.id):
-        raise ConflictError("id_conflict", f"id {delivery_id} belongs to another record.")
+        raise IdConflictError(delivery.id)
     return delivery
 
 

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hourlay.access.caller import Caller, require_permission
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.clock import get_current_instant
 from hourlay.custom_attributes.models import AttributeEntity
@@ -13,18 +14,16 @@ from hourlay.lookups.models import TaskStatus
 from hourlay.names import normalize_name
 from hourlay.projects.models import Project
 from hourlay.projects.scope import get_open_project, get_writable_project
-from hourlay.records import delete_if_unreferenced, find_record, find_repeated_create, get_record
+from hourlay.records import delete_if_unreferenced, find_record, get_record
 from hourlay.tasks import schemas
 from hourlay.tasks.assignment import notify_assignee, require_assignable
 from hourlay.tasks.models import Task
-from hourlay.users.locks import lock_users
 from hourlay.users.permissions import Action, Entity
 
 
 def create_task(session: Session, caller: Caller, values: schemas.TaskCreate) -> Task:
     require_permission(caller, Entity.TASK, Action.ADD)
-    lock_users(session, [caller.user_id])
-    if task := find_repeated_create(session, Task, caller.organization_id, values.id):
+    if task := find_repeated_create(session, caller, Task, values.id):
         return task
     project = get_open_project(session, caller, values.project_id)
     task = Task(id=values.id, organization_id=caller.organization_id)

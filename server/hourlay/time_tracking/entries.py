@@ -1,14 +1,22 @@
-"""Writes of draft time entries."""
+"""Writes of time entries."""
 
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from hourlay.access.caller import Caller, require_permission, require_unlocked_date
+from hourlay.access.caller import (
+    Caller,
+    require_administrator,
+    require_permission,
+    require_unlocked_date,
+)
+from hourlay.access.events import record_event
+from hourlay.access.models import AccessAction
+from hourlay.access.repeated_creates import find_own_repeated_create
 from hourlay.changes import Resource, mark_changed
 from hourlay.custom_attributes.models import AttributeEntity
 from hourlay.custom_attributes.values import validate_attributes
-from hourlay.errors import ConflictError, InvalidFieldError
+from hourlay.errors import InvalidFieldError
 from hourlay.projects.scope import get_writable_project, require_open_project
 from hourlay.records import find_record, get_record
 from hourlay.time_tracking import schemas
@@ -16,6 +24,7 @@ from hourlay.time_tracking.entry_target import EntryTarget, load_entry_target
 from hourlay.time_tracking.models import TimeEntry, Timesheet
 from hourlay.time_tracking.rules import get_week_end, require_within_daily_limit, resolve_billable
 from hourlay.users.locks import lock_users
+from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import ApprovalState
 from hourlay.workflow.service import require_editable, require_owner, require_owner_or_custodian
@@ -25,16 +34,11 @@ def create_entry(
     session: Session, caller: Caller, values: schemas.TimeEntryCreate
 ) -> schemas.TimeEntry:
     require_permission(caller, Entity.TIME, Action.ADD)
-    lock_users(session, [caller.user_id])
-    target = load_entry_target(
-        session, caller, values.project_id, values.task_id, values.date, values.id
-    )
-    if target.is_id_used:
-        entry = session.get_one(TimeEntry, values.id)
-        if entry.user_id != caller.user_id:
-            raise ConflictError("id_conflict", f"id {values.id} belongs to another record.")
+    # Also locks the caller, which the daily limit depends on.
+    if entry := find_own_repeated_create(session, caller, TimeEntry, values.id):
         target = load_entry_target(session, caller, entry.project_id, entry.task_id, entry.date)
         return describe_own_entry(caller, entry, target)
+    target = load_entry_target(session, caller, values.project_id, values.task_id, values.date)
     require_open_project(caller, target.project)
     entry = TimeEntry(id=values.id, organization_id=caller.organization_id, user_id=caller.user_id)
     apply_values(session, caller, entry, values, target)
@@ -68,6 +72,9 @@ def delete_entry(session: Session, caller: Caller, entry_id: UUID) -> None:
     entry = find_record(session, TimeEntry, caller.organization_id, entry_id)
     if entry is None:
         return
+    if entry.imported:
+        delete_history_entry(session, caller, entry)
+        return
     require_owner_or_custodian(session, caller, entry.user_id)
     lock_users(session, [entry.user_id])
     # Read again, because the entry may have been submitted or deleted before the lock was granted.
@@ -76,6 +83,17 @@ def delete_entry(session: Session, caller: Caller, entry_id: UUID) -> None:
         return
     get_writable_project(session, caller, entry.project_id)
     require_editable(entry.state)
+    session.delete(entry)
+    mark_changed(session, caller.organization_id, Resource.TIME)
+
+
+def delete_history_entry(session: Session, caller: Caller, entry: TimeEntry) -> None:
+    """Imported history has no timesheet to reopen, so an Administrator deletes it instead."""
+    require_administrator(caller)
+    require_unlocked_date(caller, entry.date)
+    owner = session.get_one(User, entry.user_id)
+    detail = f"{owner.display_name}, {entry.minutes} minutes on {entry.date}"
+    record_event(session, caller, AccessAction.HISTORY_DELETED, detail)
     session.delete(entry)
     mark_changed(session, caller.organization_id, Resource.TIME)
 

@@ -3,7 +3,7 @@
 from sqlalchemy import ColumnElement, and_, exists, false, or_, true
 
 from hourlay.access.caller import Caller
-from hourlay.access.ownership import select_deactivated_user_ids
+from hourlay.access.colleagues import select_deactivated_user_ids
 from hourlay.projects.models import Project
 from hourlay.projects.scope import select_project_ids
 from hourlay.time_tracking.models import TimeEntry, Timesheet

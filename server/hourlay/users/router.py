@@ -8,9 +8,10 @@ from hourlay.access.auth_sessions import end_auth_sessions
 from hourlay.access.dependencies import AdministratorDep, CallerDep
 from hourlay.access.events import record_event
 from hourlay.access.models import AccessAction
+from hourlay.access.repeated_creates import find_repeated_create
 from hourlay.dependencies import SessionDep
 from hourlay.pagination import PageQuery
-from hourlay.records import find_record, find_repeated_create, get_record
+from hourlay.records import find_record, get_record
 from hourlay.users import roles, schemas, service
 from hourlay.users.models import Role, User
 
@@ -88,7 +89,7 @@ def list_roles(
 def create_role(
     session: SessionDep, caller: AdministratorDep, values: schemas.RoleCreate
 ) -> schemas.Role:
-    role = find_repeated_create(session, Role, caller.organization_id, values.id)
+    role = find_repeated_create(session, caller, Role, values.id)
     if role is None:
         role = Role(id=values.id, organization_id=caller.organization_id)
         roles.save_role(session, role, values)

@@ -124,6 +124,38 @@ def test_administrator_deletes_draft_of_deactivated_person(
     assert admin_client.get(url).status_code == 404
 
 
+@pytest.fixture
+def history_url(member_client, create_time_entry):
+    entry = create_time_entry(member_client.user, state=ApprovalState.APPROVED, imported=True)
+    return f"/time-entries/{entry.id}"
+
+
+def test_administrator_deletes_imported_history(admin_client, history_url):
+    assert admin_client.delete(history_url).status_code == 204
+    assert admin_client.get(history_url).status_code == 404
+
+
+def test_deleted_history_appears_in_the_access_log(admin_client, history_url):
+    admin_client.delete(history_url)
+
+    [event] = admin_client.get("/access-events?action=history_deleted").json()["items"]
+    assert event["detail"] == "Test member, 60 minutes on 2026-03-02"
+
+
+def test_owner_cannot_delete_imported_history(member_client, history_url):
+    assert member_client.delete(history_url).json()["code"] == "permission_denied"
+
+
+def test_manager_cannot_delete_imported_history(manager_client, history_url):
+    assert manager_client.delete(history_url).json()["code"] == "permission_denied"
+
+
+def test_locked_history_cannot_be_deleted(admin_client, history_url, lock_through):
+    lock_through("2026-03-02")
+
+    assert admin_client.delete(history_url).json()["code"] == "period_locked"
+
+
 def test_repeated_delete_succeeds(member_client, create_time_entry):
     url = f"/time-entries/{create_time_entry(member_client.user).id}"
 
