@@ -1,7 +1,7 @@
 """Runs every route against each kind of caller who must not get through."""
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import BINARY, cast, func, select, union_all
 
 from hourlay.columns import Base
 from hourlay.users.models import Role
@@ -18,12 +18,18 @@ DATA_TABLES = [
 ]
 
 
+def select_serialized_rows(table, organization):
+    values = [func.quote(cast(column, BINARY)) for column in table.c]
+    return select(func.concat_ws(",", table.name, *values)).where(
+        table.c.organization_id == organization.id
+    )
+
+
 @pytest.fixture
 def read_all_rows(session, organization):
-    return lambda: [
-        set(map(repr, session.execute(select(table).filter_by(organization_id=organization.id))))
-        for table in DATA_TABLES
-    ]
+    """One query reads every table, because each test calls this hundreds of times."""
+    statement = union_all(*(select_serialized_rows(table, organization) for table in DATA_TABLES))
+    return lambda: set(session.scalars(statement))
 
 
 @pytest.fixture
@@ -104,13 +110,20 @@ def test_every_read_succeeds_for_its_allowed_caller(sample):
     assert statuses == dict.fromkeys(statuses, 200)
 
 
-@pytest.mark.parametrize(
-    "name", [name for name, call in DATA_CALLS.items() if call.method != "GET"]
-)
-def test_write_succeeds_for_its_allowed_caller(sample, name):
-    response = CALLS[name].send_as(get_allowed_client(sample, CALLS[name]), sample.ids)
+def test_every_write_succeeds_for_its_allowed_caller(sample, discard_writes):
+    errors = {}
+    for name, call in DATA_CALLS.items():
+        if call.method == "GET":
+            continue
+        with discard_writes():
+            response = call.send_as(get_allowed_client(sample, call), sample.ids)
+        errors[name] = None if response.is_success else response.text
 
-    assert response.is_success, response.text
+    assert errors == dict.fromkeys(errors)
+
+
+def test_breach_check_notices_a_changed_row(sample, find_breach):
+    assert find_breach(CALLS["update_task"], sample.actor, sample.ids, set()) == "changed data"
 
 
 def test_no_token(sample, client):

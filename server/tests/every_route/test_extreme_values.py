@@ -1,12 +1,16 @@
 """Replaces one value at a time in each valid call, so that it reaches the services."""
 
 import re
+from contextlib import nullcontext
 from dataclasses import replace
 from urllib.parse import quote
 
 import pytest
 
-from tests.every_route.calls import CALLS, get_allowed_client
+from tests.every_route.account_calls import ACCOUNT_CALLS
+from tests.every_route.calls import get_allowed_client
+from tests.every_route.entry_calls import ENTRY_CALLS
+from tests.every_route.project_calls import PROJECT_CALLS
 
 DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
 DECIMAL_PATTERN = re.compile(r"[\d.]+")
@@ -47,14 +51,19 @@ def list_variants(call):
             yield replace(call, request_line=call.request_line.replace("search=", search))
 
 
-@pytest.mark.parametrize("name", [name for name, call in CALLS.items() if any(list_variants(call))])
-def test_extreme_value_causes_no_server_error(sample, name):
-    client = get_allowed_client(sample, CALLS[name])
-
-    failed_variants = [
-        variant
-        for variant in list_variants(CALLS[name])
-        if variant.send_as(client, sample.ids).is_server_error
-    ]
+@pytest.mark.parametrize(
+    "calls", [ACCOUNT_CALLS, ENTRY_CALLS, PROJECT_CALLS], ids=["accounts", "entries", "projects"]
+)
+def test_extreme_value_causes_no_server_error(sample, discard_writes, calls):
+    failed_variants = []
+    for call in calls.values():
+        client = get_allowed_client(sample, call)
+        # A report sets its own isolation level, which a surrounding transaction forbids.
+        with nullcontext() if call.method == "GET" else discard_writes():
+            failed_variants += [
+                variant
+                for variant in list_variants(call)
+                if variant.send_as(client, sample.ids).is_server_error
+            ]
 
     assert failed_variants == []
