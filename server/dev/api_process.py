@@ -48,13 +48,13 @@ class ApiProcess:
         self.url = f"http://127.0.0.1:{self.port}"
 
     def __enter__(self) -> "ApiProcess":
-        self.start()
+        self.start_server()
         return self
 
     def __exit__(self, *_: object) -> None:
-        self.kill()
+        self.kill_server()
 
-    def start(self) -> None:
+    def start_server(self) -> None:
         command = [
             *(sys.executable, "-m", "uvicorn", "--factory", "hourlay.main:create_production_app"),
             *("--port", str(self.port), "--workers", str(self.worker_count)),
@@ -71,7 +71,7 @@ class ApiProcess:
             )
         wait_until(self.is_healthy, START_TIMEOUT_SECONDS)
 
-    def kill(self) -> None:
+    def kill_server(self) -> None:
         os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 

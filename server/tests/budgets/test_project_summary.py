@@ -33,7 +33,9 @@ def test_draft_counts_as_an_entry(member_client, project, create_expense):
     assert get_summary(member_client, project)["hasEntries"] is True
 
 
-def test_run_out_date_extends_the_recent_pace(member_client, create_project, create_expense):
+def test_run_out_date_extends_the_recent_pace(
+    member_client, create_project, create_expense, freeze_clock
+):
     project = create_project(budget="400")
     today = dt.datetime.now(dt.UTC).date()
     for day_count in (27, 20, 10, 0):

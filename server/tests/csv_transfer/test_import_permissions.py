@@ -1,19 +1,8 @@
-import datetime as dt
-
 import pytest
 
 from tests.csv_transfer.files import build_expense_file
 
 pytestmark = pytest.mark.usefixtures("project")
-
-
-@pytest.fixture
-def lock_through(save, organization):
-    def _lock_through(date):
-        organization.lock_date = dt.date.fromisoformat(date)
-        save(organization)
-
-    return _lock_through
 
 
 def test_viewer_cannot_import(viewer_client, post_import):

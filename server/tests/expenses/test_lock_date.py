@@ -1,5 +1,3 @@
-import datetime as dt
-
 import pytest
 
 LOCK_DATE = "2026-03-10"
@@ -7,9 +5,8 @@ DAY_AFTER_LOCK = "2026-03-11"
 
 
 @pytest.fixture(autouse=True)
-def lock_period(save, organization):
-    organization.lock_date = dt.date.fromisoformat(LOCK_DATE)
-    save(organization)
+def lock_period(lock_through):
+    lock_through(LOCK_DATE)
 
 
 def test_create_on_lock_date_is_refused(post_expense):

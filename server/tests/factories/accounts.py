@@ -47,9 +47,6 @@ class UserClient:
     def put(self, url, **options):
         return self.request("PUT", url, **options)
 
-    def patch(self, url, **options):
-        return self.request("PATCH", url, **options)
-
     def delete(self, url, **options):
         return self.request("DELETE", url, **options)
 
@@ -76,6 +73,15 @@ def create_organization(session):
 def organization(create_organization):
     """Base currency USD, 0.50 per km, UTC, weeks start on Monday."""
     return create_organization()
+
+
+@pytest.fixture
+def lock_through(save, organization):
+    def _lock_through(date):
+        organization.lock_date = dt.date.fromisoformat(date)
+        save(organization)
+
+    return _lock_through
 
 
 @pytest.fixture

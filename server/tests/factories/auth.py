@@ -17,7 +17,7 @@ def guest_client(app):
 
 @pytest.fixture
 def freeze_clock():
-    """Stops the clock, so that no rate limit window ends during a test. `shift` moves it."""
+    """Stops the clock, so that no day or rate limit window ends in a test. `shift` moves it."""
     with time_machine.travel(dt.datetime.now(dt.UTC), tick=False) as clock:
         yield clock
 

@@ -11,7 +11,7 @@ class TcpProxy:
         self.server = socket.create_server(("127.0.0.1", 0))
         self.port = self.server.getsockname()[1]
         self.connections = []
-        self.is_running = True
+        self.is_forwarding = True
         self.refusal_count = 0
 
     def __enter__(self):
@@ -19,21 +19,21 @@ class TcpProxy:
         return self
 
     def __exit__(self, *_):
-        self.stop()
+        self.stop_forwarding()
         close_sockets(self.server)
 
-    def start(self):
-        self.is_running = True
+    def resume_forwarding(self):
+        self.is_forwarding = True
 
-    def stop(self):
-        self.is_running = False
+    def stop_forwarding(self):
+        self.is_forwarding = False
         close_sockets(*self.connections)
 
     def accept_connections(self):
         with suppress(OSError):
             while True:
                 client, _ = self.server.accept()
-                if not self.is_running:
+                if not self.is_forwarding:
                     self.refusal_count += 1
                     close_sockets(client)
                     continue

@@ -84,10 +84,10 @@ def test_mail_queued_while_redis_is_down_is_sent_when_it_returns(
     create_email("first@example.com")
     wait_until_sent()
 
-    redis_proxy.stop()
+    redis_proxy.stop_forwarding()
     create_email("second@example.com")
     wait_until(lambda: redis_proxy.refusal_count, TIMEOUT_SECONDS)
-    redis_proxy.start()
+    redis_proxy.resume_forwarding()
     wait_until_sent()
 
     assert smtp_server.handler.recipients == ["first@example.com", "second@example.com"]

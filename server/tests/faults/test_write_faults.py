@@ -70,9 +70,9 @@ def write_entries_during(post_entry):
 
 def test_killing_the_api_during_writes_stores_each_once(api, write_entries_during, count_entries):
     def restart_api(wait_for_failure):
-        api.kill()
+        api.kill_server()
         wait_for_failure()
-        api.start()
+        api.start_server()
 
     write_entries_during(restart_api)
 
@@ -83,9 +83,9 @@ def test_losing_mysql_during_writes_stores_each_once(
     mysql_proxy, write_entries_during, count_entries
 ):
     def interrupt_mysql(wait_for_failure):
-        mysql_proxy.stop()
+        mysql_proxy.stop_forwarding()
         wait_for_failure()
-        mysql_proxy.start()
+        mysql_proxy.resume_forwarding()
 
     write_entries_during(interrupt_mysql)
 
@@ -93,7 +93,7 @@ def test_losing_mysql_during_writes_stores_each_once(
 
 
 def test_api_answers_503_while_mysql_is_down(mysql_proxy, api_client):
-    mysql_proxy.stop()
+    mysql_proxy.stop_forwarding()
 
     response = api_client.get("/me")
 
@@ -101,7 +101,7 @@ def test_api_answers_503_while_mysql_is_down(mysql_proxy, api_client):
 
 
 def test_api_stores_writes_while_redis_is_down(redis_proxy, post_entry):
-    redis_proxy.stop()
+    redis_proxy.stop_forwarding()
 
     assert post_entry(str(uuid4())).status_code == 201
 
@@ -120,9 +120,9 @@ def test_import_killed_midway_and_repeated_stores_each_row_once(
     with ThreadPoolExecutor() as executor:
         first_attempt = executor.submit(post_import)
         wait_until(count_uncommitted_entries, TIMEOUT_SECONDS)
-        api.kill()
+        api.kill_server()
     assert isinstance(first_attempt.exception(), httpx2.TransportError)
-    api.start()
+    api.start_server()
 
     post_import()
 

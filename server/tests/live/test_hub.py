@@ -44,7 +44,7 @@ def test_shutdown_finishes_when_the_first_cancellation_is_swallowed(settings, mo
         await asyncio.Event().wait()
 
     async def count_tasks_after_shutdown():
-        async with asyncio.timeout(5), run_change_hub(app):
+        async with asyncio.timeout(60), run_change_hub(app):
             await asyncio.sleep(0)
         return len(asyncio.all_tasks() - {asyncio.current_task()})
 

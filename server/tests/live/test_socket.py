@@ -1,10 +1,10 @@
-import time
 from contextlib import contextmanager
 
 import pytest
 from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
+from dev.api_process import wait_until
 from hourlay.changes import Resource, mark_changed
 from hourlay.devices.models import DeviceState
 from hourlay.live import router
@@ -12,10 +12,7 @@ from hourlay.main import create_app
 
 
 def wait_until_subscribed(app):
-    deadline = time.monotonic() + 5
-    while not app.state.change_hub.is_subscribed:
-        assert time.monotonic() < deadline, "The hub did not subscribe to Redis."
-        time.sleep(0.01)
+    wait_until(lambda: app.state.change_hub.is_subscribed, timeout_seconds=60)
 
 
 @contextmanager

@@ -1,5 +1,3 @@
-import datetime as dt
-
 import pytest
 
 from hourlay.notifications.weekly_reminder import send_weekly_reminders
@@ -66,11 +64,10 @@ def test_time_in_a_former_branch_causes_no_reminder(
 
 
 def test_locked_time_causes_no_reminder(
-    run_job, create_user, create_time_entry, organization, save, read_outbox
+    run_job, create_user, create_time_entry, lock_through, read_outbox
 ):
     create_time_entry(create_user(), date="2026-02-27")
-    organization.lock_date = dt.date(2026, 2, 28)
-    save(organization)
+    lock_through("2026-02-28")
 
     run_job()
 

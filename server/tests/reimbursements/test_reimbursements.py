@@ -1,4 +1,3 @@
-import datetime as dt
 from uuid import uuid4
 
 import pytest
@@ -124,10 +123,9 @@ def test_member_cannot_record_a_payment(member_client, create_owed_expense, post
     assert post_payment(member_client).status_code == 403
 
 
-def test_payment_works_in_a_locked_period(save, organization, create_owed_expense, post_payment):
+def test_payment_works_in_a_locked_period(lock_through, create_owed_expense, post_payment):
     create_owed_expense()
-    organization.lock_date = dt.date(2026, 4, 30)
-    save(organization)
+    lock_through("2026-04-30")
 
     assert post_payment().status_code == 201
 

@@ -1,5 +1,3 @@
-import datetime as dt
-
 import pytest
 
 from tests.factories.reports import REPORT_PERIOD
@@ -56,9 +54,8 @@ class TestMarking:
         report = fetch_report(uninvoicedOnly=True, includeSubmitted=True, endDate="2026-04-30")
         assert report["billableAmount"] == "12.00"
 
-    def test_locked_entries_can_be_invoiced(self, post_marking, organization, save):
-        organization.lock_date = dt.date(2026, 3, 31)
-        save(organization)
+    def test_locked_entries_can_be_invoiced(self, post_marking, lock_through):
+        lock_through("2026-03-31")
 
         assert post_marking().json()["invoiced"]["entryCount"] == 2
 

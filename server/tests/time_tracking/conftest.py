@@ -1,5 +1,3 @@
-import datetime as dt
-
 import pytest
 
 from tests.factories.time_tracking import MONDAY
@@ -16,15 +14,6 @@ def submit_week():
         return client.post("/timesheets/submit", json={"weekStart": week_start, **fields})
 
     return _submit_week
-
-
-@pytest.fixture
-def lock_through(save, organization):
-    def _lock_through(date):
-        organization.lock_date = dt.date.fromisoformat(date)
-        save(organization)
-
-    return _lock_through
 
 
 @pytest.fixture
