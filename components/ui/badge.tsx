@@ -10,7 +10,7 @@ export function Badge({ label, tone = "neutral" }: { label: string; tone?: Tone 
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Text variant="small" color={foreground} align="center">
+      <Text variant="small" color={foreground} align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>

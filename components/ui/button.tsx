@@ -57,6 +57,7 @@ export function Button({
         variant={background ? "rowTitle" : "bodyStrong"}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={1.6}
         style={styles.label}
       >
         {label}

@@ -59,7 +59,13 @@ export function Chip({
     >
       <View style={[styles.chip, { backgroundColor: selected ? colors.primary : colors.card }]}>
         {icon && <Icon name={icon} size={15} color={foreground} />}
-        <Text variant="control" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="control"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={foreground} />}

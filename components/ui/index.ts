@@ -37,5 +37,6 @@ export { Touchable } from "./touchable";
 export { useConfirm, useConfirmedAction } from "./use-confirm";
 export { useDebouncedValue } from "./use-debounced-value";
 export { useEditor } from "./use-editor";
+export { useHasLargeText } from "./use-has-large-text";
 export { useOutcome } from "./use-outcome";
 export { useStableCallback } from "./use-stable-callback";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme";
 
@@ -7,6 +7,7 @@ import { CheckMark } from "./check-mark";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+import { useHasLargeText } from "./use-has-large-text";
 
 /** With less room than this for the title, the figure and badge move to a line of their own. */
 const MINIMUM_TEXT_WIDTH = 76;
@@ -42,18 +43,18 @@ type RowFrameProps = {
 
 function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, leading, value, figure, badge, chevron, plain, destructive } = props;
-  const minimumTextWidth = MINIMUM_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const isStacked = useHasLargeText();
+  const textStyle = value ? styles.textBesideValue : styles.text;
+  const endAlignment = isStacked ? "left" : "right";
   return (
     <>
       {leading}
-      <View style={styles.columns}>
-        <View
-          style={value ? styles.textBesideValue : [styles.text, { flexBasis: minimumTextWidth }]}
-        >
+      <View style={isStacked ? styles.stack : styles.columns}>
+        <View style={[styles.lines, !isStacked && textStyle]}>
           <Text
             variant={plain ? "label" : "rowTitle"}
             color={destructive ? "danger" : "text"}
-            numberOfLines={2}
+            numberOfLines={isStacked ? undefined : 2}
           >
             {title}
           </Text>
@@ -61,21 +62,26 @@ function RowContent(props: RowContentProps): ReactNode {
             <Text
               variant="caption"
               color="secondaryText"
-              numberOfLines={props.subtitleLineLimit ?? 3}
+              numberOfLines={isStacked ? undefined : (props.subtitleLineLimit ?? 3)}
             >
               {subtitle}
             </Text>
           ) : null}
         </View>
         {value ? (
-          <Text variant="label" color="secondaryText" align="right" style={styles.value}>
+          <Text
+            variant="label"
+            color="secondaryText"
+            align={endAlignment}
+            style={!isStacked && styles.value}
+          >
             {value}
           </Text>
         ) : null}
         {figure || badge ? (
-          <View style={styles.figures}>
+          <View style={isStacked ? styles.stackedFigures : styles.figures}>
             {figure ? (
-              <Text variant="rowTitle" align="right" tabular>
+              <Text variant="rowTitle" align={endAlignment} tabular style={styles.figure}>
                 {figure}
               </Text>
             ) : null}
@@ -175,9 +181,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  textBesideValue: { maxWidth: "60%", gap: 2 },
-  value: { flex: 1 },
+  stack: { flex: 1, gap: spacing.xs },
+  lines: { gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MINIMUM_TEXT_WIDTH },
+  textBesideValue: { maxWidth: "60%" },
+  value: { flex: 1, minWidth: 0 },
+  figure: { maxWidth: "100%" },
+  stackedFigures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   figures: { alignItems: "flex-end", gap: 2, maxWidth: "100%", marginLeft: "auto" },
   chevron: { marginLeft: -2, marginRight: -2 },
 });

@@ -32,12 +32,13 @@ const styles = StyleSheet.create({
   // The negative margin pulls the header toward its card, inside a parent with a uniform gap.
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,
     marginBottom: -spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -10 },
 });

@@ -44,7 +44,7 @@ export function SegmentedControl<Value>({
                 variant="control"
                 color={isSelected ? "text" : "secondaryText"}
                 align="center"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Text>

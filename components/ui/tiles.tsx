@@ -38,7 +38,7 @@ export function ActionTile({ icon, label, ...pressProps }: ActionTileProps): Rea
   return (
     <Card {...pressProps} style={styles.actionTile}>
       <Icon name={icon} size={22} color="primary" />
-      <Text variant="control" align="center">
+      <Text variant="control" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Card>
