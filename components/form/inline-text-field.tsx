@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { BareInput, Text, type BareInputProps } from "@/components/ui";
+import { BareInput, Text, useHasLargeText, type BareInputProps } from "@/components/ui";
 import { spacing } from "@/theme";
 
 import { bindDecimalInput } from "./decimal-binding";
@@ -34,17 +34,18 @@ export function InlineTextRow({
   error,
   ...inputProps
 }: InlineTextRowProps): ReactNode {
+  const isStacked = useHasLargeText();
   return (
     <View>
-      <View style={styles.row}>
-        <Text aria-hidden variant="label" style={styles.label}>
+      <View style={[styles.row, isStacked && styles.stackedRow]}>
+        <Text aria-hidden variant="label" style={isStacked ? styles.labelAbove : styles.label}>
           {label}
         </Text>
         <BareInput
           aria-label={label}
           value={value ?? ""}
           onChangeText={onChangeText}
-          style={styles.input}
+          style={[styles.input, !isStacked && styles.inputAtEnd]}
           {...(decimal && bindDecimalInput(value, onChangeText))}
           {...inputProps}
         />
@@ -77,5 +78,8 @@ export function InlineTextField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: spacing.lg },
   label: { maxWidth: "55%", paddingVertical: 10, paddingRight: 6 },
-  input: { flex: 1, minHeight: 48, textAlign: "right" },
+  stackedRow: { flexWrap: "wrap", rowGap: 0, paddingVertical: 10 },
+  labelAbove: { width: "100%" },
+  input: { flex: 1, minHeight: 48 },
+  inputAtEnd: { textAlign: "right" },
 });

@@ -49,7 +49,7 @@ export function ScreenHeading({ layout }: LayoutProp): ReactNode {
             {eyebrow}
           </Text>
         ) : null}
-        <Text role="heading" variant={getTitleVariant(layout)}>
+        <Text role="heading" variant={getTitleVariant(layout)} maxFontSizeMultiplier={1.25}>
           {title}
         </Text>
         {subtitle ? (
