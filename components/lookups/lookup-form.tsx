@@ -12,9 +12,10 @@ import {
   TextField,
   useZodForm,
 } from "@/components/form";
-import { RowGroup, useOutcome } from "@/components/ui";
+import { RowGroup, useConfirm, useOutcome } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useCreateLookup, useUpdateLookup } from "@/hooks/use-lookups";
+import { useCreateLookup, useLookupsQuery, useUpdateLookup } from "@/hooks/use-lookups";
+import { getMessageForCode } from "@/libs/error-messages";
 
 import { IconGrid } from "./icon-grid";
 import { LOOKUP_KINDS } from "./lookup-kinds";
@@ -32,12 +33,30 @@ const lookupFormSchema = z.object({
   active: z.boolean(),
 });
 
+type LookupValues = z.output<typeof lookupFormSchema>;
+
+/** What is owed follows a payment type's current `employeePaid`, for past expenses too. */
+function describePayerChange({ name, employeePaid }: LookupValues): {
+  title: string;
+  message: string;
+} {
+  const effect = employeePaid
+    ? "becomes owed to the person who logged it, however old it is"
+    : "stops being owed to the person who logged it";
+  return {
+    title: employeePaid ? "Owe people for past expenses?" : "Stop owing people for past expenses?",
+    message: `Every approved ${name} expense that hasn't been reimbursed ${effect}. To leave those as they are, add a new payment type instead.`,
+  };
+}
+
 type LookupFormProps = { kind: LookupKind; lookup?: Lookup; onClose: () => void };
 
 export function LookupForm({ kind, lookup, onClose }: LookupFormProps): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;
   const createLookup = useCreateLookup();
   const updateLookup = useUpdateLookup();
+  const lookups = useLookupsQuery(kind).data ?? [];
+  const confirm = useConfirm();
   const { showSuccess } = useOutcome();
   const form = useZodForm(lookupFormSchema, {
     name: lookup?.name ?? "",
@@ -49,12 +68,22 @@ export function LookupForm({ kind, lookup, onClose }: LookupFormProps): ReactNod
   });
   const { control } = form;
 
-  async function saveLookup({
-    active,
-    ...values
-  }: z.output<typeof lookupFormSchema>): Promise<void> {
-    if (lookup) await updateLookup.mutateAsync({ ...values, active, id: lookup.id });
-    else await createLookup.mutateAsync({ ...values, kind });
+  async function saveNewLookup({ active, ...values }: LookupValues): Promise<void | false> {
+    // For a name that exists, the server returns that lookup and ignores the other values.
+    if (lookups.some(({ name }) => name.toLowerCase() === values.name.toLowerCase())) {
+      form.setError("name", { message: getMessageForCode("name_taken") });
+      return false;
+    }
+    await createLookup.mutateAsync({ ...values, kind });
+    showSuccess(`${values.name} saved`);
+  }
+
+  async function saveChanges(original: Lookup, values: LookupValues): Promise<void | false> {
+    if (values.employeePaid !== original.employeePaid) {
+      const isConfirmed = await confirm({ ...describePayerChange(values), confirmLabel: "Change" });
+      if (!isConfirmed) return false;
+    }
+    await updateLookup.mutateAsync({ ...values, id: original.id });
     showSuccess(`${values.name} saved`);
   }
 
@@ -62,7 +91,7 @@ export function LookupForm({ kind, lookup, onClose }: LookupFormProps): ReactNod
     <FormModal
       title={`${lookup ? "Edit" : "New"} ${LOOKUP_KINDS[kind].noun}`}
       form={form}
-      onSave={saveLookup}
+      onSave={(values) => (lookup ? saveChanges(lookup, values) : saveNewLookup(values))}
       onClose={onClose}
     >
       <TextField control={control} name="name" label="Name" autoFocus={!lookup} />
@@ -97,7 +126,7 @@ export function LookupForm({ kind, lookup, onClose }: LookupFormProps): ReactNod
             control={control}
             name="employeePaid"
             label="Paid by the employee"
-            subtitle="Approved expenses paid this way are owed to them."
+            subtitle="Approved expenses paid this way are owed to them, past ones too."
           />
         )}
         {lookup && (
