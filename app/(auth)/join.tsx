@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { AuthScreen, IconMark } from "@/components/auth/auth-screen";
+import { AuthScreen } from "@/components/auth/auth-screen";
+import { IconMark } from "@/components/auth/icon-mark";
 import { JoinForm } from "@/components/auth/join-form";
 import { goBackOrSignIn } from "@/components/auth/navigation";
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { IssuedInvite } from "@/api/generated/types.gen";
+import { CopyCodeButton } from "@/components/auth/copy-code-button";
 import { Avatar, Button, Card, Stack, Text, useOutcome } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { formatInstant } from "@/libs/date-format";
@@ -9,9 +10,9 @@ import { spacing } from "@/theme";
 
 /** The server stores only a hash of the code, so this is the one chance to share it. */
 export function InviteCode({ invite }: { invite: IssuedInvite }): ReactNode {
-  const { clipboard, share } = useAdapters();
+  const { share } = useAdapters();
   const { organization } = useCurrentUser();
-  const { showSuccess, showError } = useOutcome();
+  const { showError } = useOutcome();
   const { displayName, email, inviteCode, expiresAt } = invite;
   const message = [
     `Join ${organization.name} on Hourlay with the invite code ${inviteCode}`,
@@ -44,14 +45,7 @@ export function InviteCode({ invite }: { invite: IssuedInvite }): ReactNode {
         label="Share invite"
         onPress={() => share.shareText(message).catch(showError)}
       />
-      <Button
-        variant="tinted"
-        icon="copy"
-        label="Copy code"
-        onPress={() =>
-          clipboard.copyText(inviteCode).then(() => showSuccess("Code copied"), showError)
-        }
-      />
+      <CopyCodeButton code={inviteCode} />
     </>
   );
 }

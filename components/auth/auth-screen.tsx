@@ -3,10 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon, IconButton, Stack, Text, type IconName } from "@/components/ui";
-import { radius, spacing, TONE_COLORS, useTheme, type Tone } from "@/theme";
-
-import { MARK_SIZE } from "./app-mark";
+import { IconButton, Stack, Text } from "@/components/ui";
+import { spacing, useTheme } from "@/theme";
 
 // Keeps the button below the focused field clear of the keyboard too.
 const KEYBOARD_CLEARANCE = 110;
@@ -54,16 +52,6 @@ export function AuthScreen(props: AuthScreenProps): ReactNode {
   );
 }
 
-export function IconMark({ icon, tone = "primary" }: { icon: IconName; tone?: Tone }): ReactNode {
-  const { colors } = useTheme();
-  const { foreground, background } = TONE_COLORS[tone];
-  return (
-    <View style={[styles.circle, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={36} color={foreground} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
@@ -76,12 +64,5 @@ const styles = StyleSheet.create({
     paddingBottom: 28,
   },
   mark: { paddingBottom: spacing.lg },
-  circle: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
   footer: { flexGrow: 1, justifyContent: "flex-end", paddingTop: spacing.md },
 });

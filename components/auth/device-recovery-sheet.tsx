@@ -11,7 +11,7 @@ export function DeviceRecoverySheet({ onClose }: { onClose: () => void }): React
   const form = useZodForm(deviceRecoverySchema, { recoveryCode: "" });
   return (
     <FormModal
-      title="Use a recovery code"
+      title="Recovery"
       saveLabel="Continue"
       form={form}
       onSave={recoverDevice.mutateAsync}
@@ -21,6 +21,7 @@ export function DeviceRecoverySheet({ onClose }: { onClose: () => void }): React
         control={form.control}
         name="recoveryCode"
         label="Recovery code"
+        icon={undefined}
         placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
         hint="For administrators only. The code works once, so create a new one in your profile afterwards."
         autoFocus

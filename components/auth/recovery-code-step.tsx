@@ -4,7 +4,8 @@ import type { SignUpSession } from "@/api/generated/types.gen";
 import { Button, useOutcome } from "@/components/ui";
 import { useStartSession } from "@/hooks/use-session";
 
-import { AuthScreen, IconMark } from "./auth-screen";
+import { AuthScreen } from "./auth-screen";
+import { IconMark } from "./icon-mark";
 import { RecoveryCodeCard } from "./recovery-code-card";
 
 export function RecoveryCodeStep({ session }: { session: SignUpSession }): ReactNode {

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Badge, IconTile, Row, RowGroup } from "@/components/ui";
+import { LinkRow } from "@/components/more/link-row";
+import { Badge, RowGroup } from "@/components/ui";
 import { useBiometricKind } from "@/hooks/use-biometrics";
 import { useCurrentUser } from "@/hooks/use-current-user";
 
@@ -13,21 +13,14 @@ export function SecurityGroup(): ReactNode {
   return (
     <RowGroup title="Security">
       {biometricKind && <BiometricRow kind={biometricKind} />}
-      <Row
-        plain
-        chevron
-        title="Change password"
-        leading={<IconTile filled icon="lock" accent="blue" />}
-        onPress={() => router.push("/password-form")}
-      />
+      <LinkRow title="Change password" href="/password-form" icon="lock" accent="blue" />
       {isAdministrator && (
-        <Row
-          plain
-          chevron
+        <LinkRow
           title="Recovery code"
-          leading={<IconTile filled icon="shield" accent="violet" />}
-          badge={hasRecoveryCode ? undefined : <Badge tone="warning" label="Not set" />}
-          onPress={() => router.push("/recovery-code")}
+          href="/recovery-code"
+          icon="shield"
+          accent="violet"
+          badge={!hasRecoveryCode && <Badge tone="warning" label="Not set" />}
         />
       )}
     </RowGroup>
