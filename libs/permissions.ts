@@ -51,3 +51,8 @@ export function formatActions(actions: Action[]): string {
   const labels = actions.map((action) => ACTION_LABELS[action]);
   return labels.map((label, index) => (index === 0 ? label : label.toLowerCase())).join(", ");
 }
+
+/** "Projects, Tasks" */
+export function formatEntities(permissions: Permission[]): string {
+  return permissions.map(({ entity }) => ENTITY_LABELS[entity]).join(", ") || "No permissions";
+}

@@ -6,16 +6,16 @@ import {
   IconTile,
   ListSkeleton,
   QueryBoundary,
-  Row,
   RowGroup,
-  RowMenu,
   SectionHeader,
   useEditor,
 } from "@/components/ui";
 import { useAccessListsQuery, useDeleteAccessList } from "@/hooks/use-access-lists";
 import { formatCount } from "@/libs/number-format";
+import { formatEntities } from "@/libs/permissions";
 
 import { AccessListForm } from "./access-list-form";
+import { EditableRow } from "./editable-row";
 import { useDeleteAction } from "./use-delete-action";
 
 function describeMembers({ userIds, roleIds, branchIds }: AccessList): string {
@@ -37,21 +37,13 @@ export function AccessLists(): ReactNode {
   const addAction = { label: "New list", onPress: editor.add };
 
   const renderAccessList = (accessList: AccessList): ReactNode => (
-    <Row
+    <EditableRow
       key={accessList.id}
       title={accessList.name}
-      subtitle={describeMembers(accessList)}
+      subtitle={`${describeMembers(accessList)}\n${formatEntities(accessList.permissions)}`}
       leading={<IconTile icon="key" accent="teal" />}
-      onPress={() => editor.edit(accessList)}
-      trailing={
-        <RowMenu
-          label={`Actions for ${accessList.name}`}
-          actions={[
-            { label: "Edit", onPress: () => editor.edit(accessList) },
-            buildDeleteAction(accessList),
-          ]}
-        />
-      }
+      onEdit={() => editor.edit(accessList)}
+      actions={[buildDeleteAction(accessList)]}
     />
   );
 

@@ -49,6 +49,12 @@ export function AccessLog({ initialUserId }: { initialUserId?: string }): ReactN
   const query = useAccessEventsQuery({ userId, action, ...range });
   const personOptions = usePersonOptions();
 
+  function clearFilters(): void {
+    setUserId(null);
+    setAction(null);
+    setSelection("allTime");
+  }
+
   return (
     <ListScreen
       title="Access log"
@@ -58,7 +64,7 @@ export function AccessLog({ initialUserId }: { initialUserId?: string }): ReactN
       getKey={(event) => event.id}
       getSection={(event) => ({ title: formatRelativeDate(toCalendarDate(new Date(event.at))) })}
       renderItem={(event) => <AccessEventRow event={event} />}
-      empty={<NoResultsState />}
+      empty={<NoResultsState onClear={clearFilters} />}
     >
       <DateRangeChips allowsAllTime selection={selection} onChange={setSelection} />
       <ChipRow>

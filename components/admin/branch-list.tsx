@@ -6,9 +6,7 @@ import {
   IconTile,
   ListSkeleton,
   QueryBoundary,
-  Row,
   RowGroup,
-  RowMenu,
   Screen,
   useEditor,
 } from "@/components/ui";
@@ -18,6 +16,7 @@ import { formatCount } from "@/libs/number-format";
 
 import { BranchForm } from "./branch-form";
 import { BRANCH_KINDS } from "./branch-kinds";
+import { EditableRow } from "./editable-row";
 import { useDeleteAction } from "./use-delete-action";
 
 export function BranchList(): ReactNode {
@@ -25,9 +24,10 @@ export function BranchList(): ReactNode {
   const people = usePeopleQuery().data;
   const buildDeleteAction = useDeleteAction(
     useDeleteBranch().mutateAsync,
-    "People in it stay, and keep their other branches.",
+    "People in it keep their other branches. A branch that has projects can't be deleted.",
   );
   const editor = useEditor<Branch>();
+  const hasSeveralBranches = (query.data?.length ?? 0) > 1;
 
   const renderBranch = (branch: Branch): ReactNode => {
     const { label, icon, accent } = BRANCH_KINDS[branch.kind];
@@ -35,21 +35,13 @@ export function BranchList(): ReactNode {
       ({ active, branchIds }) => active && branchIds.includes(branch.id),
     );
     return (
-      <Row
+      <EditableRow
         key={branch.id}
         title={branch.name}
         subtitle={members ? `${label} · ${formatCount(members.length, "person", "people")}` : label}
         leading={<IconTile icon={icon} accent={accent} />}
-        onPress={() => editor.edit(branch)}
-        trailing={
-          <RowMenu
-            label={`Actions for ${branch.name}`}
-            actions={[
-              { label: "Edit", onPress: () => editor.edit(branch) },
-              buildDeleteAction(branch),
-            ]}
-          />
-        }
+        onEdit={() => editor.edit(branch)}
+        actions={[hasSeveralBranches && buildDeleteAction(branch)]}
       />
     );
   };

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { IssuedInvite, Role } from "@/api/generated/types.gen";
-import { emailTextSchema } from "@/components/auth/account-fields";
+import { buildNextKeyProps, emailTextSchema } from "@/components/auth/account-fields";
 import { FormSheet, FormSource, nameSchema, TextField, useZodForm } from "@/components/form";
 import { Sheet } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
@@ -46,8 +46,7 @@ function InviteForm({ roles, onInvited }: InviteFormProps): ReactNode {
         label="Name"
         autoFocus
         autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus("email")}
+        {...buildNextKeyProps(() => form.setFocus("email"))}
       />
       <TextField
         control={control}

@@ -69,7 +69,7 @@ export function PeopleList(): ReactNode {
           : { title: "Deactivated", detail: String(inactiveUsers.length) }
       }
       renderItem={renderUser}
-      empty={invites.length === 0 && <NoResultsState />}
+      empty={invites.length === 0 && <NoResultsState onClear={() => setSearchText("")} />}
     >
       {isAlone ? (
         <Banner
@@ -85,7 +85,7 @@ export function PeopleList(): ReactNode {
           onChangeText={setSearchText}
         />
       )}
-      <InviteList invites={invites} />
+      {usersQuery.data && <InviteList invites={invites} />}
     </ListScreen>
   );
 }

@@ -5,7 +5,6 @@ import { LinkRow } from "@/components/more/link-row";
 import { PersonAvatar } from "@/components/people/person-avatar";
 import {
   Banner,
-  Button,
   DetailRow,
   QueryBoundary,
   Row,
@@ -13,43 +12,16 @@ import {
   Screen,
   SectionHeader,
   TextButton,
-  useConfirmedAction,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useRolesQuery } from "@/hooks/use-roles";
-import { useSetUserActive, useUserQuery } from "@/hooks/use-users";
+import { useUserQuery } from "@/hooks/use-users";
 import { formatMoney } from "@/libs/number-format";
 
+import { ActivationButton } from "./activation-button";
 import { describeBranches } from "./describe-branches";
 import { EffectivePermissions } from "./effective-permissions";
 import { PersonForm } from "./person-form";
-
-function ActivationButton({ user }: { user: UserDetail }): ReactNode {
-  const setUserActive = useSetUserActive(user.id);
-  const runConfirmed = useConfirmedAction();
-  const label = user.active ? "Deactivate" : "Reactivate";
-
-  const confirmChange = (): Promise<boolean> =>
-    runConfirmed({
-      title: `${label} ${user.displayName}?`,
-      message: user.active
-        ? "They are signed out at once and can't sign in again. Their entries stay."
-        : "They can sign in again with their password.",
-      confirmLabel: label,
-      destructive: user.active,
-      run: () => setUserActive.mutateAsync(!user.active),
-      successMessage: `${user.displayName} ${label.toLowerCase()}d`,
-    });
-
-  return (
-    <Button
-      variant={user.active ? "danger" : "tinted"}
-      label={label}
-      loading={setUserActive.isPending}
-      onPress={confirmChange}
-    />
-  );
-}
 
 function PersonSections({ user }: { user: UserDetail }): ReactNode {
   const { branches, organization, user: currentUser } = useCurrentUser();

@@ -1,5 +1,5 @@
 import type { PredefinedRole, Role } from "@/api/generated/types.gen";
-import { ENTITY_LABELS } from "@/libs/permissions";
+import { formatEntities } from "@/libs/permissions";
 
 const PREDEFINED_ROLE_DESCRIPTIONS: Record<PredefinedRole, string> = {
   administrator: "Everything, in every branch",
@@ -9,6 +9,7 @@ const PREDEFINED_ROLE_DESCRIPTIONS: Record<PredefinedRole, string> = {
 };
 
 export function describeRole({ predefinedRole, permissions }: Role): string {
-  if (predefinedRole) return PREDEFINED_ROLE_DESCRIPTIONS[predefinedRole];
-  return permissions.map(({ entity }) => ENTITY_LABELS[entity]).join(", ") || "No permissions";
+  return predefinedRole
+    ? PREDEFINED_ROLE_DESCRIPTIONS[predefinedRole]
+    : formatEntities(permissions);
 }

@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Role } from "@/api/generated/types.gen";
 import { permissionSchema } from "@/api/generated/zod.gen";
 import { FormModal, nameSchema, TextField, useZodForm } from "@/components/form";
-import { Banner, ModalSheet, useOutcome } from "@/components/ui";
+import { useOutcome } from "@/components/ui";
 import { useSaveRole } from "@/hooks/use-roles";
 
 import { PermissionGrid } from "./permission-grid";
@@ -39,19 +39,5 @@ export function RoleForm({ role, onClose }: { role?: RoleDraft; onClose: () => v
         )}
       />
     </FormModal>
-  );
-}
-
-export function PredefinedRoleSheet(props: { role: Role; onClose: () => void }): ReactNode {
-  const { role, onClose } = props;
-  const message =
-    role.predefinedRole === "administrator"
-      ? "Administrators also see every branch and manage people, devices and settings."
-      : "A predefined role can't be changed. Duplicate it to make your own.";
-  return (
-    <ModalSheet title={role.name} cancelLabel="Close" onClose={onClose}>
-      <Banner message={message} />
-      <PermissionGrid permissions={role.permissions} />
-    </ModalSheet>
   );
 }

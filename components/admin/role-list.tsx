@@ -1,60 +1,45 @@
 import { useState, type ReactNode } from "react";
 
 import type { Role } from "@/api/generated/types.gen";
-import {
-  IconTile,
-  QueryBoundary,
-  Row,
-  RowGroup,
-  RowMenu,
-  SectionHeader,
-  useEditor,
-} from "@/components/ui";
-import { useDeleteRole, useRolesQuery } from "@/hooks/use-roles";
+import { IconTile, RowGroup, SectionHeader, useEditor } from "@/components/ui";
+import { useDeleteRole } from "@/hooks/use-roles";
 
+import { EditableRow } from "./editable-row";
+import { PredefinedRoleSheet } from "./predefined-role-sheet";
 import { describeRole } from "./role-descriptions";
-import { PredefinedRoleSheet, RoleForm, type RoleDraft } from "./role-form";
+import { RoleForm, type RoleDraft } from "./role-form";
 import { useDeleteAction } from "./use-delete-action";
 
-export function RoleList(): ReactNode {
-  const query = useRolesQuery();
+export function RoleList({ roles }: { roles: Role[] }): ReactNode {
   const buildDeleteAction = useDeleteAction(
     useDeleteRole().mutateAsync,
-    "It is also removed from every access list.",
+    "It leaves every access list. A role that someone still has can't be deleted.",
   );
   const editor = useEditor<RoleDraft>();
   const [viewedRole, setViewedRole] = useState<Role | null>(null);
 
+  const duplicateRole = ({ name, permissions }: Role): void =>
+    editor.edit({ name: `${name} copy`, permissions });
+
   const renderRole = (role: Role): ReactNode => (
-    <Row
+    <EditableRow
       key={role.id}
       title={role.name}
       subtitle={describeRole(role)}
       leading={<IconTile icon="shield" accent={role.predefined ? "violet" : "blue"} />}
       onPress={() => (role.predefined ? setViewedRole(role) : editor.edit(role))}
-      trailing={
-        <RowMenu
-          label={`Actions for ${role.name}`}
-          actions={[
-            !role.predefined && { label: "Edit", onPress: () => editor.edit(role) },
-            {
-              label: "Duplicate",
-              onPress: () =>
-                editor.edit({ name: `${role.name} copy`, permissions: role.permissions }),
-            },
-            !role.predefined && buildDeleteAction(role),
-          ]}
-        />
-      }
+      onEdit={role.predefined ? undefined : () => editor.edit(role)}
+      actions={[
+        { label: "Duplicate", onPress: () => duplicateRole(role) },
+        !role.predefined && buildDeleteAction(role),
+      ]}
     />
   );
 
   return (
     <>
       <SectionHeader title="Roles" action={{ label: "New role", onPress: editor.add }} />
-      <QueryBoundary query={query}>
-        {(roles) => <RowGroup>{roles.map(renderRole)}</RowGroup>}
-      </QueryBoundary>
+      <RowGroup>{roles.map(renderRole)}</RowGroup>
       {editor.isOpen && <RoleForm role={editor.record} onClose={editor.close} />}
       {viewedRole && <PredefinedRoleSheet role={viewedRole} onClose={() => setViewedRole(null)} />}
     </>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Screen } from "@/components/ui";
+import { QueryBoundary, Screen } from "@/components/ui";
 import { useAccessListsQuery } from "@/hooks/use-access-lists";
 import { useRolesQuery } from "@/hooks/use-roles";
 
@@ -17,8 +17,14 @@ export function RolesAndAccessLists(): ReactNode {
       backLabel="More"
       onRefresh={() => Promise.all([rolesQuery.refetch(), accessListsQuery.refetch()])}
     >
-      <RoleList />
-      <AccessLists />
+      <QueryBoundary query={rolesQuery}>
+        {(roles) => (
+          <>
+            <RoleList roles={roles} />
+            <AccessLists />
+          </>
+        )}
+      </QueryBoundary>
     </Screen>
   );
 }

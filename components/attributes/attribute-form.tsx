@@ -70,7 +70,7 @@ export function AttributeForm({ attribute, onClose }: AttributeFormProps): React
         control={control}
         name="name"
         label="Name"
-        placeholder="Purchase order"
+        placeholder="Such as Purchase order"
         hint={isEditing ? "Renaming keeps every stored value." : undefined}
         autoFocus={!isEditing}
       />

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 
 import type { CustomAttribute } from "@/api/generated/types.gen";
+import { EditableRow } from "@/components/admin/editable-row";
 import {
   Badge,
   EmptyState,
   IconButton,
   IconTile,
   ListScreen,
-  Row,
-  RowMenu,
   useConfirmedAction,
   useEditor,
 } from "@/components/ui";
@@ -42,25 +41,19 @@ export function AttributeList(): ReactNode {
   const renderAttribute = (attribute: CustomAttribute): ReactNode => {
     const { label, icon, accent } = ATTRIBUTE_TYPES[attribute.type];
     return (
-      <Row
+      <EditableRow
         title={attribute.name}
         subtitle={attribute.choices.join(", ") || label}
         leading={<IconTile icon={icon} accent={accent} />}
         badge={!attribute.active && <Badge label="Inactive" />}
-        onPress={() => editor.edit(attribute)}
-        trailing={
-          <RowMenu
-            label={`Actions for ${attribute.name}`}
-            actions={[
-              { label: "Edit", onPress: () => editor.edit(attribute) },
-              attribute.active && {
-                label: "Remove",
-                destructive: true,
-                onPress: () => removeAttribute(attribute),
-              },
-            ]}
-          />
-        }
+        onEdit={() => editor.edit(attribute)}
+        actions={[
+          attribute.active && {
+            label: "Remove",
+            destructive: true,
+            onPress: () => removeAttribute(attribute),
+          },
+        ]}
       />
     );
   };

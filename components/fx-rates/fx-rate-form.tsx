@@ -47,7 +47,7 @@ type FxRateFormProps = {
 export function FxRateForm({ rate, defaultCurrency, onClose }: FxRateFormProps): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;
   const currencyOptions = useLookupOptions("currency");
-  const saveMutation = useSaveFxRate();
+  const saveRate = useSaveFxRate();
   const { showSuccess } = useOutcome();
   const form = useZodForm(rateFormSchema, {
     rate: rate ? trimDecimal(rate.rate, 2) : "",
@@ -64,7 +64,7 @@ export function FxRateForm({ rate, defaultCurrency, onClose }: FxRateFormProps):
       title={rate ? "Change rate" : "New rate"}
       form={form}
       onSave={async (values) => {
-        await saveMutation.mutateAsync(values);
+        await saveRate.mutateAsync(values);
         showSuccess("Rate saved");
       }}
       onClose={onClose}

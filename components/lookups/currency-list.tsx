@@ -41,6 +41,11 @@ export function CurrencyList(): ReactNode {
   const isUnconfirmed = !updateLookup.isError && updateLookup.submittedAt > query.dataUpdatedAt;
   const change = isUnconfirmed ? updateLookup.variables : undefined;
 
+  function clearFilters(): void {
+    setSearchText("");
+    setActiveFilter(null);
+  }
+
   const renderCurrency = (currency: Lookup): ReactNode => {
     const { id, name } = currency;
     const text = { title: name, subtitle: currency.currencyName ?? undefined };
@@ -66,7 +71,7 @@ export function CurrencyList(): ReactNode {
       items={searchItems(currencies, ["name", "currencyName"], searchText)}
       getKey={(currency) => currency.id}
       renderItem={renderCurrency}
-      empty={<NoResultsState />}
+      empty={<NoResultsState onClear={clearFilters} />}
     >
       <SearchField
         placeholder="Search code or name"

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from "react";
 
 import type { Lookup, LookupKind } from "@/api/generated/types.gen";
+import { EditableRow } from "@/components/admin/editable-row";
+import { useDeleteAction } from "@/components/admin/use-delete-action";
 import {
   Badge,
   EmptyState,
@@ -8,8 +10,6 @@ import {
   IconTile,
   ListScreen,
   NoResultsState,
-  Row,
-  RowMenu,
   SearchField,
   useEditor,
 } from "@/components/ui";
@@ -21,7 +21,6 @@ import { searchItems } from "@/libs/search";
 import { LookupForm } from "./lookup-form";
 import { getLookupIcon } from "./lookup-icon";
 import { LOOKUP_KINDS } from "./lookup-kinds";
-import { useRemoveOption } from "./use-remove-option";
 
 const SEARCHABLE_LOOKUP_COUNT = 10;
 
@@ -42,7 +41,7 @@ export function LookupList({ kind }: { kind: LookupKind }): ReactNode {
   const can = useCan();
   const { baseCurrency } = useCurrentUser().organization;
   const query = useLookupsQuery(kind);
-  const removeLookup = useRemoveOption(useRemoveLookup().mutateAsync);
+  const buildDeleteAction = useDeleteAction(useRemoveLookup().mutateAsync);
   const editor = useEditor<Lookup>();
   const [searchText, setSearchText] = useState("");
   const lookups = query.data ?? [];
@@ -52,25 +51,13 @@ export function LookupList({ kind }: { kind: LookupKind }): ReactNode {
   const canEdit = can("lookup", "update");
 
   const renderLookup = (lookup: Lookup): ReactNode => (
-    <Row
+    <EditableRow
       title={lookup.name}
       subtitle={describeLookup(lookup, baseCurrency)}
       leading={kind === "expenseType" && <IconTile {...getLookupIcon(lookup.icon)} />}
       badge={!lookup.active && <Badge label="Inactive" />}
-      onPress={canEdit ? () => editor.edit(lookup) : undefined}
-      trailing={
-        <RowMenu
-          label={`Actions for ${lookup.name}`}
-          actions={[
-            canEdit && { label: "Edit", onPress: () => editor.edit(lookup) },
-            can("lookup", "delete") && {
-              label: "Delete",
-              destructive: true,
-              onPress: () => removeLookup(lookup),
-            },
-          ]}
-        />
-      }
+      onEdit={canEdit ? () => editor.edit(lookup) : undefined}
+      actions={[can("lookup", "delete") && buildDeleteAction(lookup)]}
     />
   );
 
@@ -86,7 +73,7 @@ export function LookupList({ kind }: { kind: LookupKind }): ReactNode {
         renderItem={renderLookup}
         empty={
           searchText ? (
-            <NoResultsState />
+            <NoResultsState onClear={() => setSearchText("")} />
           ) : (
             <EmptyState
               icon={icon}

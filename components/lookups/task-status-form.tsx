@@ -38,7 +38,7 @@ export function TaskStatusForm({ status, onClose }: TaskStatusFormProps): ReactN
           control={form.control}
           name="closed"
           label="Counts as done"
-          subtitle="Tasks with this status leave people's open tasks."
+          subtitle="Tasks with this status no longer show on Home."
         />
         {status && (
           <SwitchField

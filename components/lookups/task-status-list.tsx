@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
 import type { TaskStatus } from "@/api/generated/types.gen";
+import { EditableRow } from "@/components/admin/editable-row";
+import { useDeleteAction } from "@/components/admin/use-delete-action";
 import {
   Badge,
   IconButton,
   IconTile,
   QueryBoundary,
-  Row,
   RowGroup,
-  RowMenu,
   Screen,
   useEditor,
   useOutcome,
@@ -21,7 +21,6 @@ import {
 } from "@/hooks/use-task-statuses";
 
 import { TaskStatusForm } from "./task-status-form";
-import { useRemoveOption } from "./use-remove-option";
 
 function moveStatusId(statuses: TaskStatus[], statusId: string, targetIndex: number): string[] {
   const statusIds = statuses.map(({ id }) => id).filter((id) => id !== statusId);
@@ -33,19 +32,20 @@ export function TaskStatusList(): ReactNode {
   const can = useCan();
   const query = useTaskStatusesQuery();
   const reorderStatuses = useReorderTaskStatuses();
-  const removeStatus = useRemoveOption(useRemoveTaskStatus().mutateAsync);
+  const buildDeleteAction = useDeleteAction(useRemoveTaskStatus().mutateAsync);
   const editor = useEditor<TaskStatus>();
   const { showSuccess, showError } = useOutcome();
   const canEdit = can("lookup", "update");
 
   const renderStatus = (status: TaskStatus, index: number, statuses: TaskStatus[]): ReactNode => {
+    const isLast = index === statuses.length - 1;
     const moveTo = (targetIndex: number): void =>
       reorderStatuses.mutate(moveStatusId(statuses, status.id, targetIndex), {
         onSuccess: () => showSuccess("Order saved"),
         onError: showError,
       });
     return (
-      <Row
+      <EditableRow
         key={status.id}
         title={status.name}
         subtitle={status.closed ? "Counts as done" : "Open"}
@@ -56,26 +56,12 @@ export function TaskStatusList(): ReactNode {
           />
         }
         badge={!status.active && <Badge label="Inactive" />}
-        onPress={canEdit ? () => editor.edit(status) : undefined}
-        trailing={
-          <RowMenu
-            label={`Actions for ${status.name}`}
-            actions={[
-              canEdit && { label: "Edit", onPress: () => editor.edit(status) },
-              canEdit && index > 0 && { label: "Move up", onPress: () => moveTo(index - 1) },
-              canEdit &&
-                index < statuses.length - 1 && {
-                  label: "Move down",
-                  onPress: () => moveTo(index + 1),
-                },
-              can("lookup", "delete") && {
-                label: "Delete",
-                destructive: true,
-                onPress: () => removeStatus(status),
-              },
-            ]}
-          />
-        }
+        onEdit={canEdit ? () => editor.edit(status) : undefined}
+        actions={[
+          canEdit && index > 0 && { label: "Move up", onPress: () => moveTo(index - 1) },
+          canEdit && !isLast && { label: "Move down", onPress: () => moveTo(index + 1) },
+          can("lookup", "delete") && buildDeleteAction(status),
+        ]}
       />
     );
   };

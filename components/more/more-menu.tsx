@@ -42,6 +42,9 @@ function ApprovalsLink(): ReactNode {
 export function MainLinks(): ReactNode {
   const can = useCan();
   const canViewEntries = can("time", "view") || can("expense", "view");
+  const { isAdministrator } = useCurrentUser();
+  // Without these, the Settings menu would hold only its link to the profile.
+  const hasSharedSettings = isAdministrator || can("lookup", "view") || can("fxRate", "view");
   const canViewRecords = canViewEntries || can("project", "view") || can("report", "view");
   return (
     <RowGroup>
@@ -58,7 +61,12 @@ export function MainLinks(): ReactNode {
       {canViewRecords && (
         <LinkRow title="Import and export" href="/import-export" icon="repeat" accent="pink" />
       )}
-      <LinkRow title="Settings" href="/settings" icon="settings" accent="gray" />
+      <LinkRow
+        title="Settings"
+        href={hasSharedSettings ? "/settings" : "/profile"}
+        icon="settings"
+        accent="gray"
+      />
     </RowGroup>
   );
 }

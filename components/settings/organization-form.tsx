@@ -59,10 +59,7 @@ export function OrganizationForm(): ReactNode {
       }}
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
-      <RowGroup
-        title="Money"
-        footer="The base currency can't change once there are expenses. Expenses above the amount are flagged when they have no receipt."
-      >
+      <RowGroup title="Money" footer="It can't change once there are expenses.">
         <PickerField
           control={control}
           name="baseCurrency"
@@ -70,6 +67,10 @@ export function OrganizationForm(): ReactNode {
           options={currencyOptions}
           fallbackLabel={baseCurrency}
         />
+      </RowGroup>
+      <RowGroup
+        footer={`An expense above this amount in ${baseCurrency} is flagged when it has no receipt.`}
+      >
         <InlineTextField
           decimal
           control={control}

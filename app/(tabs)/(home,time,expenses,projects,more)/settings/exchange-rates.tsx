@@ -1,1 +1,1 @@
-export { FxRateListScreen as default } from "@/components/fx-rates/fx-rate-list-screen";
+export { FxRateList as default } from "@/components/fx-rates/fx-rate-list";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { TaskStatusList } from "@/components/lookups/task-status-list";
-
-export default function TaskStatusesScreen(): ReactNode {
-  return <TaskStatusList />;
-}
+export { TaskStatusList as default } from "@/components/lookups/task-status-list";

@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from "react";
 
 import type { FxRate } from "@/api/generated/types.gen";
+import { EditableRow } from "@/components/admin/editable-row";
 import {
   ChoiceChips,
   EmptyState,
   IconButton,
   ListScreen,
   NoResultsState,
-  Row,
-  RowMenu,
   useConfirmedAction,
   useEditor,
 } from "@/components/ui";
@@ -25,42 +24,35 @@ import { FxRateForm } from "./fx-rate-form";
 
 function FxRateRow({ rate, onEdit }: { rate: FxRate; onEdit: () => void }): ReactNode {
   const can = useCan();
-  const deleteMutation = useDeleteFxRate();
+  const deleteRate = useDeleteFxRate();
   const runConfirmed = useConfirmedAction();
   const canEdit = can("fxRate", "add") && can("fxRate", "update");
   const pair = `${rate.base} to ${rate.quote}`;
 
-  const deleteRate = (): Promise<boolean> =>
+  const confirmDeletion = (): Promise<boolean> =>
     runConfirmed({
       title: `Delete the ${pair} rate of ${formatDate(rate.date)}?`,
       message: "Drafts will use an earlier rate. Submitted expenses keep theirs.",
       confirmLabel: "Delete",
-      run: () => deleteMutation.mutateAsync(rate.id),
+      run: () => deleteRate.mutateAsync(rate.id),
       successMessage: "Rate deleted",
     });
 
   return (
-    <Row
+    <EditableRow
       title={pair}
       subtitle={rate.source === "auto" ? "Imported" : "Entered by hand"}
       figure={formatDecimal(rate.rate, 2)}
-      onPress={canEdit ? onEdit : undefined}
-      trailing={
-        can("fxRate", "delete") && (
-          <RowMenu
-            label={`Actions for ${pair}, ${formatDate(rate.date)}`}
-            actions={[
-              canEdit && { label: "Change rate", onPress: onEdit },
-              { label: "Delete", destructive: true, onPress: deleteRate },
-            ]}
-          />
-        )
-      }
+      menuSubject={`${pair}, ${formatDate(rate.date)}`}
+      onEdit={canEdit ? onEdit : undefined}
+      actions={[
+        can("fxRate", "delete") && { label: "Delete", destructive: true, onPress: confirmDeletion },
+      ]}
     />
   );
 }
 
-export function FxRateListScreen(): ReactNode {
+export function FxRateList(): ReactNode {
   const [currency, setCurrency] = useState<string | null>(null);
   const query = useFxRateHistoryQuery(currency);
   const latestRates = useLatestFxRatesQuery().data ?? [];
