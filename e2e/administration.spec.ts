@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import type { InvitePage, Session } from "@/api/generated/types.gen";
+import type { CurrentUser, InvitePage, Session } from "@/api/generated/types.gen";
 
 import {
   answerDialog,
@@ -19,6 +19,11 @@ import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
 
 function getRow(page: Page, name: string) {
   return page.getByRole("button", { name: new RegExp(`^${name}`) });
+}
+
+async function deleteRecord(page: Page, name: string): Promise<void> {
+  await chooseMenuItem(page, `Actions for ${name}`, "Delete");
+  await answerDialog(page, "Delete");
 }
 
 test("an invite is emailed and can be shared from the phone", async ({ page, organization }) => {
@@ -137,6 +142,59 @@ test("a duplicated role starts with the original's permissions", async ({ page, 
   await expect(getRow(page, "Member copy")).toContainText("Projects, Tasks, Time, Expenses");
 });
 
+test("a deleted role leaves the list", async ({ page, organization }) => {
+  await organization.administrator.api.post("/roles", { name: "Contractor", permissions: [] });
+  await signIn(page, organization.administrator, "/admin/roles");
+
+  await deleteRecord(page, "Contractor");
+
+  await expect(page.getByText("Contractor deleted")).toBeVisible();
+  await expect(getRow(page, "Contractor")).toHaveCount(0);
+});
+
+test("a role that a person has is not deleted", async ({ page, organization }) => {
+  const member = await organization.createMember([{ entity: "report", actions: ["view"] }]);
+  const { roleName } = (await member.api.get<CurrentUser>("/me")).user;
+  await signIn(page, organization.administrator, "/admin/roles");
+
+  await deleteRecord(page, roleName);
+
+  await expect(page.getByText("People or invites have this role.")).toBeVisible();
+  await expect(getRow(page, roleName)).toBeVisible();
+});
+
+test("deleting an access list takes its permissions from the people on it", async ({
+  page,
+  secondPage,
+  organization,
+}) => {
+  const member = await organization.createMember("Member");
+  await organization.administrator.api.post("/access-lists", {
+    name: "Site leads",
+    userIds: [member.userId],
+    roleIds: [],
+    branchIds: [],
+    permissions: [{ entity: "report", actions: ["view"] }],
+  });
+  await signIn(secondPage, member, "/more");
+  await expect(getRow(secondPage, "Reports")).toBeVisible();
+  await signIn(page, organization.administrator, "/admin/roles");
+
+  await deleteRecord(page, "Site leads");
+
+  await expect(page.getByText("No access lists yet")).toBeVisible();
+  await expect(getRow(secondPage, "Reports")).toHaveCount(0);
+});
+
+test("on a narrow phone each permission has its own label", async ({ page, organization }) => {
+  await page.setViewportSize({ width: 360, height: 780 });
+  await signIn(page, organization.administrator, "/admin/roles");
+
+  await pressButton(page, "New role");
+
+  await expect(page.getByRole("checkbox", { name: "Approve expenses" })).toHaveText("Approve");
+});
+
 test("a person's hourly rate is saved", async ({ page, organization }) => {
   const member = await organization.createMember("Member");
   await signIn(page, organization.administrator, `/admin/people/${member.userId}`);
@@ -157,6 +215,20 @@ test("a deactivated person is signed out", async ({ page, secondPage, organizati
   await answerDialog(page, "Deactivate");
 
   await expect(secondPage.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+});
+
+test("a reactivated person can sign in again", async ({ page, secondPage, organization }) => {
+  const member = await organization.createMember("Member");
+  await organization.administrator.api.post(`/users/${member.userId}/deactivate`);
+  await signIn(page, organization.administrator, "/admin/people");
+  await getRow(page, "Ben Carter").click();
+
+  await pressButton(page, "Reactivate");
+  await answerDialog(page, "Reactivate");
+
+  await expect(page.getByRole("button", { name: "Deactivate" })).toBeVisible();
+  await signIn(secondPage, member);
+  await expect(secondPage.getByText("Hi, Ben")).toBeVisible();
 });
 
 test("the last administrator cannot give up the role", async ({ page, organization }) => {
@@ -212,6 +284,35 @@ test("a new branch appears in the list", async ({ page, organization }) => {
   await expect(getRow(page, "High Street")).toContainText("Store");
 });
 
+test("a deleted branch leaves the list", async ({ page, organization }) => {
+  await organization.administrator.api.post("/branches", { name: "High Street", kind: "store" });
+  await signIn(page, organization.administrator, "/admin/branches");
+
+  await deleteRecord(page, "High Street");
+
+  await expect(page.getByText("High Street deleted")).toBeVisible();
+  await expect(getRow(page, "High Street")).toHaveCount(0);
+});
+
+test("a branch that has a project is not deleted", async ({ page, organization }) => {
+  await organization.administrator.api.post("/branches", { name: "High Street", kind: "store" });
+  await organization.createProject();
+  await signIn(page, organization.administrator, "/admin/branches");
+
+  await deleteRecord(page, "Main office");
+
+  await expect(page.getByText("This branch has projects.")).toBeVisible();
+  await expect(getRow(page, "Main office")).toBeVisible();
+});
+
+test("the only branch offers no Delete", async ({ page, organization }) => {
+  await signIn(page, organization.administrator, "/admin/branches");
+
+  await pressButton(page, "Actions for Main office");
+
+  await expect(page.getByRole("menuitem")).toHaveText(["Edit"]);
+});
+
 test("saving offline says so and keeps the input", async ({ page, organization }) => {
   await signIn(page, organization.administrator, "/admin/branches");
   await pressButton(page, "Add branch");
@@ -238,6 +339,36 @@ test("the access log is filtered by action", async ({ page, organization }) => {
 
   await expect(page.getByText("Invited someone")).toHaveCount(0);
   await expect(page.getByText("Ben Carter", { exact: true })).toHaveCount(1);
+});
+
+test("the access log is filtered by person", async ({ page, organization }) => {
+  await organization.createMember("Member");
+  await signIn(page, organization.administrator, "/admin/access-log");
+  await expect(page.getByText("Invited someone")).toBeVisible();
+
+  await pickOption(page, "Person", "Ben Carter");
+
+  await expect(page.getByText("Invited someone")).toHaveCount(0);
+  await expect(page.getByText("Requested a device")).toBeVisible();
+});
+
+test("the access log is filtered by date until the filters are cleared", async ({
+  page,
+  organization,
+}) => {
+  await organization.createInvite("Member");
+  await signIn(page, organization.administrator, "/admin/access-log");
+
+  await page.getByRole("radio", { name: "Custom" }).click();
+  await getRow(page, "From,").click();
+  await page.getByLabel("From", { exact: true }).fill("2020-03-01");
+  await getRow(page, "To,").click();
+  await page.getByLabel("To", { exact: true }).fill("2020-03-31");
+  await pressButton(page, "Apply");
+  await expect(page.getByText("No results")).toBeVisible();
+
+  await pressButton(page, "Clear filters");
+  await expect(page.getByText("Invited someone")).toBeVisible();
 });
 
 test("a link to an admin screen shows a manager no data", async ({ page, organization }) => {

@@ -6,10 +6,12 @@ import type {
   ExpenseCreate,
   Lookup,
   LookupPage,
+  OwedSummary,
   TaskStatusPage,
 } from "@/api/generated/types.gen";
 
 import { answerDialog, expect, signIn, test, type TestOrganization } from "./support";
+import { approveExpense, submitExpense } from "./support/approvals";
 import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
 import { createExpense } from "./support/expenses";
 
@@ -33,6 +35,24 @@ function createAttribute(organization: TestOrganization) {
   });
 }
 
+async function createApprovedExpense(organization: TestOrganization, paymentTypeName: string) {
+  const expense = await submitExpense(await organization.createMember("Member"), {
+    projectId: (await organization.createProject()).id,
+    paymentTypeId: (await findLookup(organization, "paymentType", paymentTypeName)).id,
+  });
+  await approveExpense(organization.administrator, expense);
+}
+
+async function getOwedAmount(organization: TestOrganization) {
+  return (await organization.administrator.api.get<OwedSummary>("/reimbursements/owed")).amount;
+}
+
+async function submitPayerChange(page: Page, paymentTypeName: string) {
+  await chooseMenuItem(page, `Actions for ${paymentTypeName}`, "Edit");
+  await page.getByRole("switch", { name: "Paid by the employee" }).click();
+  await pressButton(page, "Save");
+}
+
 function getBackLabel(page: Page) {
   return page.getByRole("button", { name: "Back" }).getByText("More");
 }
@@ -52,6 +72,14 @@ test("a new theme color reaches another phone at once", async ({
 
   await expect(getBackLabel(page)).toHaveCSS("color", "rgb(190, 30, 60)");
   await expect(getBackLabel(secondPage)).toHaveCSS("color", "rgb(190, 30, 60)");
+});
+
+test("a Member's Settings opens their profile", async ({ page, organization }) => {
+  await signIn(page, await organization.createMember("Member"), "/more");
+
+  await pressButton(page, "Settings");
+
+  await expect(page.getByRole("heading", { name: "Profile" })).toBeVisible();
 });
 
 test("a logo from the gallery is saved with the organization", async ({ page, organization }) => {
@@ -114,6 +142,46 @@ test("an expense type is added with its icon, account code and limit", async ({
 
   await expect(page.getByText("Account 5200 · Limit $400.00")).toBeVisible();
   expect((await findLookup(organization, "expenseType", "Freight")).icon).toBe("truck");
+});
+
+test("a name that is in the list is refused for a new entry", async ({ page, organization }) => {
+  await signIn(page, organization.administrator, "/settings/lookups/expenseType");
+  await pressButton(page, "Add expense type");
+
+  await page.getByRole("textbox", { name: "Name" }).fill("meals");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("That name is already in use.")).toBeVisible();
+});
+
+test("past expenses become owed after a warning about the change of payer", async ({
+  page,
+  organization,
+}) => {
+  await createApprovedExpense(organization, "Company card");
+  await signIn(page, organization.administrator, "/settings/lookups/paymentType");
+
+  await submitPayerChange(page, "Company card");
+  await expect(page.getByRole("alertdialog")).toContainText("becomes owed");
+  await answerDialog(page, "Change");
+
+  await expect(page.getByText("Company card saved")).toBeVisible();
+  expect(await getOwedAmount(organization)).toBe("50.00");
+});
+
+test("past expenses stay owed when the change of payer is cancelled", async ({
+  page,
+  organization,
+}) => {
+  await createApprovedExpense(organization, "Cash");
+  await signIn(page, organization.administrator, "/settings/lookups/paymentType");
+
+  await submitPayerChange(page, "Cash");
+  await expect(page.getByRole("alertdialog")).toContainText("stops being owed");
+  await answerDialog(page, "Cancel");
+
+  await expect(page.getByRole("button", { name: "Save" })).toBeEnabled();
+  expect(await getOwedAmount(organization)).toBe("50.00");
 });
 
 test("deleting a lookup that is in use deactivates it", async ({ page, organization }) => {
