@@ -20,12 +20,15 @@ export const ACTION_LABELS: Record<Action, string> = {
   approve: "Approve",
 };
 
+/** Whether the action has a meaning for the entity. */
 export function isGrantable(entity: Entity, action: Action): boolean {
-  return action !== "approve" || entity === "time" || entity === "expense";
+  if (action === "approve") return entity === "time" || entity === "expense";
+  return !(entity === "report" && action === "delete");
 }
 
 export function getActions(permissions: Permission[], entity: Entity): Action[] {
-  return permissions.find((permission) => permission.entity === entity)?.actions ?? [];
+  const actions = permissions.find((permission) => permission.entity === entity)?.actions ?? [];
+  return actions.filter((action) => isGrantable(entity, action));
 }
 
 /** Grants the action if it is absent and removes it otherwise. The result is in canonical order. */

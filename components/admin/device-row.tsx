@@ -55,7 +55,9 @@ export function DeviceRow({
   const revokeDevice = (): Promise<boolean> =>
     runConfirmed({
       title: `${revokeLabel} ${subject}?`,
-      message: "It is signed out, and has to ask again to get in.",
+      message: isPending
+        ? "It can't open Hourlay, and can ask again."
+        : "It is signed out, and has to ask again to get in.",
       confirmLabel: revokeLabel,
       run: () => decideDevice.mutateAsync({ id, decision: "revoke" }),
       successMessage: isPending ? "Request declined" : "Device revoked",

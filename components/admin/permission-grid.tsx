@@ -86,7 +86,7 @@ export function PermissionGrid(props: PermissionGridProps): ReactNode {
   return (
     <RowGroup
       title="Permissions"
-      footer="For time and expenses, View, Add, Edit and Delete cover a person's own entries. With Approve, or View on reports, they also see other people's."
+      footer="For time and expenses, View, Add, Edit and Delete cover a person's own entries. With Approve, or View on reports, they also see other people's. On reports, Add sends one to a customer and Edit marks work as invoiced."
     >
       {isTable && (
         <View aria-hidden style={[styles.tableRow, styles.header]}>

@@ -1,4 +1,4 @@
-import { togglePermission } from "../permissions";
+import { getActions, togglePermission } from "../permissions";
 
 test("a granted action takes its canonical position", () => {
   expect(togglePermission([{ entity: "time", actions: ["approve"] }], "time", "view")).toEqual([
@@ -8,4 +8,10 @@ test("a granted action takes its canonical position", () => {
 
 test("removing an entity's last action removes the entity", () => {
   expect(togglePermission([{ entity: "time", actions: ["view"] }], "time", "view")).toEqual([]);
+});
+
+test("delete on reports is not listed", () => {
+  expect(getActions([{ entity: "report", actions: ["view", "delete"] }], "report")).toEqual([
+    "view",
+  ]);
 });
