@@ -12,6 +12,7 @@ export const adminErrorMessages: Record<string, string> = {
   last_branch: "An organization needs at least one branch.",
   last_status: "Keep at least one open status and one that counts as done.",
   name_taken: "That name is already in use.",
+  not_grantable: "Only time and expenses can be approved.",
   predefined_role: "Predefined roles can't be changed.",
   role_in_use: "People or invites have this role. Give them another one first.",
   unknown_time_zone: "That time zone isn't known. Choose another.",
