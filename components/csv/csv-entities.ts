@@ -1,13 +1,9 @@
 import type { Href } from "expo-router";
 
 import type { CsvEntity } from "@/api/generated/types.gen";
-import { csvEntitySchema } from "@/api/generated/zod.gen";
 import type { IconName } from "@/components/ui";
-import { useCan, useCanViewTeamEntries } from "@/hooks/use-current-user";
 import { formatCount } from "@/libs/number-format";
 import type { Accent } from "@/theme";
-
-export type CsvDirection = "import" | "export";
 
 interface CsvEntityDetails {
   title: string;
@@ -94,14 +90,4 @@ export function formatRecordCount(entity: CsvEntity, count: number): string {
 
 export function buildFileBaseName(entity: CsvEntity, suffix: string): string {
   return `${CSV_ENTITIES[entity].plural.replace(" ", "-")}-${suffix}`;
-}
-
-export function useAllowedEntities(direction: CsvDirection): CsvEntity[] {
-  const can = useCan();
-  const canViewTeamEntries = useCanViewTeamEntries();
-  return csvEntitySchema.options.filter((entity) =>
-    direction === "import"
-      ? can(entity, "add") || can(entity, "update")
-      : can(entity, "view") || canViewTeamEntries(entity),
-  );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import type { CsvEntity } from "@/api/generated/types.gen";
 import { NoPermissionState, Screen } from "@/components/ui";
 
-import { useAllowedEntities, type CsvDirection } from "./csv-entities";
+import { useAllowedEntities, type CsvDirection } from "./use-allowed-entities";
 
 type EntityGuardProps = { direction: CsvDirection; children: (entity: CsvEntity) => ReactNode };
 

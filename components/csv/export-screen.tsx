@@ -4,7 +4,16 @@ import type { ExportFilter } from "@/api/csv";
 import type { ApprovalState, CsvEntity } from "@/api/generated/types.gen";
 import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import { PickerRow } from "@/components/form";
-import { Banner, Button, IconTile, Row, RowGroup, Screen, useOutcome } from "@/components/ui";
+import {
+  Banner,
+  Button,
+  IconTile,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  useOutcome,
+} from "@/components/ui";
 import { useExportCsv } from "@/hooks/use-csv-export";
 import { useCanViewTeamEntries } from "@/hooks/use-current-user";
 import { usePersonOptions } from "@/hooks/use-people";
@@ -54,6 +63,25 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
       },
     );
 
+  const footer = (
+    <Stack>
+      {exportMutation.data === 0 && (
+        <Banner
+          tone="warning"
+          message={`No ${plural} were found, so there was nothing to export.`}
+        />
+      )}
+      {exportMutation.error && (
+        <Banner tone="danger" message={getErrorMessage(exportMutation.error)} />
+      )}
+      <Button
+        label="Export CSV"
+        icon="share"
+        loading={exportMutation.isPending}
+        onPress={exportFile}
+      />
+    </Stack>
+  );
   return (
     <Screen
       title={`Export ${plural}`}
@@ -63,14 +91,7 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
           : formatDateRange(range.startDate, range.endDate)
       }
       backLabel="Back"
-      footer={
-        <Button
-          label="Export CSV"
-          icon="share"
-          loading={exportMutation.isPending}
-          onPress={exportFile}
-        />
-      }
+      footer={footer}
     >
       {hasDates && <DateRangeChips selection={selection} onChange={setSelection} allowsAllTime />}
       <RowGroup>
@@ -94,8 +115,8 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
         )}
         {isEntry && (
           <PickerRow
-            label="State"
-            clearLabel="Any state"
+            label="Status"
+            clearLabel="Any status"
             options={STATE_OPTIONS}
             value={state}
             onChange={setState}
@@ -112,12 +133,6 @@ export function ExportScreen({ entity }: { entity: CsvEntity }): ReactNode {
           leading={<IconTile icon={icon} accent={accent} />}
         />
       </RowGroup>
-      {exportMutation.data === 0 && (
-        <Banner tone="warning" message={`No ${plural} match, so there was nothing to export.`} />
-      )}
-      {exportMutation.error && (
-        <Banner tone="danger" message={getErrorMessage(exportMutation.error)} />
-      )}
     </Screen>
   );
 }

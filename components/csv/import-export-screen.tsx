@@ -10,7 +10,8 @@ import {
   SegmentedControl,
 } from "@/components/ui";
 
-import { CSV_ENTITIES, useAllowedEntities, type CsvDirection } from "./csv-entities";
+import { CSV_ENTITIES } from "./csv-entities";
+import { useAllowedEntities, type CsvDirection } from "./use-allowed-entities";
 
 const DIRECTIONS: { value: CsvDirection; label: string }[] = [
   { value: "import", label: "Import" },

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import type { CsvEntity, ImportResult } from "@/api/generated/types.gen";
 import { Button, EmptyState } from "@/components/ui";
 import type { CsvFile } from "@/hooks/use-csv-import";
+import { useCan } from "@/hooks/use-current-user";
 import { countFailedRows } from "@/libs/import-errors";
 import { formatCount, formatInteger } from "@/libs/number-format";
 
@@ -37,6 +38,8 @@ export function ImportOutcome({
   onChooseFile,
 }: ImportOutcomeProps): ReactNode {
   const { plural, listHref } = CSV_ENTITIES[entity];
+  const canView = useCan()(entity, "view");
+  const viewAction = { label: `View ${plural}`, onPress: () => router.navigate(listHref) };
   const writeCount = result.createdCount + result.updatedCount;
   return (
     <>
@@ -48,7 +51,7 @@ export function ImportOutcome({
           writeCount > 0 ? `Imported ${formatRecordCount(entity, writeCount)}` : "Already imported"
         }
         message={describeOutcome(result)}
-        action={{ label: `View ${plural}`, onPress: () => router.navigate(listHref) }}
+        action={canView ? viewAction : undefined}
       />
       <FailedRows file={file} result={result} />
       <Button variant="plain" label="Import another file" onPress={onChooseFile} />

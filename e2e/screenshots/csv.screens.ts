@@ -77,3 +77,19 @@ test("an import without permission", async ({ page }) => {
   await signIn(page, await getDemoAccount("Ruth"), "/import?entity=expense");
   await captureScreen(page, "csv/import-no-permission");
 });
+
+test("an import with nothing to save", async ({ page, organization }) => {
+  await signIn(page, organization.administrator, "/import?entity=time");
+  const fileName = "Clockify_Time_Report_Detailed_01_01_2026-31_03_2026 (copy 2).csv";
+  await chooseCsvFile(page, "Date,Hours\n2026-03-04,1.5", fileName);
+  await expect(page.getByRole("button", { name: "Nothing to import" })).toBeVisible();
+  await captureScreen(page, "csv/import-nothing");
+});
+
+test("import and export without permission", async ({ page, organization }) => {
+  const member = await organization.createMember([{ entity: "lookup", actions: ["view"] }]);
+  await signIn(page, member, "/import-export");
+  await captureScreen(page, "csv/import-export-no-permission");
+  await page.goto("/export?entity=expense");
+  await captureScreen(page, "csv/export-no-permission");
+});

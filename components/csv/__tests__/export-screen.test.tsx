@@ -28,7 +28,7 @@ it("shares the rows as a CSV file", async () => {
 
 it("sends the chosen state as a filter", async () => {
   const { api } = await renderExport([]);
-  await pressButton("State, Any state");
+  await pressButton("Status, Any status");
   fireEvent.press(screen.getByRole("radio", { name: "Approved" }));
 
   await pressButton("Export CSV");
@@ -44,6 +44,8 @@ it("says so and shares nothing when no record matches", async () => {
   await pressButton("Export CSV");
   await advanceTime(100);
 
-  expect(screen.getByText("No expenses match, so there was nothing to export.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("No expenses were found, so there was nothing to export."),
+  ).toBeOnTheScreen();
   expect(adapters.share.shareFile).not.toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import type { ImportResult } from "@/api/generated/types.gen";
+import type { CurrentUser, ImportResult } from "@/api/generated/types.gen";
 import { buildCurrentUser } from "@/testing/account-factories";
 import { createFakeAdapters } from "@/testing/fake-adapters";
 import { createRefusal, type RouteHandler } from "@/testing/fake-api";
@@ -36,20 +36,20 @@ function buildResult(overrides?: Partial<ImportResult>): ImportResult {
 type Setup = {
   content?: string | Uint8Array<ArrayBuffer>;
   onImport?: RouteHandler;
-  isAdministrator?: boolean;
+  user?: Partial<CurrentUser>;
 };
 
 async function chooseFile({
   content = FILE_TEXT,
   onImport = () => buildResult(),
-  isAdministrator = true,
+  user,
 }: Setup = {}) {
   const adapters = createFakeAdapters();
   const file = await adapters.files.writeTemporaryFile("march.csv", "text/csv", content);
   jest.mocked(adapters.documentPicker.pickDocument).mockResolvedValue(file);
   const { api } = await renderScreen(<ImportScreen entity="expense" />, {
     adapters,
-    currentUser: buildCurrentUser({ isAdministrator }),
+    currentUser: buildCurrentUser(user),
     handlers: { "POST /csv/import": onImport },
   });
   await pressButton("Choose file");
@@ -106,6 +106,23 @@ it("imports on confirmation", async () => {
   expect(screen.getByText("Imported 1 expense")).toBeOnTheScreen();
 });
 
+it("links to the imported records", async () => {
+  await chooseFile();
+
+  await pressControl("button", "Import 1 expense");
+
+  expect(screen.getByRole("button", { name: "View expenses" })).toBeOnTheScreen();
+});
+
+it("has no link to records that the user may add but not view", async () => {
+  await chooseFile({ user: { permissions: [{ entity: "expense", actions: ["add"] }] } });
+
+  await pressControl("button", "Import 1 expense");
+
+  expect(screen.getByText("Imported 1 expense")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "View expenses" })).toBeNull();
+});
+
 it("says to save as CSV UTF-8 when the bytes are in another encoding", async () => {
   await chooseFile({ content: new Uint8Array([0x43, 0xe9, 0x0a]) });
 
@@ -152,7 +169,7 @@ it("offers a project for a file without one", async () => {
 });
 
 it("offers history to Administrators only", async () => {
-  await chooseFile({ isAdministrator: false });
+  await chooseFile({ user: { isAdministrator: false } });
 
   expect(screen.getByText("Ready to import")).toBeOnTheScreen();
   expect(screen.queryByText("Import as history")).toBeNull();
