@@ -1,5 +1,5 @@
 // The document is built from blocks that know their height. Lengths are CSS pixels.
-import { markup, type Markup } from "./markup";
+import { buildMarkup, type Markup } from "./markup";
 import { estimateLineCount } from "./text-metrics";
 
 export interface Block {
@@ -26,22 +26,22 @@ export function buildText(
   width: number,
   className = "",
 ): Block {
-  if (text.trim() === "") return { height: 0, content: markup`` };
+  if (text.trim() === "") return { height: 0, content: buildMarkup`` };
   const { fontSize, lineHeight } = TEXT_STYLES[styleName];
   return {
     height: estimateLineCount(text, fontSize, width) * lineHeight,
-    content: markup`<div class="${styleName} ${className}">${text}</div>`,
+    content: buildMarkup`<div class="${styleName} ${className}">${text}</div>`,
   };
 }
 
 export function buildSpacer(height: number): Block {
-  return { height, content: markup`<div style="height:${height}px"></div>` };
+  return { height, content: buildMarkup`<div style="height:${height}px"></div>` };
 }
 
 export function stackBlocks(blocks: Block[]): Block {
   return {
     height: blocks.reduce((sum, block) => sum + block.height, 0),
-    content: markup`${blocks.map((block) => block.content)}`,
+    content: buildMarkup`${blocks.map((block) => block.content)}`,
   };
 }
 
@@ -53,11 +53,11 @@ export interface Cell {
 /** Puts cells side by side. The width that they leave is shared between the gaps. */
 export function joinCells(cells: Cell[], className = ""): Block {
   const columns = cells.map(
-    ({ width, block }) => markup`<div style="width:${width}px">${block.content}</div>`,
+    ({ width, block }) => buildMarkup`<div style="width:${width}px">${block.content}</div>`,
   );
   return {
     height: Math.max(0, ...cells.map(({ block }) => block.height)),
-    content: markup`<div class="cells ${className}">${columns}</div>`,
+    content: buildMarkup`<div class="cells ${className}">${columns}</div>`,
   };
 }
 
@@ -82,6 +82,6 @@ export function padBlock(
   const padding = `${vertical}px ${horizontal}px`;
   return {
     height: block.height + 2 * vertical,
-    content: markup`<div class="${className}" style="padding:${padding}">${block.content}</div>`,
+    content: buildMarkup`<div class="${className}" style="padding:${padding}">${block.content}</div>`,
   };
 }

@@ -4,7 +4,7 @@ import { formatDecimal, formatMoney } from "@/libs/number-format";
 
 import { buildColumns, buildSpacer, buildText, stackBlocks, type Block } from "./blocks";
 import { formatMonthAndDay } from "./dates";
-import { markup } from "./markup";
+import { buildMarkup } from "./markup";
 import { estimateTextWidth } from "./text-metrics";
 
 interface Series {
@@ -42,12 +42,12 @@ function buildBarChart({ bars, interval }: Report["chart"], series: Series, widt
 
   const gridLines = [0, 1, 2].map((index) => {
     const y = PLOT_HEIGHT * (1 - index / 2);
-    return markup`<line x1="${axisWidth}" x2="${width}" y1="${y}" y2="${y}"/>
+    return buildMarkup`<line x1="${axisWidth}" x2="${width}" y1="${y}" y2="${y}"/>
       <text x="${axisWidth - 6}" y="${y + 4}" text-anchor="end">${series.formatValue(index * step)}</text>`;
   });
   const rectangles = values.map((value, index) => {
     const height = value > 0 ? Math.max((PLOT_HEIGHT * value) / (2 * step), 1) : 0;
-    return markup`<rect x="${getSlotCenter(index) - barWidth / 2}" y="${PLOT_HEIGHT - height}"
+    return buildMarkup`<rect x="${getSlotCenter(index) - barWidth / 2}" y="${PLOT_HEIGHT - height}"
       width="${barWidth}" height="${height}" rx="2"/>`;
   });
 
@@ -58,12 +58,12 @@ function buildBarChart({ bars, interval }: Report["chart"], series: Series, widt
     const x = getSlotCenter(index);
     const isShown = index % labelInterval === 0 && x + labelWidth / 2 <= width + 8;
     return isShown
-      ? [markup`<text x="${x}" y="${PLOT_HEIGHT + 16}" text-anchor="middle">${label}</text>`]
+      ? [buildMarkup`<text x="${x}" y="${PLOT_HEIGHT + 16}" text-anchor="middle">${label}</text>`]
       : [];
   });
 
   const height = PLOT_HEIGHT + DATE_AXIS_HEIGHT;
-  const content = markup`<svg width="${width}" height="${height}">${gridLines}${rectangles}${dateLabels}</svg>`;
+  const content = buildMarkup`<svg width="${width}" height="${height}">${gridLines}${rectangles}${dateLabels}</svg>`;
   return stackBlocks([
     buildText(`${series.name} per ${interval}`, "lead", width),
     buildSpacer(16),

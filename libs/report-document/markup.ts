@@ -1,4 +1,4 @@
-/** HTML that is safe to insert. Only the `markup` tag creates it. */
+/** HTML that is safe to insert. Only the `buildMarkup` tag creates it. */
 export interface Markup {
   readonly source: string;
 }
@@ -21,6 +21,6 @@ function serializeValue(value: Interpolation | undefined): string {
 }
 
 /** A template tag that escapes every interpolated string, so that users' text stays text. */
-export function markup(strings: TemplateStringsArray, ...values: Interpolation[]): Markup {
+export function buildMarkup(strings: TemplateStringsArray, ...values: Interpolation[]): Markup {
   return { source: strings.map((text, index) => text + serializeValue(values[index])).join("") };
 }

@@ -4,7 +4,7 @@ import { formatDuration } from "@/libs/duration-format";
 import { formatCount, formatInteger, formatMoney, formatPercent } from "@/libs/number-format";
 
 import { buildColumns, buildSpacer, buildText, stackBlocks, type Block } from "./blocks";
-import { markup } from "./markup";
+import { buildMarkup } from "./markup";
 
 interface Meter {
   title: string;
@@ -59,8 +59,8 @@ export function listMeters({ taskStatuses, budget, currency }: Report): Meter[] 
 
 export function buildMeters(meters: Meter[], width: number): Block {
   return buildColumns(meters, { width, gap: 32 }, (meter, columnWidth) => {
-    const fill = markup`<div style="width:${Math.min(meter.fraction, 1) * 100}%"></div>`;
-    const bar = markup`<div class="meter" style="height:${BAR_HEIGHT}px">${fill}</div>`;
+    const fill = buildMarkup`<div style="width:${Math.min(meter.fraction, 1) * 100}%"></div>`;
+    const bar = buildMarkup`<div class="meter" style="height:${BAR_HEIGHT}px">${fill}</div>`;
     return stackBlocks([
       buildText(meter.title, "lead", columnWidth),
       buildSpacer(8),

@@ -1,6 +1,6 @@
 import { buildSpacer, buildText, joinCells, stackBlocks, type Block } from "./blocks";
 import type { DocumentBrand } from "./brand";
-import { markup } from "./markup";
+import { buildMarkup } from "./markup";
 import { paginateItems, type FlowItem } from "./pagination";
 import { getContentWidth, getPageHeight, getPageWidth, type PaperSize } from "./paper";
 import {
@@ -26,10 +26,11 @@ function buildBrandText(text: string, width: number, className: string): Block {
 function buildIdentity(brand: DocumentBrand, width: number): Block {
   const nameWidth = brand.logoDataUri ? width - LOGO_SIZE.maxWidth - CELL_GAP : width;
   const name = buildText(brand.organizationName, "lead", nameWidth);
-  const logo = brand.logoDataUri && markup`<img class="logo" alt="" src="${brand.logoDataUri}">`;
+  const logo =
+    brand.logoDataUri && buildMarkup`<img class="logo" alt="" src="${brand.logoDataUri}">`;
   return {
     height: Math.max(name.height, logo ? LOGO_SIZE.height : 0),
-    content: markup`<div class="identity">${logo}${name.content}</div>`,
+    content: buildMarkup`<div class="identity">${logo}${name.content}</div>`,
   };
 }
 
@@ -39,7 +40,7 @@ function buildHeader(brand: DocumentBrand, width: number): Block {
     { width: cellWidth, block: buildIdentity(brand, cellWidth) },
     { width: cellWidth, block: buildBrandText(brand.headerText, cellWidth, "muted right") },
   ];
-  const rule = { height: 2, content: markup`<div class="rule"></div>` };
+  const rule = { height: 2, content: buildMarkup`<div class="rule"></div>` };
   return stackBlocks([joinCells(cells, "centered"), buildSpacer(12), rule, buildSpacer(24)]);
 }
 
@@ -69,14 +70,14 @@ export function renderPages(
 
   const pages = paginateItems(items, bodyHeight).map((blocks, index, { length: pageCount }) => {
     const footer = buildFooter(brand, width, `Page ${index + 1} of ${pageCount}`);
-    return markup`<section class="page" style="padding-bottom:${footerHeight}px">
+    return buildMarkup`<section class="page" style="padding-bottom:${footerHeight}px">
 <header>${header.content}</header>
 <div>${stackBlocks(blocks).content}</div>
 <footer>${footer.content}</footer>
 </section>`;
   });
 
-  return markup`<!doctype html>
+  return buildMarkup`<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">

@@ -5,7 +5,7 @@ import { formatMoney } from "@/libs/number-format";
 
 import { buildColumns, buildSpacer, buildText, stackBlocks, type Block } from "./blocks";
 import { getExpenseTitle } from "./columns";
-import { markup } from "./markup";
+import { buildMarkup } from "./markup";
 import type { FlowItem } from "./pagination";
 import { SECTION_GAP, splitRowsByGroup } from "./table";
 
@@ -41,7 +41,7 @@ export function describeReceiptNumbers(receipts: NumberedReceipt[]): string {
 }
 
 function buildReceipt({ number, row }: NumberedReceipt, dataUri: string, width: number): Block {
-  const image = markup`<div class="panel receipt" style="height:${IMAGE_HEIGHT}px"><img alt="" src="${dataUri}"></div>`;
+  const image = buildMarkup`<div class="panel receipt" style="height:${IMAGE_HEIGHT}px"><img alt="" src="${dataUri}"></div>`;
   const detail = `${formatFullDate(row.date)} · ${row.userName} · ${formatMoney(row.amount, row.currency)}`;
   return stackBlocks([
     { height: IMAGE_HEIGHT, content: image },

@@ -5,7 +5,7 @@ import { buildColors } from "@/theme/colors";
 
 import { TEXT_STYLES } from "./blocks";
 import type { DocumentBrand } from "./brand";
-import { markup, type Markup } from "./markup";
+import { buildMarkup, type Markup } from "./markup";
 import { getPageHeight, getPageWidth, PAGE_MARGIN, type PaperSize } from "./paper";
 
 extend([a11yPlugin]);
@@ -24,7 +24,7 @@ function chooseTextColor(background: string): string {
 }
 
 function renderFontFace(base64: string, weight: number): Markup {
-  return markup`@font-face { font-family: Report; font-weight: ${weight};
+  return buildMarkup`@font-face { font-family: Report; font-weight: ${weight};
     src: url(data:font/ttf;base64,${base64}); }`;
 }
 
@@ -34,11 +34,11 @@ export function renderStyleSheet(brand: DocumentBrand, paper: PaperSize): Markup
   const fillColor = isBrandPale ? colors.headline : brand.primaryColor;
   const textRules = Object.entries(TEXT_STYLES).map(
     ([name, { fontSize, lineHeight, fontWeight }]) =>
-      markup`.${name} { font-size: ${fontSize}px; line-height: ${lineHeight}px;
+      buildMarkup`.${name} { font-size: ${fontSize}px; line-height: ${lineHeight}px;
         font-weight: ${fontWeight}; }`,
   );
 
-  return markup`
+  return buildMarkup`
 ${renderFontFace(brand.fontFiles.regular, 400)}
 ${renderFontFace(brand.fontFiles.semibold, 600)}
 @page { size: ${paper.width}pt ${paper.height}pt; margin: 0; }

@@ -4,7 +4,7 @@ import { formatDuration } from "@/libs/duration-format";
 import { formatCount, formatInteger, formatMoney } from "@/libs/number-format";
 
 import { buildColumns, buildSpacer, buildText, padBlock, stackBlocks, type Block } from "./blocks";
-import { markup } from "./markup";
+import { buildMarkup } from "./markup";
 import { estimateTextWidth } from "./text-metrics";
 
 export interface LabeledValue {
@@ -73,7 +73,7 @@ export function buildFigureBand(figures: LabeledValue[], width: number): Block {
   const columns = buildColumns(figures, layout, ({ label, value }, columnWidth) => {
     const fontSize = Math.min(SUMMARY_FONT_SIZE, Math.floor(columnWidth / widestValue));
     const style = `font-size:${fontSize}px;line-height:${SUMMARY_LINE_HEIGHT}px`;
-    const content = markup`<div class="summary-value" style="${style}">${value}</div>`;
+    const content = buildMarkup`<div class="summary-value" style="${style}">${value}</div>`;
     return stackBlocks([
       buildText(label, "label", columnWidth),
       { height: SUMMARY_LINE_HEIGHT, content },

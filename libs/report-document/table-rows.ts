@@ -10,7 +10,7 @@ import {
   type TextStyleName,
 } from "./blocks";
 import type { Column, ReportRow } from "./columns";
-import { markup } from "./markup";
+import { buildMarkup } from "./markup";
 import { estimateTextWidth } from "./text-metrics";
 
 export type SizedColumn<Row> = Column<Row> & { width: number };
@@ -87,10 +87,10 @@ function buildSecondLine<Row extends ReportRow>(columns: SizedColumn<Row>[], row
   const width = row.note.length > MAX_NARROW_NOTE_LENGTH ? cellWidth : measureSpan(textColumns);
   const mark = row.isSubmitted ? "Submitted" : "";
   const text = [mark, spannedColumns[0]?.getDetail?.(row), row.note].filter(Boolean).join(" · ");
-  const markedText = markup`<span class="label warning">${mark}</span>${text.slice(mark.length)}`;
+  const markedText = buildMarkup`<span class="label warning">${mark}</span>${text.slice(mark.length)}`;
   const block = {
     height: buildText(text, "caption", width).height,
-    content: markup`<div class="caption muted" style="width:${width}px">${markedText}</div>`,
+    content: buildMarkup`<div class="caption muted" style="width:${width}px">${markedText}</div>`,
   };
   return joinCells([{ width: cellWidth, block }], "trailing");
 }

@@ -1,9 +1,9 @@
 import type { Block } from "../blocks";
-import { markup } from "../markup";
+import { buildMarkup } from "../markup";
 import { paginateItems, type FlowItem } from "../pagination";
 
 function buildBlock(name: string, height: number): Block {
-  return { height, content: markup`${name}` };
+  return { height, content: buildMarkup`${name}` };
 }
 
 function buildItem(name: string, height: number, options?: Partial<FlowItem>): FlowItem {
