@@ -1,4 +1,4 @@
-import type { Expense } from "@/api/generated/types.gen";
+import type { Expense, Timesheet } from "@/api/generated/types.gen";
 
 import {
   answerDialog,
@@ -8,7 +8,8 @@ import {
   test as baseTest,
   type Account,
 } from "./support";
-import { submitExpense } from "./support/approvals";
+import { approveExpense, submitExpense } from "./support/approvals";
+import { chooseMenuItem, pressButton } from "./support/controls";
 
 const test = baseTest.extend<{ member: Account; projectId: string }>({
   member: async ({ organization }, use) => use(await organization.createMember()),
@@ -112,6 +113,7 @@ test("approving offline fails at once", async ({ page, organization, member, pro
   await approveButton.click();
 
   await expect(page.getByText("You're offline. Connect and try again.")).toBeVisible();
+  await expect(page.getByText("You're offline. Connect to approve or deny.")).toBeVisible();
   expect(await getState(member, expense)).toBe("submitted");
 });
 
@@ -126,4 +128,52 @@ test("the only approver is offered an invite for their own item", async ({
   await page.getByRole("button", { name: "Invite", exact: true }).click();
 
   await expect(page).toHaveURL(/invite-form/);
+});
+
+test("a reopened expense returns to its owner with the reason", async ({
+  page,
+  secondPage,
+  organization,
+  member,
+  projectId,
+}) => {
+  const expense = await submitExpense(member, { projectId });
+  await approveExpense(organization.administrator, expense);
+  await signIn(page, organization.administrator, `/expenses/${expense.id}`);
+
+  await chooseMenuItem(page, "More actions", "Reopen");
+  await pressButton(page, "Wrong amount");
+  await pressButton(page, "Reopen");
+
+  await expect(page).toHaveURL(({ pathname }) => pathname === "/");
+  await signIn(secondPage, member, `/expenses/${expense.id}`);
+  await expect(secondPage.getByText("Reopened: “Wrong amount”")).toBeVisible();
+});
+
+test("reopening someone's timesheet leaves it, since only its owner sees a draft", async ({
+  page,
+  organization,
+  member,
+  projectId,
+}) => {
+  const weekStart = "2024-03-04";
+  await member.api.post("/time-entries", {
+    projectId,
+    date: weekStart,
+    minutes: 60,
+    kind: "business",
+  });
+  const { id, version } = await member.api.post<Timesheet>("/timesheets/submit", { weekStart });
+  await organization.administrator.api.post(`/timesheets/${id}/approve`, { version });
+  await signIn(page, organization.administrator, `/timesheets/${id}`);
+
+  await chooseMenuItem(page, "Timesheet actions", "Reopen");
+  await page.getByRole("textbox", { name: "Reason" }).fill("Friday is missing");
+  await pressButton(page, "Reopen");
+
+  await expect(page).toHaveURL(({ pathname }) => pathname === "/");
+  expect(await member.api.get(`/timesheets/${id}`)).toMatchObject({
+    state: "draft",
+    reason: "Friday is missing",
+  });
 });

@@ -2,8 +2,8 @@ import { useSegments } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import type { ApprovalItem, ApprovalKind, ApprovalSummary } from "@/api/generated/types.gen";
-import { SyncBanner } from "@/components/sync/sync-banner";
 import {
+  Banner,
   Button,
   CardSkeleton,
   ChoiceChips,
@@ -19,6 +19,7 @@ import {
   useApprovalWarningsQuery,
 } from "@/hooks/use-approvals";
 import { useCan } from "@/hooks/use-current-user";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { isFlagged } from "@/libs/approval-flags";
 import { formatCount, formatInteger } from "@/libs/number-format";
 import { spacing } from "@/theme";
@@ -47,6 +48,7 @@ function buildKindChoices(summary: ApprovalSummary | undefined): Choice<Approval
 
 export function ApprovalQueue(): ReactNode {
   const can = useCan();
+  const isOnline = useIsOnline();
   const segments: string[] = useSegments();
   const [kind, setKind] = useState<ApprovalKind | null>(null);
   // Null outside selection mode.
@@ -82,7 +84,7 @@ export function ApprovalQueue(): ReactNode {
         label={isAllSelected ? "Clear" : "Select all"}
         onPress={() => selectItems(isAllSelected ? [] : items)}
       />
-      <TextButton strong label="Done" onPress={() => setSelectedKeys(null)} />
+      <TextButton label="Cancel" onPress={() => setSelectedKeys(null)} />
     </Stack>
   );
   const selectButton = items.length > 1 && (
@@ -115,7 +117,7 @@ export function ApprovalQueue(): ReactNode {
 
   return (
     <ListScreen
-      backLabel={segments.includes("(more)") ? "More" : "Home"}
+      backLabel={segments.includes("(home)") ? "Home" : "Back"}
       title="Approvals"
       actions={isSelecting ? selectionActions : selectButton}
       footer={isSelecting ? selectionFooter : unflaggedFooter}
@@ -142,7 +144,7 @@ export function ApprovalQueue(): ReactNode {
           tone="success"
           icon="check-circle"
           title="All caught up"
-          message={`${kind ? `No ${kind}s are` : "Nothing is"} waiting for you. New submissions appear here by themselves.`}
+          message={`${kind ? `No ${kind}s are` : "Nothing is"} waiting for you. New submissions appear here.`}
         />
       }
       onRefresh={() =>
@@ -156,7 +158,9 @@ export function ApprovalQueue(): ReactNode {
           onChange={setKind}
         />
       )}
-      <SyncBanner />
+      {!isOnline && items.length > 0 && (
+        <Banner icon="cloud-off" message="You're offline. Connect to approve or deny." />
+      )}
       {undecidableCount > 0 && <NoApproverBanner subject="what you submitted" />}
     </ListScreen>
   );

@@ -14,5 +14,7 @@ const STATE_BADGES: Record<ApprovalState, { label: string; tone: Tone }> = {
 type ApprovalStateBadgeProps = { state: ApprovalState; imported?: boolean };
 
 export function ApprovalStateBadge({ state, imported }: ApprovalStateBadgeProps): ReactNode {
-  return imported ? <Badge label="Imported" /> : <Badge {...STATE_BADGES[state]} />;
+  // A reopened import goes through the states like any other item.
+  if (imported && state === "approved") return <Badge label="Imported" />;
+  return <Badge {...STATE_BADGES[state]} />;
 }

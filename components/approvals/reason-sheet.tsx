@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
 import { FormModal, TextField, useZodForm } from "@/components/form";
-import { Chip, ChipRow, Text } from "@/components/ui";
+import { Chip, Text } from "@/components/ui";
+import { spacing } from "@/theme";
 
 const reasonFormSchema = z.object({
   reason: z.string().trim().min(3, "Give a reason of at least 3 characters.").max(500),
@@ -13,7 +15,7 @@ type ReasonSheetProps = {
   description: string;
   actionLabel: string;
   /** Common reasons, which one tap puts into the field. */
-  suggestions?: string[];
+  suggestions: string[];
   onSubmit: (reason: string) => Promise<void>;
   onClose: () => void;
 };
@@ -34,13 +36,15 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
     >
       <Text color="secondaryText">{description}</Text>
       <TextField control={form.control} name="reason" label="Reason" multiline autoFocus />
-      {suggestions && (
-        <ChipRow>
-          {suggestions.map((reason) => (
-            <Chip key={reason} label={reason} onPress={() => fillReason(reason)} />
-          ))}
-        </ChipRow>
-      )}
+      <View style={styles.suggestions}>
+        {suggestions.map((reason) => (
+          <Chip key={reason} label={reason} onPress={() => fillReason(reason)} />
+        ))}
+      </View>
     </FormModal>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+});

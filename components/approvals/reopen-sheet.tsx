@@ -1,11 +1,17 @@
 import type { ReactNode } from "react";
 
 import type { ItemReference } from "@/api/approvals";
+import type { ApprovalKind } from "@/api/generated/types.gen";
 import { useOutcome } from "@/components/ui";
 import { useReopenItem } from "@/hooks/use-approvals";
 
 import { KIND_LABELS } from "./kind-labels";
 import { ReasonSheet } from "./reason-sheet";
+
+const SUGGESTED_REASONS: Record<ApprovalKind, string[]> = {
+  expense: ["Approved by mistake", "Wrong project", "Wrong amount"],
+  timesheet: ["Approved by mistake", "Wrong project", "Wrong hours"],
+};
 
 type ReopenSheetProps = ItemReference & { onReopened?: () => void; onClose: () => void };
 
@@ -22,8 +28,9 @@ export function ReopenSheet({ kind, id, onReopened, onClose }: ReopenSheetProps)
   return (
     <ReasonSheet
       title={`Reopen ${kind}`}
-      description="It goes back to its owner as a draft, and stops counting toward budgets and reports until it is submitted again."
+      description="It goes back to its owner as a draft, with your reason. It no longer counts in budgets and reports until it is submitted again."
       actionLabel="Reopen"
+      suggestions={SUGGESTED_REASONS[kind]}
       onSubmit={reopenItem}
       onClose={onClose}
     />

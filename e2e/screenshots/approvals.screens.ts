@@ -1,5 +1,6 @@
-import { captureScreen, captureStates, getDemoAccount, signIn, test } from "../support";
-import { submitExpense } from "../support/approvals";
+import { captureScreen, captureStates, getDemoAccount, setOffline, signIn, test } from "../support";
+import { approveExpense, submitExpense } from "../support/approvals";
+import { chooseMenuItem } from "../support/controls";
 
 test("approval queue", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/approvals");
@@ -12,6 +13,9 @@ test("approval queue", async ({ page }) => {
   await page.getByRole("button", { name: "Select", exact: true }).click();
   await page.getByRole("checkbox").first().click();
   await captureScreen(page, "approvals/selection");
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await setOffline(page, true);
+  await captureScreen(page, "approvals/queue-cached");
   await captureStates(page, "approvals/queue", { screenPath: "/approvals", apiPath: "/approvals" });
 });
 
@@ -21,4 +25,13 @@ test("no other approver", async ({ page, organization }) => {
   await signIn(page, administrator, "/approvals");
   await page.getByText("Nobody else can approve").waitFor();
   await captureScreen(page, "approvals/queue-empty");
+});
+
+test("reopening an expense", async ({ page, organization }) => {
+  const { id: projectId } = await organization.createProject();
+  const expense = await submitExpense(await organization.createMember(), { projectId });
+  await approveExpense(organization.administrator, expense);
+  await signIn(page, organization.administrator, `/expenses/${expense.id}`);
+  await chooseMenuItem(page, "More actions", "Reopen");
+  await captureScreen(page, "approvals/reopen");
 });
