@@ -10,8 +10,7 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
-  useConfirm,
-  useOutcome,
+  useConfirmedAction,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useOpenItemsQuery, useSetLockDate } from "@/hooks/use-month-close";
@@ -26,41 +25,37 @@ const LAYOUT = { title: "Lock date", backLabel: "Settings" };
 
 function LockDateEditor(): ReactNode {
   const { lockDate } = useCurrentUser().organization;
-  const confirm = useConfirm();
-  const { showSuccess, showError } = useOutcome();
+  const runConfirmed = useConfirmedAction();
   const lastMonthEnd = getMonthRange(getToday(), -1).endDate;
   const [date, setDate] = useState(lockDate && lockDate > lastMonthEnd ? lockDate : lastMonthEnd);
   const openItemsQuery = useOpenItemsQuery(date);
   const lockMutation = useSetLockDate();
   const dateText = formatFullDate(date);
 
-  async function lockPeriod(): Promise<void> {
+  function lockPeriod(): Promise<boolean> {
     const personCount = openItemsQuery.data?.people.length ?? 0;
     const warning =
       personCount > 0
         ? ` This includes unsubmitted entries of ${formatCount(personCount, "person", "people")}.`
         : "";
-    const isConfirmed = await confirm({
+    return runConfirmed({
       title: `Lock through ${dateText}?`,
       message: `Entries on or before this day can no longer be added, edited, submitted or reopened.${warning}`,
       confirmLabel: "Lock",
-    });
-    if (!isConfirmed) return;
-    lockMutation.mutate(date, {
-      onSuccess: () => showSuccess("Period locked"),
-      onError: showError,
+      destructive: false,
+      run: () => lockMutation.mutateAsync(date),
+      successMessage: "Period locked",
     });
   }
 
-  async function removeLock(): Promise<void> {
-    const isConfirmed = await confirm({
+  function removeLock(): Promise<boolean> {
+    return runConfirmed({
       title: "Remove the lock?",
       message: "Every past period can be changed again.",
       confirmLabel: "Remove",
-      destructive: true,
+      run: () => lockMutation.mutateAsync(null),
+      successMessage: "Lock removed",
     });
-    if (!isConfirmed) return;
-    lockMutation.mutate(null, { onSuccess: () => showSuccess("Lock removed"), onError: showError });
   }
 
   const footer = date !== lockDate && (

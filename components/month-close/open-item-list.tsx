@@ -63,10 +63,7 @@ export function OpenItemList({ openItems }: { openItems: OpenItems }): ReactNode
 
   if (people.length === 0 && !waitingItems && !isOwing && !uninvoicedItems) {
     return (
-      <Banner
-        tone="success"
-        message="Nothing is open: all submitted, decided, paid and invoiced."
-      />
+      <Banner tone="success" message="Everything is submitted, approved, paid and invoiced." />
     );
   }
   return (
@@ -104,7 +101,7 @@ export function OpenItemList({ openItems }: { openItems: OpenItems }): ReactNode
             subtitle={uninvoicedItems}
             leading={<IconTile icon="file-text" accent="blue" />}
             chevron
-            onPress={() => router.push("/reports")}
+            onPress={() => router.push({ pathname: "/reports", params: { uninvoiced: "true" } })}
           />
         )}
       </RowGroup>

@@ -1,7 +1,15 @@
 import type { ReactNode } from "react";
 
 import type { InvoiceStatus, InvoiceTotal, Report } from "@/api/generated/types.gen";
-import { Button, IconTile, Row, RowGroup, RowMenu, useConfirmedAction } from "@/components/ui";
+import {
+  Banner,
+  Button,
+  IconTile,
+  Row,
+  RowGroup,
+  RowMenu,
+  useConfirmedAction,
+} from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 import { useSetInvoiced } from "@/hooks/use-reports";
 import { formatCount, formatMoney } from "@/libs/number-format";
@@ -21,6 +29,10 @@ function formatEntryCount({ entryCount }: InvoiceTotal): string {
 /** What is invoiced and what is waiting, for a report of one customer project. */
 export function InvoiceCard(props: InvoiceCardProps): ReactNode {
   const { project, invoiceStatus } = props.report;
+  const canMark = useCan()("report", "update");
+  if (!project && canMark && props.options.uninvoicedOnly) {
+    return <Banner message="Choose a project to mark its entries as invoiced." />;
+  }
   if (!project || !invoiceStatus) return null;
   return <InvoiceRows {...props} projectId={project.id} status={invoiceStatus} />;
 }

@@ -17,13 +17,25 @@ const TYPE_OPTIONS = [
   { value: "expense", label: "Expenses" },
 ] as const;
 
-type ReportBuilderProps = { initialProjectId: string | null; backLabel: string };
+type ReportBuilderProps = {
+  initialProjectId: string | null;
+  /** Opens on everything that waits to be invoiced, whatever its date. */
+  startsUninvoiced?: boolean;
+  backLabel: string;
+};
 
-export function ReportBuilder({ initialProjectId, backLabel }: ReportBuilderProps): ReactNode {
-  const { range, selection, setSelection } = useRangeSelection("thisMonth");
+export function ReportBuilder({
+  initialProjectId,
+  startsUninvoiced = false,
+  backLabel,
+}: ReportBuilderProps): ReactNode {
+  const { range, selection, setSelection } = useRangeSelection(
+    startsUninvoiced ? "allTime" : "thisMonth",
+  );
   const [choices, setChoices] = useState({
     ...DEFAULT_REPORT_OPTIONS,
     projectId: initialProjectId,
+    uninvoicedOnly: startsUninvoiced,
   });
   // Without dates, the server reports from the first entry to the last.
   const options = selection === "allTime" ? choices : { ...choices, ...range };

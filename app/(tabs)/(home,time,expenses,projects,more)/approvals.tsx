@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { ApprovalQueue } from "@/components/approvals/approval-queue";
-
-export default function ApprovalsScreen(): ReactNode {
-  return <ApprovalQueue />;
-}
+export { ApprovalQueue as default } from "@/components/approvals/approval-queue";

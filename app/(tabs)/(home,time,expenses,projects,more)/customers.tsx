@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { CustomerList } from "@/components/customers/customer-list";
-
-export default function CustomersScreen(): ReactNode {
-  return <CustomerList />;
-}
+export { CustomerList as default } from "@/components/customers/customer-list";

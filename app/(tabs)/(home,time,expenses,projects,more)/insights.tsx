@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { InsightsOverview } from "@/components/insights/insights-overview";
-
-export default function InsightsScreen(): ReactNode {
-  return <InsightsOverview />;
-}
+export { InsightsOverview as default } from "@/components/insights/insights-overview";

@@ -6,9 +6,12 @@ import { NoPermissionState, Screen } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 
 export default function ReportsScreen(): ReactNode {
-  const { projectId = null } = useLocalSearchParams<{ projectId?: string }>();
+  const { projectId = null, uninvoiced } = useLocalSearchParams<{
+    projectId?: string;
+    uninvoiced?: string;
+  }>();
   const can = useCan();
-  const backLabel = projectId ? "Project" : "More";
+  const backLabel = projectId ? "Project" : "Back";
 
   if (!can("report", "view")) {
     return (
@@ -17,5 +20,11 @@ export default function ReportsScreen(): ReactNode {
       </Screen>
     );
   }
-  return <ReportBuilder initialProjectId={projectId} backLabel={backLabel} />;
+  return (
+    <ReportBuilder
+      initialProjectId={projectId}
+      startsUninvoiced={uninvoiced === "true"}
+      backLabel={backLabel}
+    />
+  );
 }
