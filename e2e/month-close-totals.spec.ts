@@ -1,10 +1,12 @@
-import type { Expense, LookupPage, Timesheet } from "@/api/generated/types.gen";
-import { getToday, getWeekStart } from "@/libs/calendar";
+import type { Timesheet } from "@/api/generated/types.gen";
+import { getWeekStart } from "@/libs/calendar";
 import { sumMoney } from "@/libs/money";
 
 import { expect, signIn, test, type TestOrganization } from "./support";
+import { approveExpense, submitExpense } from "./support/approvals";
 import { pressButton } from "./support/controls";
 import { exportRecords } from "./support/csv";
+import { getUtcToday } from "./support/expenses";
 import { readPageTexts, sharePdf } from "./support/reports";
 
 // Rounded line by line, these are 55.10 and 48.39. Summing first would give 55.09 and 48.38.
@@ -17,16 +19,13 @@ async function logApprovedEntries(organization: TestOrganization): Promise<strin
   const { api } = organization.administrator;
   const member = await organization.createMember();
   const { id: projectId } = await organization.createProject();
-  const date = getToday();
-  const typeId = (await api.get<LookupPage>("/lookups?kind=expenseType")).items[0]!.id;
+  const date = getUtcToday();
   await api.post("/fx-rates", { base: "EUR", quote: "USD", rate: EURO_RATE, date });
   await api.put(`/projects/${projectId}/rates/${member.userId}`, { hourlyRate: HOURLY_RATE });
 
   for (const amount of EURO_AMOUNTS) {
-    const input = { projectId, typeId, date, amount, currency: "EUR" };
-    const { id } = await member.api.post<Expense>("/expenses", input);
-    const { version } = await member.api.post<Expense>(`/expenses/${id}/submit`);
-    await api.post(`/expenses/${id}/approve`, { version });
+    const expense = await submitExpense(member, { projectId, date, amount, currency: "EUR" });
+    await approveExpense(organization.administrator, expense);
   }
   for (const minutes of BILLABLE_MINUTES) {
     await member.api.post("/time-entries", {
