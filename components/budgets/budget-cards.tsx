@@ -52,11 +52,7 @@ export function SpendCard({ summary }: { summary: ProjectSummary }): ReactNode {
   if (spentAmount === null || approvedAmount === null || submittedAmount === null) {
     return (
       <Card large style={styles.card}>
-        <BudgetFigure
-          label="Expenses"
-
-          figure={formatAmount(summary.expenseAmount)}
-        />
+        <BudgetFigure label="Expenses" figure={formatAmount(summary.expenseAmount)} />
         <Caption>
           The budget also counts billable time. Only people who can view reports see that total.
         </Caption>
@@ -67,7 +63,6 @@ export function SpendCard({ summary }: { summary: ProjectSummary }): ReactNode {
     <Card large style={styles.card}>
       <BudgetFigure
         label={money?.includesTime ? "Spent, with billable time" : "Spent"}
-
         figure={formatAmount(spentAmount)}
         limit={money ? `of ${formatAmount(money.budget)}` : "No budget"}
       />

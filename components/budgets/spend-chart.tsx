@@ -125,7 +125,8 @@ export function SpendChart({ points, budget, runOutDate }: SpendChartProps): Rea
 const styles = StyleSheet.create({
   chart: {
     height: PLOT_TOP + PLOT_HEIGHT + LABEL_HEIGHT + 10,
-    marginTop: 14,
+    // Leaves room for the label of a budget line at the top of the plot.
+    marginTop: LABEL_HEIGHT + 4,
     pointerEvents: "none",
   },
   label: { position: "absolute", width: LABEL_WIDTH, fontSize: 12, lineHeight: LABEL_HEIGHT },

@@ -67,7 +67,11 @@ export function CustomerList(): ReactNode {
       <ListScreen
         backLabel="Back"
         title="Customers"
-        actions={canAdd && <IconButton icon="plus" label="Add customer" onPress={editor.add} />}
+        actions={
+          canAdd && (
+            <IconButton variant="tinted" icon="plus" label="Add customer" onPress={editor.add} />
+          )
+        }
         query={customersQuery}
         items={searchItems(customers, ["name", "email"], searchText)}
         getKey={(customer) => customer.id}

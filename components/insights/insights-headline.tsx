@@ -74,7 +74,7 @@ export function InsightsHeadline({
       {otherFigures.length > 0 && (
         <>
           <View style={[styles.divider, { backgroundColor: colors.onHeadline }]} />
-          <Stack direction="row" justify="space-between" gap={spacing.sm} wrap>
+          <Stack direction="row" gap={spacing.sm} wrap>
             {otherFigures.map((figure) => (
               <HeadlineFigure key={figure.label} figure={figure} variant="rowTitle" />
             ))}
@@ -86,6 +86,12 @@ export function InsightsHeadline({
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: "center", gap: 2 },
+  figure: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    justifyContent: "center",
+    gap: 2,
+  },
   divider: { height: 1, opacity: 0.22 },
 });

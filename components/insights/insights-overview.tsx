@@ -99,7 +99,7 @@ export function InsightsOverview(): ReactNode {
 
   return (
     <Screen
-      backLabel="More"
+      backLabel="Back"
       title="Insights"
       subtitle={formatDateRange(range.startDate, range.endDate)}
       onRefresh={() => invalidateResources(queryClient, ["expenses", "time"])}

@@ -10,7 +10,7 @@ import { useCan } from "@/hooks/use-current-user";
 import { useProjectQuery, useProjectSummaryQuery } from "@/hooks/use-projects";
 import { invalidateResources } from "@/sync/resources";
 
-import { describeProject } from "./describe-project";
+import { describeProject } from "./project-labels";
 import { ProjectFigures } from "./project-figures";
 import { ProjectMenu } from "./project-menu";
 import { ProjectTabs } from "./project-tabs";

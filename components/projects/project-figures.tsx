@@ -20,7 +20,7 @@ export function ProjectFigures({ summary }: { summary: ProjectSummary }): ReactN
       <Stack direction="row" gap={10}>
         <StatTile
           label="Billable hours"
-          value={billableMinutes === 0 ? "0h" : formatDuration(billableMinutes)}
+          value={formatDuration(billableMinutes)}
           detail={
             hasBillableAmount
               ? formatMoney(billableAmount, baseCurrency, { compact: true })

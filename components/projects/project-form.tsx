@@ -18,7 +18,7 @@ import { useBranchOptions } from "@/hooks/use-branches";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { formatMoney } from "@/libs/number-format";
 
-import { PROJECT_TYPE_CHOICES } from "./describe-project";
+import { PROJECT_TYPE_CHOICES } from "./project-labels";
 import {
   buildNewProjectValues,
   buildProjectValues,

@@ -5,6 +5,7 @@ import type { ProjectStatus, ProjectType } from "@/api/generated/types.gen";
 import { AttributeFilterChips } from "@/components/attributes/attribute-filter-chips";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import {
+  CardSkeleton,
   ChoiceChips,
   EmptyState,
   FilterChip,
@@ -20,7 +21,7 @@ import { useCan } from "@/hooks/use-current-user";
 import { useBudgetsQuery, useProjectsQuery } from "@/hooks/use-projects";
 import { toAttributeFilters, type AttributeValues } from "@/libs/attribute-values";
 
-import { describeProject, PROJECT_TYPE_CHOICES } from "./describe-project";
+import { describeProject, PROJECT_TYPE_CHOICES } from "./project-labels";
 import { ProjectCard } from "./project-card";
 
 type Filters = {
@@ -119,6 +120,9 @@ export function ProjectList(): ReactNode {
           budget={budgetsQuery.data?.find((budget) => budget.projectId === project.id)}
         />
       )}
+      skeleton={[0, 1, 2].map((index) => (
+        <CardSkeleton key={index} height={120} />
+      ))}
       empty={
         isFiltered ? (
           <NoResultsState onClear={() => setFilters(NO_FILTERS)} />
@@ -154,7 +158,7 @@ export function ProjectList(): ReactNode {
           onChange={(attributes) => changeFilters({ attributes })}
         />
       </ChoiceChips>
-      <SyncBanner />
+      {projectsQuery.data && <SyncBanner />}
     </ListScreen>
   );
 }

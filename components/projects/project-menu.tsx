@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { Project } from "@/api/generated/types.gen";
-import { goBack, RowMenu, useConfirm, useConfirmedAction, useOutcome } from "@/components/ui";
+import { goBack, RowMenu, useConfirmedAction, useOutcome } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
 import { useDeleteProject, useSetProjectStatus } from "@/hooks/use-projects";
 
@@ -10,7 +10,6 @@ type ProjectMenuProps = { project: Project; isDeletable: boolean };
 
 export function ProjectMenu({ project, isDeletable }: ProjectMenuProps): ReactNode {
   const can = useCan();
-  const confirm = useConfirm();
   const runConfirmed = useConfirmedAction();
   const { showSuccess, showError } = useOutcome();
   const statusChange = useSetProjectStatus(project.id);
@@ -18,18 +17,15 @@ export function ProjectMenu({ project, isDeletable }: ProjectMenuProps): ReactNo
   const params = { projectId: project.id };
   const canEdit = can("project", "update");
 
-  const archiveProject = async (): Promise<void> => {
-    const isConfirmed = await confirm({
+  const archiveProject = (): Promise<boolean> =>
+    runConfirmed({
       title: `Archive ${project.name}?`,
       message: "It takes no new entries. Its history stays, and you can restore it at any time.",
       confirmLabel: "Archive",
+      destructive: false,
+      run: () => statusChange.mutateAsync("archived"),
+      successMessage: "Project archived",
     });
-    if (!isConfirmed) return;
-    statusChange.mutate("archived", {
-      onSuccess: () => showSuccess("Project archived"),
-      onError: showError,
-    });
-  };
 
   const restoreProject = (): void =>
     statusChange.mutate("active", {

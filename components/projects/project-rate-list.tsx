@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { ProjectRate } from "@/api/generated/types.gen";
-import { Avatar, EmptyState, ListScreen, Row, Text, useEditor } from "@/components/ui";
+import { Avatar, Banner, EmptyState, ListScreen, Row, useEditor } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useProjectOptionsQuery, useProjectRatesQuery } from "@/hooks/use-projects";
 import { formatMoney } from "@/libs/number-format";
@@ -53,10 +53,9 @@ export function ProjectRateList({ projectId }: { projectId: string }): ReactNode
           />
         }
       >
-        <Text color="secondaryText">
-          A project rate replaces a person’s usual rate here. Time that is already submitted keeps
-          its rate.
-        </Text>
+        {ratesQuery.data && (
+          <Banner message="A project rate replaces a person’s usual rate here. Time that is already submitted keeps its rate." />
+        )}
       </ListScreen>
       {editor.record && (
         <ProjectRateForm projectId={projectId} rate={editor.record} onClose={editor.close} />

@@ -29,9 +29,7 @@ export function ProjectTabs({ project }: { project: Project }): ReactNode {
       <SegmentedControl options={tabs} value={entity} onChange={setChosenEntity} />
       {entity === "task" && <ProjectTaskList projectId={project.id} />}
       {entity === "time" && <ProjectTimeList projectId={project.id} />}
-      {entity === "expense" && (
-        <ProjectExpenseList projectId={project.id} isArchived={project.status === "archived"} />
-      )}
+      {entity === "expense" && <ProjectExpenseList projectId={project.id} />}
     </>
   );
 }

@@ -5,8 +5,9 @@ import type { OwedSummary, PersonAmount } from "@/api/generated/types.gen";
 import { Button, RowGroup } from "@/components/ui";
 import { useCan, useCanViewTeamEntries } from "@/hooks/use-current-user";
 
-import { AmountHeadline, describePeople } from "./amount-headline";
+import { AmountHeadline } from "./amount-headline";
 import { PaymentSheet } from "./payment-sheet";
+import { describePeople } from "./people-text";
 import { PersonAmountRow } from "./person-amount-row";
 
 function openOwedExpenses({ userId, userName }: PersonAmount): void {

@@ -20,7 +20,8 @@ import { getToday } from "@/libs/calendar";
 import { sumMoney } from "@/libs/money";
 import { formatMoney } from "@/libs/number-format";
 
-import { AmountHeadline, describePeople } from "./amount-headline";
+import { AmountHeadline } from "./amount-headline";
+import { describePeople } from "./people-text";
 import { PersonAmountRow } from "./person-amount-row";
 
 const paymentFormSchema = z.object({
@@ -74,6 +75,7 @@ export function PaymentSheet({ people, onClose }: PaymentSheetProps): ReactNode 
         detail={describePeople(selectedPeople)}
       />
       <TextField
+        autoFocus
         control={form.control}
         name="reference"
         label="Reference"

@@ -8,7 +8,8 @@ import { useReimbursementQuery } from "@/hooks/use-reimbursements";
 import { formatFullDate } from "@/libs/date-format";
 import { formatCount } from "@/libs/number-format";
 
-import { AmountHeadline, describePeople } from "./amount-headline";
+import { AmountHeadline } from "./amount-headline";
+import { describePeople } from "./people-text";
 import { PersonAmountRow } from "./person-amount-row";
 
 function ExportButton({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {

@@ -15,8 +15,8 @@ import { useOwedSummaryQuery, useReimbursementsQuery } from "@/hooks/use-reimbur
 import { formatDate } from "@/libs/date-format";
 import { formatMoney } from "@/libs/number-format";
 
-import { formatExpenseCount } from "./amount-headline";
 import { OwedSection } from "./owed-section";
+import { formatExpenseCount } from "./people-text";
 
 function ReimbursementRow({ reimbursement }: { reimbursement: Reimbursement }): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;

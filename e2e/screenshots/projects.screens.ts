@@ -1,8 +1,16 @@
 import type { Page } from "@playwright/test";
 
-import type { ProjectPage } from "@/api/generated/types.gen";
+import type { Customer, ProjectPage } from "@/api/generated/types.gen";
 
-import { captureScreen, captureStates, getDemoAccount, openTab, signIn, test } from "../support";
+import {
+  captureScreen,
+  captureStates,
+  expect,
+  getDemoAccount,
+  openTab,
+  signIn,
+  test,
+} from "../support";
 import { submitExpense } from "../support/approvals";
 import { chooseMenuItem } from "../support/controls";
 
@@ -18,6 +26,14 @@ async function openProject(page: Page, firstName: string, projectName: string): 
   return id;
 }
 
+/** Scrolls the tab to the top of the screen, so that its list is in the picture. */
+async function openProjectTab(page: Page, name: string): Promise<void> {
+  const tab = page.getByRole("tab", { name }).first();
+  await tab.click();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+  await tab.evaluate((element) => element.scrollIntoView());
+}
+
 test("project list", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/projects");
   await page.getByRole("progressbar", { name: "Budget used" }).first().waitFor();
@@ -31,9 +47,9 @@ test("project list", async ({ page }) => {
 test("project detail", async ({ page }) => {
   const projectId = await openProject(page, "Maya", "Harbor Office Fit-out");
   await captureScreen(page, "projects/detail");
-  await page.getByRole("tab", { name: "Time" }).first().click();
+  await openProjectTab(page, "Time");
   await captureScreen(page, "projects/detail-time");
-  await page.getByRole("tab", { name: "Expenses" }).first().click();
+  await openProjectTab(page, "Expenses");
   await captureScreen(page, "projects/detail-expenses");
   const path = `/projects/${projectId}`;
   await captureStates(page, "projects/detail", { screenPath: path, apiPath: path });
@@ -91,7 +107,14 @@ test("a new organization", async ({ page, organization }) => {
 });
 
 test("long names and large amounts", async ({ page, organization }) => {
+  const { api } = organization.administrator;
+  const customer = await api.post<Customer>("/customers", {
+    name: "Consolidated Transatlantic Shipping and Harbor Logistics Incorporated",
+    email: "accounts.payable.facilities@consolidated-transatlantic.example.com",
+  });
   const project = await organization.createProject({
+    type: "customer",
+    customerId: customer.id,
     name: "Interdepartmental Headquarters Modernization and Accessibility Programme",
     budget: "999999999999.99",
     budgetMinutes: 60_000_000,
@@ -105,8 +128,26 @@ test("long names and large amounts", async ({ page, organization }) => {
   await captureScreen(page, "projects/list-long");
   await page.goto(`/projects/${project.id}`);
   await captureScreen(page, "projects/detail-long");
+  await page.goto(`/project-form?id=${project.id}`);
+  await captureScreen(page, "projects/form-long");
+  await api.put(`/projects/${project.id}/rates/${member.userId}`, { hourlyRate: "99999.99" });
+  await page.goto(`/project-rates?projectId=${project.id}`);
+  await captureScreen(page, "projects/rates-long");
+  await page.goto("/customers");
+  await captureScreen(page, "customers/list-long");
+  await page.goto(`/progress-update?projectId=${project.id}`);
+  await captureScreen(page, "reports/progress-update-long");
   await page.goto("/approvals");
   await captureScreen(page, "approvals/queue-long");
   await page.goto("/insights");
   await captureScreen(page, "insights/spend-long");
+});
+
+test("project form states", async ({ page, organization }) => {
+  const { id } = await organization.createProject();
+  await signIn(page, organization.administrator);
+  await captureStates(page, "projects/form", {
+    screenPath: `/project-form?id=${id}`,
+    apiPath: `/projects/${id}`,
+  });
 });
