@@ -1,4 +1,9 @@
-import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import type {
@@ -125,18 +130,28 @@ export function useCreateProject(): UseMutationResult<Project, Error, ProjectCre
   });
 }
 
+/** Shows a saved project before the refetch arrives. */
+function useCacheProject(): (project: Project) => void {
+  const queryClient = useQueryClient();
+  return (project) => void queryClient.setQueryData(["projects", "detail", project.id], project);
+}
+
 export function useUpdateProject(id: string): UseMutationResult<Project, Error, ProjectInput> {
   const api = useApiClient();
+  const cacheProject = useCacheProject();
   return useOnlineMutation({
     mutationFn: (values: ProjectInput) => updateProject(api, id, values),
+    onSuccess: cacheProject,
     invalidates: ["projects"],
   });
 }
 
 export function useSetProjectStatus(id: string): UseMutationResult<Project, Error, ProjectStatus> {
   const api = useApiClient();
+  const cacheProject = useCacheProject();
   return useOnlineMutation({
     mutationFn: (status: ProjectStatus) => setProjectStatus(api, id, status),
+    onSuccess: cacheProject,
     invalidates: ["projects"],
   });
 }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { CurrentUser, ProjectSummary } from "@/api/generated/types.gen";
 import { buildCurrentUser } from "@/testing/account-factories";
@@ -58,6 +58,26 @@ describe("ProjectDetail", () => {
     await pressButton("Project actions");
 
     expect(screen.queryAllByText("Delete")).toHaveLength(expectedCount);
+  });
+
+  it("shows a restored project before the refetch arrives", async () => {
+    const getProject = jest
+      .fn()
+      .mockReturnValueOnce(buildProject({ status: "archived" }))
+      .mockReturnValue(new Promise(() => {}));
+    await renderScreen(<ProjectDetail projectId={PROJECT_ID} />, {
+      handlers: {
+        [`GET /projects/${PROJECT_ID}`]: getProject,
+        [`POST /projects/${PROJECT_ID}/restore`]: () => buildProject(),
+      },
+    });
+    await screen.findByText(/This project is archived/);
+
+    await pressButton("Project actions");
+    fireEvent.press(screen.getByText("Restore"));
+    await advanceTime(100);
+
+    expect(screen.queryByText(/This project is archived/)).toBeNull();
   });
 
   it("has no menu for someone who can only view projects", async () => {
