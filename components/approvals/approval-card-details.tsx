@@ -68,14 +68,17 @@ export function TimesheetDetails({ timesheet, budgetLabels }: TimesheetDetailsPr
 
   return (
     <Stack gap={spacing.sm}>
-      <ProgressBar
-        separated
-        label="Hours by project"
-        segments={shares.map(({ minutes, accent }) => ({
-          fraction: minutes / timesheet.totalMinutes,
-          color: accents[accent].solid,
-        }))}
-      />
+      {/* The legend says the same in words. */}
+      <View aria-hidden>
+        <ProgressBar
+          separated
+          label="Hours by project"
+          segments={shares.map(({ minutes, accent }) => ({
+            fraction: minutes / timesheet.totalMinutes,
+            color: accents[accent].solid,
+          }))}
+        />
+      </View>
       <View style={styles.legend}>
         {shares.map(({ name, minutes, accent }, index) => (
           <View key={index} style={styles.legendItem}>

@@ -102,18 +102,17 @@ export function ApprovalQueue(): ReactNode {
       onPress={approveSelected}
     />
   );
-  const unflaggedFooter = budgets &&
-    items.length > 1 &&
-    items.some((item) => !isFlagged(item, budgets)) && (
-      <Button
-        compact
-        variant="tinted"
-        icon="check-circle"
-        label="Approve all without flags"
-        loading={batch.isPending}
-        onPress={() => batch.approveUnflagged(kind, budgets)}
-      />
-    );
+  const unflaggedCount = budgets ? items.filter((item) => !isFlagged(item, budgets)).length : 0;
+  const unflaggedFooter = budgets && items.length > 1 && unflaggedCount > 0 && (
+    <Button
+      compact
+      variant="tinted"
+      icon="check-circle"
+      label={unflaggedCount === items.length ? "Approve all" : "Approve all unflagged"}
+      loading={batch.isPending}
+      onPress={() => batch.approveUnflagged(kind, budgets)}
+    />
+  );
 
   return (
     <ListScreen

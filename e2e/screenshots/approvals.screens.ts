@@ -4,7 +4,7 @@ import { chooseMenuItem } from "../support/controls";
 
 test("approval queue", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/approvals");
-  await page.getByRole("button", { name: "Approve all without flags" }).waitFor();
+  await page.getByRole("button", { name: "Approve all unflagged" }).waitFor();
   await captureScreen(page, "approvals/queue");
   await page.getByRole("button", { name: /^Deny/ }).first().click();
   await page.getByRole("dialog").getByRole("button", { name: "Deny" }).click();

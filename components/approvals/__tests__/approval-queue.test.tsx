@@ -80,7 +80,7 @@ describe("ApprovalQueue", () => {
   it("leaves an item with a budget warning out of approving all", async () => {
     const listApprovedIds = await renderQueue([buildBudgetUsage({ hours: buildHoursUsage() })]);
 
-    await pressButton("Approve all without flags");
+    await pressButton("Approve all unflagged");
 
     expect(listApprovedIds()).toEqual([LEO.id]);
   });
@@ -93,7 +93,7 @@ describe("ApprovalQueue", () => {
           : { items: [PRIYA, LEO], nextCursor: "2" },
     });
 
-    await pressButton("Approve all without flags");
+    await pressButton("Approve all");
 
     expect(listApprovedIds()).toEqual([PRIYA.id, LEO.id, JONAS.id]);
   });
@@ -116,7 +116,7 @@ describe("ApprovalQueue", () => {
       }),
     });
 
-    await pressButton("Approve all without flags");
+    await pressButton("Approve all");
 
     expect(await screen.findByText(/^1 approved, 1 skipped\. This item changed/)).toBeOnTheScreen();
   });
