@@ -30,7 +30,7 @@ export function FailedRows({ file, result }: { file: CsvFile; result: ImportResu
   return (
     <>
       <SectionHeader title="Problems" action={{ label: "Save as CSV", onPress: shareFailedRows }} />
-      <RowGroup>
+      <RowGroup footer="Row 1 is the first below the header. The line is the number that your spreadsheet shows.">
         {result.errors.slice(0, visibleCount).map((error, index) => {
           const { columnName, cell, cause } = describeRowError(error, result, file.rows);
           return (

@@ -37,6 +37,7 @@ function CustomerRow({ customer, onEdit }: { customer: Customer; onEdit: () => v
       leading={<Avatar id={customer.id} name={customer.name} />}
       title={customer.name}
       subtitle={customer.email ?? "No email address"}
+      subtitleLineLimit={1}
       onPress={can("customer", "update") ? onEdit : undefined}
       trailing={
         <RowMenu

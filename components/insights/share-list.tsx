@@ -18,7 +18,7 @@ function ShareRow({ share, onPress }: { share: Share; onPress: () => void }): Re
       onPress={onPress}
       style={styles.row}
     >
-      <Stack direction="row" align="baseline" gap={spacing.sm}>
+      <Stack direction="row" align="baseline" justify="flex-end" gap={spacing.sm} wrap>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {share.name}
         </Text>
@@ -60,6 +60,7 @@ export function ShareList({ shares, onOpen }: ShareListProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  name: { flex: 1 },
-  percent: { minWidth: 34 },
+  // With a minimum width, a very long figure moves below the name and does not squeeze it.
+  name: { flex: 1, minWidth: 96 },
+  percent: { minWidth: 40 },
 });
