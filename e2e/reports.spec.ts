@@ -181,3 +181,36 @@ test("the branding preview follows what is typed", async ({ page, organization }
   const preview = page.getByTitle("Branding preview").contentFrame();
   await expect(preview.getByText("12 Harbor Road")).toBeVisible();
 });
+
+test("the branding form opens with a change made since it was last open", async ({
+  page,
+  organization,
+}) => {
+  const { administrator } = organization;
+  await signIn(page, administrator, "/reports");
+  await pressButton(page, "Branding");
+  await page.getByRole("textbox", { name: "Hex code" }).waitFor();
+  await pressButton(page, "Cancel");
+  await page.getByRole("textbox", { name: "Hex code" }).waitFor({ state: "detached" });
+  await administrator.api.put("/branding", { font: "inter", primaryColor: "#0F766E" });
+
+  await pressButton(page, "Branding");
+
+  await expect(page.getByRole("textbox", { name: "Hex code" })).toHaveValue("#0F766E");
+});
+
+test("a missing customer address is added from the progress update", async ({
+  page,
+  organization,
+}) => {
+  const { administrator } = organization;
+  const customer = await administrator.api.post<Customer>("/customers", { name: "Meridian" });
+  const { id } = await organization.createProject({ type: "customer", customerId: customer.id });
+  await signIn(page, administrator, `/progress-update?projectId=${id}`);
+
+  await pressButton(page, "Add email");
+  await page.getByRole("textbox", { name: "Email" }).fill("office@example.com");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("Preview for office@example.com")).toBeVisible();
+});

@@ -16,7 +16,13 @@ import { useOnlineMutation } from "./use-online-mutation";
 
 export function useBrandingQuery(): UseQueryResult<Branding> {
   const api = useApiClient();
-  return useQuery({ queryKey: ["branding"], queryFn: () => getBranding(api) });
+  return useQuery({
+    queryKey: ["branding"],
+    queryFn: () => getBranding(api),
+    // The form keeps the first values that it gets, so they must not come from the cache.
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
 }
 
 export function useUpdateBranding(): UseMutationResult<Branding, Error, BrandingInput> {

@@ -87,7 +87,7 @@ export function useProgressUpdatePreviewQuery(
     queryFn: () => previewProgressUpdate(api, projectId, update),
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { dependsOn: ["time", "customers", "branding"], isTransient: true },
+    meta: { dependsOn: ["time", "projects", "customers", "branding"], isTransient: true },
   });
 }
 

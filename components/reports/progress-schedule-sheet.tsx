@@ -38,9 +38,8 @@ export function ProgressScheduleSheet({
       form={form}
       onSave={async (values) => {
         const { nextDate } = await updateSchedule.mutateAsync(values);
-        showSuccess(
-          nextDate ? `Next update on ${formatLongDate(nextDate)}` : "Weekly update is off",
-        );
+        if (nextDate) showSuccess(`Next update on ${formatLongDate(nextDate)}`);
+        else showSuccess(values.enabled ? "Saved, but paused for now" : "Weekly update is off");
       }}
       onClose={onClose}
     >

@@ -5,18 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { useAdapters } from "@/adapters/adapters-context";
 import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
 import { FieldLabel, FormSheet, TextField, useZodForm } from "@/components/form";
-import {
-  Banner,
-  CardSkeleton,
-  QueryBoundary,
-  useDebouncedValue,
-  useOutcome,
-} from "@/components/ui";
+import { CardSkeleton, QueryBoundary, useDebouncedValue, useOutcome } from "@/components/ui";
 import { useProgressUpdatePreviewQuery, useSendProgressUpdate } from "@/hooks/use-deliveries";
-import { getMessageForCode } from "@/libs/error-messages";
 import { radius, useTheme } from "@/theme";
 
 import { messageFormSchema } from "./message-schema";
+import { MissingEmailBanner } from "./missing-email-banner";
+
+export const PROGRESS_UPDATE_TITLE = "Progress update";
 
 const PREVIEW_HEIGHT = 520;
 
@@ -34,7 +30,7 @@ export function ProgressUpdateForm({ projectId }: { projectId: string }): ReactN
 
   return (
     <FormSheet
-      title="Progress update"
+      title={PROGRESS_UPDATE_TITLE}
       saveLabel="Send"
       form={form}
       onSave={async ({ message }) => {
@@ -53,9 +49,7 @@ export function ProgressUpdateForm({ projectId }: { projectId: string }): ReactN
       <QueryBoundary query={previewQuery} skeleton={<CardSkeleton height={PREVIEW_HEIGHT} />}>
         {({ recipient, html }) => (
           <>
-            {recipient === null && (
-              <Banner tone="warning" message={getMessageForCode("customer_email_missing")} />
-            )}
+            {recipient === null && <MissingEmailBanner projectId={projectId} />}
             <View>
               <FieldLabel label={recipient === null ? "Preview" : `Preview for ${recipient}`} />
               <View style={[styles.preview, { borderColor: colors.separator }]}>

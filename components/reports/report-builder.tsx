@@ -68,7 +68,11 @@ export function ReportBuilder({
       >
         {(totals) => (
           <>
-            <ReportTotalsCard report={totals} isOutdated={isOutdated} />
+            <ReportTotalsCard
+              report={totals}
+              includesSubmitted={options.includeSubmitted}
+              isOutdated={isOutdated}
+            />
             <InvoiceCard report={totals} options={options} isOutdated={isOutdated} />
           </>
         )}

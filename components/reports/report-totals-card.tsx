@@ -8,15 +8,23 @@ import { formatDuration } from "@/libs/duration-format";
 import { getReportSubject, listHeadlineFigures } from "@/libs/report-document/summary";
 import { useTheme } from "@/theme";
 
+// The longest values that fit half the card on a 320-point screen, in each type.
+const MAX_LARGE_LENGTH = 9;
 const MAX_HALF_WIDTH_LENGTH = 11;
 
-type ReportTotalsCardProps = { report: Report; isOutdated: boolean };
+type ReportTotalsCardProps = { report: Report; includesSubmitted: boolean; isOutdated: boolean };
 
-export function ReportTotalsCard({ report, isOutdated }: ReportTotalsCardProps): ReactNode {
+export function ReportTotalsCard({
+  report,
+  includesSubmitted,
+  isOutdated,
+}: ReportTotalsCardProps): ReactNode {
   const { colors } = useTheme();
   const unratedMinutes = report.time?.totals.unratedMinutes ?? 0;
   const figures = listHeadlineFigures(report);
-  const hasLongValue = figures.some(({ value }) => value.length > MAX_HALF_WIDTH_LENGTH);
+  const maxLength = Math.max(...figures.map(({ value }) => value.length));
+  const variant = maxLength > MAX_LARGE_LENGTH ? "section" : "heading";
+  const widthStyle = maxLength > MAX_HALF_WIDTH_LENGTH ? styles.fullWidth : styles.halfWidth;
   return (
     <>
       <HeadlineCard>
@@ -30,19 +38,24 @@ export function ReportTotalsCard({ report, isOutdated }: ReportTotalsCardProps):
         </Stack>
         <Stack direction="row" wrap>
           {figures.map(({ label, value }) => (
-            <View key={label} style={hasLongValue ? styles.fullWidth : styles.halfWidth}>
+            <View key={label} style={widthStyle}>
               <Text variant="caption" color="onHeadlineSecondary">
                 {label}
               </Text>
-              <Text variant={hasLongValue ? "section" : "heading"} color="onHeadline" tabular>
+              <Text variant={variant} color="onHeadline" tabular>
                 {value}
               </Text>
             </View>
           ))}
         </Stack>
+        <Text variant="caption" color="onHeadlineSecondary">
+          {includesSubmitted ? "Approved and submitted entries" : "Approved entries only"}
+        </Text>
       </HeadlineCard>
       {report.entryCount === 0 && (
-        <Banner message="No entries match. Try another period, or include submitted entries." />
+        <Banner
+          message={`No entries match. Try another period${includesSubmitted ? "" : ", or include submitted entries"}.`}
+        />
       )}
       {report.invoiceStatus && unratedMinutes > 0 && (
         <Banner

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import type { DeliveryPage, ProjectOptionPage } from "@/api/generated/types.gen";
+import type { Customer, DeliveryPage, ProjectOptionPage } from "@/api/generated/types.gen";
 import { ROOT_DIRECTORY } from "@/scripts/project";
 import { buildExpenseRow, buildReport, buildTimeRow } from "@/testing/report-factory";
 
@@ -111,3 +111,12 @@ for (const [name, screenPath, apiPath] of [
     await captureStates(page, `reports/${name}`, { screenPath, apiPath });
   });
 }
+
+test("progress update without an address", async ({ page, organization }) => {
+  const { administrator } = organization;
+  const customer = await administrator.api.post<Customer>("/customers", { name: "Meridian" });
+  const { id } = await organization.createProject({ type: "customer", customerId: customer.id });
+  await signIn(page, administrator, `/progress-update?projectId=${id}`);
+  await page.getByRole("button", { name: "Add email" }).waitFor();
+  await captureScreen(page, "reports/progress-update-no-address");
+});
