@@ -22,6 +22,14 @@ interface DraftActions<T extends DraftResource> {
   remove(record: RecordOf<T>): Promise<void>;
   /** Resolves when the server has the records' writes and receipts. Without ids, those of all. */
   waitUntilSynced(recordIds?: readonly string[]): Promise<void>;
+  /**
+   * Call it after a change of approval state. Data that was fetched before a write shows that
+   * write's record, which would otherwise stay a draft.
+   */
+  updateSyncedRecords(
+    isChanged: (record: RecordOf<T>) => boolean,
+    changes: Partial<RecordOf<T>>,
+  ): void;
 }
 
 export function useDraftActions<T extends DraftResource>(resource: T): DraftActions<T> {
@@ -31,6 +39,10 @@ export function useDraftActions<T extends DraftResource>(resource: T): DraftActi
       save: (change) => getDraftQueue().save(resource, change),
       remove: (record) => getDraftQueue().remove(resource, record),
       waitUntilSynced: (recordIds) => getDraftQueue().waitUntilSynced(resource, recordIds),
+      updateSyncedRecords: (isChanged, changes) =>
+        getDraftQueue().updateSyncedRecords(resource, (record) =>
+          isChanged(record as RecordOf<T>) ? { ...record, ...changes } : record,
+        ),
     }),
     [getDraftQueue, resource],
   );

@@ -25,6 +25,10 @@ const EXPENSE_DEPENDENCIES = ["account", "lookups", "people", "projects"] as con
 
 const LIST_QUERY_KEY = ["expenses", "list"];
 
+export function getExpenseQueryKey(id: string): string[] {
+  return ["expenses", "detail", id];
+}
+
 /** An expense with the state of the write to it that the server does not have yet, if any. */
 export type ListedExpense = Expense & { queueStatus?: QueuedDraftStatus };
 
@@ -71,7 +75,7 @@ export function useExpense(id: string): ExpenseState {
   const isUnsent = useQueuedDrafts("expenses", Infinity).some(
     (draft) => draft.id === id && draft.previous === null,
   );
-  const queryKey = ["expenses", "detail", id];
+  const queryKey = getExpenseQueryKey(id);
   const query = useQuery({
     queryKey,
     queryFn: () => getExpense(api, id),

@@ -16,9 +16,12 @@ import {
   submitWeek,
   withdrawTimesheet,
 } from "@/api/timesheets";
+import { getWeekEnd } from "@/libs/calendar";
+import { isEditable, isLocked } from "@/libs/entry-rules";
 import { filterByWeek } from "@/libs/time-entries";
 
 import { useApiClient } from "./use-api-client";
+import { useCurrentUser } from "./use-current-user";
 import { useDraftActions, useQueuedDrafts } from "./use-drafts";
 import { useOnlineMutation } from "./use-online-mutation";
 
@@ -40,6 +43,7 @@ export function useTeamWeekQuery(weekStart: string): UseQueryResult<TeamWeek> {
 export function useSubmitWeek(): UseMutationResult<TimesheetSubmission, Error, WeekSelection> {
   const api = useApiClient();
   const drafts = useDraftActions("time");
+  const { lockDate } = useCurrentUser().organization;
   const unsentDrafts = useQueuedDrafts("time", Infinity);
   const changedEntries = unsentDrafts
     .flatMap(({ record, previous }) => [record, previous])
@@ -52,6 +56,16 @@ export function useSubmitWeek(): UseMutationResult<TimesheetSubmission, Error, W
       );
       return submitWeek(api, week);
     },
+    onSuccess: ({ id: timesheetId, userId, weekStart }) =>
+      drafts.updateSyncedRecords(
+        (entry) =>
+          entry.userId === userId &&
+          entry.date >= weekStart &&
+          entry.date <= getWeekEnd(weekStart) &&
+          isEditable(entry) &&
+          !isLocked(entry.date, lockDate),
+        { state: "submitted", timesheetId },
+      ),
     invalidates: ["time"],
   });
 }
@@ -66,8 +80,11 @@ export function useDiscardWeekDrafts(): UseMutationResult<void, Error, WeekSelec
 
 export function useWithdrawTimesheet(): UseMutationResult<Timesheet, Error, string> {
   const api = useApiClient();
+  const drafts = useDraftActions("time");
   return useOnlineMutation({
     mutationFn: (id: string) => withdrawTimesheet(api, id),
+    onSuccess: ({ id }) =>
+      drafts.updateSyncedRecords(({ timesheetId }) => timesheetId === id, { state: "draft" }),
     invalidates: ["time"],
   });
 }

@@ -10,7 +10,7 @@ import {
 
 import type { QueueContext } from "./queue-context";
 import { openReceiptQueue } from "./receipt-queue";
-import { openWriteLog } from "./write-log";
+import { openWriteLog, type WriteLog } from "./write-log";
 import {
   createWriteReplay,
   removeUnusedReceipts,
@@ -42,6 +42,7 @@ export interface DraftQueue {
   flush(): Promise<unknown>;
   /** Rejects when a write to one of the records is refused or cannot be sent now. */
   waitUntilSynced(resource: DraftResource, recordIds?: readonly string[]): Promise<void>;
+  updateSyncedRecords: WriteLog["updateSyncedRecords"];
 }
 
 export async function openDraftQueue(
@@ -116,6 +117,7 @@ export async function openDraftQueue(
     discardRejected: (write) => applyChange(() => removeWrite(log, receipts, write)),
     flush,
     waitUntilSynced,
+    updateSyncedRecords: log.updateSyncedRecords,
   };
 }
 

@@ -4,6 +4,8 @@ import {
   queuedWritesAtom,
   syncedWritesAtom,
   waitingWritesAtom,
+  type DraftRecord,
+  type DraftResource,
   type QueuedWrite,
   type SyncedWrite,
 } from "@/state/queue";
@@ -22,6 +24,8 @@ export interface WriteLog {
   replace(write: QueuedWrite): Promise<void>;
   remove(write: QueuedWrite): Promise<void>;
   markSynced(write: QueuedWrite): void;
+  /** Replaces the record of each acknowledged write to `resource` with the result of `update`. */
+  updateSyncedRecords(resource: DraftResource, update: (record: DraftRecord) => DraftRecord): void;
 }
 
 export async function openWriteLog(context: QueueContext): Promise<WriteLog> {
@@ -66,6 +70,12 @@ export async function openWriteLog(context: QueueContext): Promise<WriteLog> {
     markSynced(write) {
       const syncedWrite = { ...write, rejectionCode: null, syncedAt: Date.now() };
       syncedWrites = [...syncedWrites, syncedWrite].slice(-MAX_SYNCED_WRITE_COUNT);
+    },
+    updateSyncedRecords(resource, update) {
+      syncedWrites = syncedWrites.map((write) =>
+        write.resource === resource ? { ...write, record: update(write.record) } : write,
+      );
+      if (!signal.aborted) store.set(syncedWritesAtom, syncedWrites);
     },
   };
 }

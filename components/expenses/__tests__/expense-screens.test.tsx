@@ -72,6 +72,21 @@ describe("detail", () => {
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
 
+  test("a submitted expense shows its state before the refetch answers", async () => {
+    const { api, path } = await renderDetail({});
+    const submitted = {
+      ...buildExpense({ state: "submitted" }),
+      history: [],
+      lacksApprover: false,
+    };
+    api.handlers[`POST ${path}/submit`] = () => ({ ...submitted, budgetWarnings: [] });
+    api.handlers[`GET ${path}`] = () => new Promise(() => undefined);
+
+    await pressButton("Submit");
+
+    expect(await screen.findByRole("button", { name: "Withdraw" })).toBeOnTheScreen();
+  });
+
   test("a refused submission says why", async () => {
     const { api, path } = await renderDetail({});
     api.handlers[`POST ${path}/submit`] = () => {
