@@ -84,7 +84,7 @@ export function ReceiptCamera({ onPickPhotos, ...props }: ReceiptCameraProps): R
             message="Allow it in Settings to photograph receipts, or choose a photo you already have."
             action={galleryAction}
           />
-          <Button variant="tinted" label="Open Settings" onPress={openSettings} />
+          <Button variant="plain" label="Open Settings" onPress={openSettings} />
         </ScrollView>
       )}
       {access === "unavailable" && (

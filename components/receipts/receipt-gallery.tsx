@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   pendingMark: {
     position: "absolute",
     right: spacing.xs,
-    bottom: spacing.xs,
+    top: spacing.xs,
     padding: spacing.xs,
     borderRadius: radius.pill,
   },

@@ -36,7 +36,7 @@ export function ReceiptViewer(props: ReceiptViewerProps): ReactNode {
   const hasSeveral = receiptKeys.length > 1;
   const title = hasSeveral ? `Receipt ${index + 1} of ${receiptKeys.length}` : "Receipt";
 
-  function showNeighbor(step: 1 | -1): void {
+  function showAdjacentReceipt(step: 1 | -1): void {
     shareReceipt.reset();
     onSelect(receiptKeys.at((index + step) % receiptKeys.length) ?? currentKey);
   }
@@ -72,7 +72,7 @@ export function ReceiptViewer(props: ReceiptViewerProps): ReactNode {
               icon="chevron-left"
               label="Previous receipt"
               color="text"
-              onPress={() => showNeighbor(-1)}
+              onPress={() => showAdjacentReceipt(-1)}
             />
           )}
           <Button
@@ -88,7 +88,7 @@ export function ReceiptViewer(props: ReceiptViewerProps): ReactNode {
               icon="chevron-right"
               label="Next receipt"
               color="text"
-              onPress={() => showNeighbor(1)}
+              onPress={() => showAdjacentReceipt(1)}
             />
           )}
         </Stack>

@@ -2,7 +2,13 @@ import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { IconButton } from "@/components/ui";
 import { spacing } from "@/theme";
@@ -22,9 +28,17 @@ function limitOffset(offset: number, frameLength: number, scale: number): number
 /** Zooms with a pinch, a double tap or a button, and pans while zoomed. */
 export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [isZoomed, setIsZoomed] = useState(false);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+
+  useAnimatedReaction(
+    () => scale.get() > 1,
+    (current, previous) => {
+      if (current !== previous) scheduleOnRN(setIsZoomed, current);
+    },
+  );
 
   const toggleZoom = (): void => {
     "worklet";
@@ -67,7 +81,12 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
         </View>
       </GestureDetector>
       <View style={styles.zoomButton}>
-        <IconButton variant="tinted" icon="zoom-in" label="Zoom" onPress={toggleZoom} />
+        <IconButton
+          variant="tinted"
+          icon={isZoomed ? "zoom-out" : "zoom-in"}
+          label={isZoomed ? "Zoom out" : "Zoom in"}
+          onPress={toggleZoom}
+        />
       </View>
     </View>
   );
