@@ -1,4 +1,4 @@
-import type { LookupPage } from "@/api/generated/types.gen";
+import type { CustomAttribute, LookupPage } from "@/api/generated/types.gen";
 
 import { answerDialog, expect, openTab, setOffline, signIn, test } from "./support";
 import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
@@ -165,20 +165,69 @@ test("a withdrawn expense is edited and keeps its history", async ({ page, organ
   await expect(getVisibleText(page, "Withdrawn by Ben Carter")).toBeVisible();
 });
 
-test("a favorite opens a prefilled form", async ({ page, organization }) => {
+test("a duplicate is a second expense with the same values and a new date", async ({
+  page,
+  organization,
+}) => {
   const member = await organization.createMember();
   const { id: projectId } = await organization.createProject();
-  await createExpense(member, { projectId, amount: "38.40", merchantName: "City Rail" });
+  await createExpense(member, { projectId, date: "2026-02-10", merchantName: "City Rail" });
+  await page.clock.setSystemTime("2026-03-04T09:00:00Z");
   await signIn(page, member, "/expenses");
 
-  await chooseMenuItem(page, "Actions for City Rail", "Save as favorite");
-  await pressButton(page, "Favorites");
-  await page.getByRole("button", { name: /^City Rail/ }).click();
+  await chooseMenuItem(page, "Actions for City Rail", "Duplicate");
+  await pressButton(page, "Save");
 
-  await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("38.40");
-  await expect(
-    page.getByRole("button", { name: "Merchant, City Rail", exact: true }),
-  ).toBeVisible();
+  await expect
+    .poll(() => listAllExpenses(member))
+    .toMatchObject([
+      { date: "2026-03-04", amount: "50.00", merchantName: "City Rail" },
+      { date: "2026-02-10" },
+    ]);
+});
+
+test("a duplicate leaves out an attribute choice that was removed", async ({
+  page,
+  organization,
+}) => {
+  const { administrator } = organization;
+  const { id: projectId } = await organization.createProject();
+  const attribute = {
+    entity: "expense",
+    name: "Phase",
+    type: "choice",
+    choices: ["Design", "Build"],
+  };
+  const { id } = await administrator.api.post<CustomAttribute>("/custom-attributes", attribute);
+  await createExpense(administrator, { projectId, attributes: { [id]: "Design" } });
+  await administrator.api.put(`/custom-attributes/${id}`, { name: "Phase", choices: ["Build"] });
+  await signIn(page, administrator, "/expenses");
+  await pressButton(page, "Show filters");
+  await page.getByRole("button", { name: "Phase, any" }).waitFor();
+
+  await chooseMenuItem(page, "Actions for Meals", "Duplicate");
+  await pressButton(page, "Save");
+
+  await expect
+    .poll(async () => (await listAllExpenses(administrator)).map(({ attributes }) => attributes))
+    .toEqual([{}, { [id]: "Design" }]);
+});
+
+test("deleting an expense from its screen returns to the list without it", async ({
+  page,
+  organization,
+}) => {
+  const member = await organization.createMember();
+  const { id: projectId } = await organization.createProject();
+  await createExpense(member, { projectId, merchantName: "City Rail" });
+  await signIn(page, member, "/expenses");
+  await getExpenseRow(page, "City Rail").click();
+
+  await chooseMenuItem(page, "More actions", "Delete");
+  await answerDialog(page, "Delete");
+
+  await expect(page.getByRole("heading", { name: "No expenses yet" })).toBeVisible();
+  await expect.poll(() => listAllExpenses(member)).toEqual([]);
 });
 
 test("an entered rate converts a draft that had none", async ({ page, organization }) => {

@@ -14,7 +14,7 @@ test("a new task reaches its assignee by email and on Home", async ({
 
   await page.getByRole("button", { name: "New task" }).first().click();
   await page.getByRole("textbox", { name: "Title" }).fill("Order floor samples");
-  await page.getByRole("button", { name: "Assignee, Nobody" }).click();
+  await page.getByRole("button", { name: "Assignee, Ada Lindqvist" }).last().click();
   await page.getByRole("radio", { name: "Ben Carter" }).click();
   await page.getByRole("button", { name: "Save" }).click();
 
@@ -33,4 +33,15 @@ test("one tap on Home finishes a task", async ({ page, organization }) => {
 
   await expect(page.getByText("No open tasks")).toBeVisible();
   expect(await member.api.get(`/tasks/${task.id}`)).toMatchObject({ statusName: "Done" });
+});
+
+test("a task added to My tasks appears there", async ({ page, organization }) => {
+  await organization.createProject();
+  await signIn(page, organization.administrator, "/tasks");
+
+  await page.getByRole("button", { name: "New task" }).first().click();
+  await page.getByRole("textbox", { name: "Title" }).fill("Order samples");
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByRole("button", { name: /^Order samples/ })).toBeVisible();
 });

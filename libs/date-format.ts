@@ -21,6 +21,11 @@ export function formatDate(date: string): string {
   return formatCalendarDate(date, { month: "short", day: "numeric", ...getYearOption(date) });
 }
 
+/** "Jan 14" */
+export function formatMonthAndDay(date: string): string {
+  return formatCalendarDate(date, { month: "short", day: "numeric" });
+}
+
 /** "Jan 14, 2027" */
 export function formatFullDate(date: string): string {
   return formatCalendarDate(date, { month: "short", day: "numeric", year: "numeric" });

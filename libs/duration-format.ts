@@ -4,11 +4,11 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, "0");
 }
 
-/** "5h 42m", "8h" or "45m" */
+/** "5h 42m", "8h", "45m" or "0h" */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes}m`;
+  if (hours === 0 && minutes > 0) return `${minutes}m`;
   return minutes === 0 ? `${formatInteger(hours)}h` : `${formatInteger(hours)}h ${minutes}m`;
 }
 

@@ -60,6 +60,7 @@ function LoadedExpense({ expense, draft, query }: LoadedExpenseProps): ReactNode
           <DecisionActions
             item={{ kind: "expense", id, version }}
             subject={`${userName}, ${amount}`}
+            onDecided={goBack}
           />
         ))
       }

@@ -5,6 +5,7 @@ import type { Expense } from "@/api/generated/types.gen";
 import { AttributeRows } from "@/components/attributes/attribute-rows";
 import { Card, DetailRow, RowGroup, Text } from "@/components/ui";
 import { useCan } from "@/hooks/use-current-user";
+import { getExpenseTitle } from "@/libs/expenses/text";
 import { formatMoney } from "@/libs/number-format";
 import { spacing } from "@/theme";
 
@@ -28,7 +29,7 @@ export function ExpenseFacts({ expense }: { expense: Expense }): ReactNode {
         <DetailRow label="Billable" value={expense.billable ? "Yes" : "No"} />
       </RowGroup>
       <AttributeRows entity="expense" values={expense.attributes} />
-      {note !== "" && (
+      {note !== "" && note !== getExpenseTitle(expense) && (
         <Card style={{ gap: spacing.xs }}>
           <Text variant="captionStrong" color="secondaryText">
             Note

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { ApprovalState } from "@/api/generated/types.gen";
 import { AttributeFilterChips } from "@/components/attributes/attribute-filter-chips";
-import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
+import { DateRangeChips } from "@/components/date-range/date-range-chips";
 import {
   Chip,
   ChipRow,
@@ -20,7 +20,7 @@ import { useLookupsQuery } from "@/hooks/use-lookups";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useProjectPickerOptions } from "@/hooks/use-projects";
 import { getToday } from "@/libs/calendar";
-import { getPresetRange } from "@/libs/date-range";
+import { getPresetRange, type DateRange, type RangePreset } from "@/libs/date-range";
 import type { ExpenseFilter } from "@/libs/expenses/filter";
 import { spacing } from "@/theme";
 
@@ -52,20 +52,22 @@ function StateChips({ filter, onChange }: FilterProps): ReactNode {
 
 function DateChips({ filter, onChange }: FilterProps): ReactNode {
   const { weekStartDay } = useCurrentUser().organization;
+  // The filter holds only dates, and two presets can give the same ones.
+  const [preset, setPreset] = useState<RangePreset | null>(null);
   const { startDate, endDate } = filter;
-  const { selection, setSelection } = useRangeSelection("allTime");
-  const range = startDate && endDate ? { startDate, endDate } : null;
-  const isPreset = typeof selection === "string" && selection !== "allTime";
+
+  function selectRange(selection: RangePreset | DateRange): void {
+    setPreset(typeof selection === "string" ? selection : null);
+    if (selection === "allTime") onChange({ startDate: undefined, endDate: undefined });
+    else if (typeof selection === "object") onChange(selection);
+    else onChange(getPresetRange(selection, getToday(), weekStartDay));
+  }
+
   return (
     <DateRangeChips
       allowsAllTime
-      selection={range === null ? "allTime" : isPreset ? selection : range}
-      onChange={(newSelection) => {
-        setSelection(newSelection);
-        if (newSelection === "allTime") onChange({ startDate: undefined, endDate: undefined });
-        else if (typeof newSelection === "object") onChange(newSelection);
-        else onChange(getPresetRange(newSelection, getToday(), weekStartDay));
-      }}
+      selection={startDate && endDate ? (preset ?? { startDate, endDate }) : "allTime"}
+      onChange={selectRange}
     />
   );
 }
@@ -84,7 +86,7 @@ function PersonChip({ filter, onChange }: FilterProps): ReactNode {
   );
 }
 
-function SubjectChips({ filter, onChange }: FilterProps): ReactNode {
+function FieldChips({ filter, onChange }: FilterProps): ReactNode {
   const canViewTeamEntries = useCanViewTeamEntries();
   const projectOptions = useProjectPickerOptions({ includeArchived: true });
   const branchOptions = useBranchOptions();
@@ -123,10 +125,14 @@ function SubjectChips({ filter, onChange }: FilterProps): ReactNode {
   );
 }
 
-type ExpenseFiltersProps = FilterProps & { isNarrowed: boolean };
+type ExpenseFiltersProps = FilterProps & { hasActiveFilters: boolean };
 
-/** Search and states are always shown. The other filters unfold from a button. */
-export function ExpenseFilters({ filter, onChange, isNarrowed }: ExpenseFiltersProps): ReactNode {
+/** Search and states are always shown. The other filters expand from a button. */
+export function ExpenseFilters({
+  filter,
+  onChange,
+  hasActiveFilters,
+}: ExpenseFiltersProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -141,12 +147,12 @@ export function ExpenseFilters({ filter, onChange, isNarrowed }: ExpenseFiltersP
         <IconButton
           icon="sliders"
           label={isExpanded ? "Hide filters" : "Show filters"}
-          variant={isExpanded || isNarrowed ? "tinted" : "plain"}
+          variant={isExpanded || hasActiveFilters ? "tinted" : "plain"}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </Stack>
       <StateChips filter={filter} onChange={onChange} />
-      {isExpanded && <SubjectChips filter={filter} onChange={onChange} />}
+      {isExpanded && <FieldChips filter={filter} onChange={onChange} />}
       {isExpanded && <DateChips filter={filter} onChange={onChange} />}
     </>
   );

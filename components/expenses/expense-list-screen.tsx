@@ -75,6 +75,8 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
 
   const changedKeys = listChangedKeys(filter, initialFilter);
   const isTab = backLabel === undefined;
+  // A title such as "Drafts" names the state that the list opened with.
+  const browsingTitle = changedKeys.includes("state") ? "Expenses" : title;
   const canAdd = isTab && can("expense", "add");
 
   const buildSelection = ({ id }: Expense, ids: string[]) => ({
@@ -86,7 +88,7 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
   const selectingActions = (
     <Stack direction="row" gap={spacing.lg}>
       <TextButton label="Select all" onPress={() => setSelectedIds(items.map(({ id }) => id))} />
-      <TextButton strong label="Done" onPress={() => setSelectedIds(null)} />
+      <TextButton label="Cancel" onPress={() => setSelectedIds(null)} />
     </Stack>
   );
   const browsingActions = (
@@ -98,9 +100,22 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
     </>
   );
 
+  function renderEmptyState(): ReactNode {
+    if (changedKeys.length > 0) return <NoResultsState onClear={() => setFilter(initialFilter)} />;
+    if (isTab && !isSelecting) return <NoExpensesState canAdd={canAdd} />;
+    return (
+      <EmptyState
+        tone="neutral"
+        icon="credit-card"
+        title="Nothing here"
+        message="There are no expenses in this list right now."
+      />
+    );
+  }
+
   return (
     <ListScreen
-      title={isSelecting ? "Submit" : title}
+      title={isSelecting ? "Submit" : browsingTitle}
       backLabel={backLabel}
       actions={isSelecting ? selectingActions : browsingActions}
       floatingAction={canAdd && !isSelecting && <FloatingAddButton {...ADD_ACTION} />}
@@ -123,20 +138,12 @@ export function ExpenseListScreen(props: ExpenseListScreenProps): ReactNode {
           selection={selectedIds ? buildSelection(expense, selectedIds) : undefined}
         />
       )}
-      empty={
-        isTab && changedKeys.length === 0 && !isSelecting ? (
-          <NoExpensesState canAdd={canAdd} />
-        ) : (
-          <NoResultsState
-            onClear={changedKeys.length > 0 ? () => setFilter(initialFilter) : undefined}
-          />
-        )
-      }
+      empty={renderEmptyState()}
     >
       {!isSelecting && (
         <ExpenseFilters
           filter={filter}
-          isNarrowed={changedKeys.some((key) => key !== "search" && key !== "state")}
+          hasActiveFilters={changedKeys.some((key) => key !== "search" && key !== "state")}
           onChange={(changes) => setFilter({ ...filter, ...changes })}
         />
       )}

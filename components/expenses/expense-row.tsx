@@ -5,10 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Expense } from "@/api/generated/types.gen";
 import { getLookupIcon } from "@/components/lookups/lookup-icon";
 import { ReceiptThumbnail } from "@/components/receipts/receipt-thumbnail";
-import { CheckMark, IconTile, RowMenu, Text, Touchable } from "@/components/ui";
+import { IconTile, RowFrame, RowMenu, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import type { ListedExpense } from "@/hooks/use-expenses";
-import { describeRowContext, listRowWarnings } from "@/libs/expenses/row-text";
+import { describeRowContext, listRowWarnings, type RowContext } from "@/libs/expenses/row-text";
 import { formatExpenseAmount, getExpenseTitle } from "@/libs/expenses/text";
 import { spacing } from "@/theme";
 
@@ -19,12 +19,15 @@ const THUMBNAIL_SIZE = 38;
 /** On a narrower screen the text needs the menu's room. The detail screen has every action too. */
 const MINIMUM_WIDTH_FOR_MENU = 350;
 
-function ContextLine({ expense, today, hidesProject = false }: ExpenseRowProps): ReactNode {
-  const { subject, details } = describeRowContext(expense, useCurrentUser(), today, hidesProject);
-  if (expense.reason) {
+function ContextLine({
+  subject,
+  details,
+  reason,
+}: RowContext & Pick<Expense, "reason">): ReactNode {
+  if (reason) {
     return (
       <Text variant="caption" color="danger" numberOfLines={2} style={styles.lineStart}>
-        “{expense.reason}”
+        “{reason}”
       </Text>
     );
   }
@@ -44,12 +47,10 @@ function ContextLine({ expense, today, hidesProject = false }: ExpenseRowProps):
 function ExpenseMenu({ expense }: { expense: Expense }): ReactNode {
   const { edit, submit, withdraw, duplicate, saveFavorite, remove } = useExpenseActions(expense);
   return (
-    <View style={styles.menu}>
-      <RowMenu
-        label={`Actions for ${getExpenseTitle(expense)}`}
-        actions={[edit, submit, withdraw, duplicate, saveFavorite, remove]}
-      />
-    </View>
+    <RowMenu
+      label={`Actions for ${getExpenseTitle(expense)}`}
+      actions={[edit, submit, withdraw, duplicate, saveFavorite, remove]}
+    />
   );
 }
 
@@ -63,62 +64,53 @@ type ExpenseRowProps = {
 
 // Memoized, so that a saved expense renders one row and not every mounted one.
 export const ExpenseRow = memo(function ExpenseRow(props: ExpenseRowProps): ReactNode {
-  const { expense, today, hidesProject, selection } = props;
-  const { baseCurrency } = useCurrentUser().organization;
+  const { expense, today, hidesProject = false, selection } = props;
+  const currentUser = useCurrentUser();
+  const context = describeRowContext(expense, currentUser, today, hidesProject);
   const { width, fontScale } = useWindowDimensions();
   const [receiptKey] = expense.receiptKeys;
   const warnings = listRowWarnings(expense);
+  const hasMenu = !selection && width / fontScale >= MINIMUM_WIDTH_FOR_MENU;
   return (
-    <View style={styles.row}>
-      <Touchable
-        role={selection ? "checkbox" : "button"}
-        aria-checked={selection?.isSelected}
-        onPress={selection?.onToggle ?? (() => router.push(`/expenses/${expense.id}`))}
-        style={styles.body}
-      >
-        {selection && <CheckMark checked={selection.isSelected} />}
-        {receiptKey ? (
-          <ReceiptThumbnail receiptKey={receiptKey} size={THUMBNAIL_SIZE} />
-        ) : (
-          <IconTile {...getLookupIcon(expense.typeIcon)} />
-        )}
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <Text variant="rowTitle" numberOfLines={2} style={styles.lineStart}>
-              {getExpenseTitle(expense)}
-            </Text>
-            <Text variant="rowTitle" tabular>
-              {formatExpenseAmount(expense, baseCurrency)}
-            </Text>
-          </View>
-          <View style={styles.line}>
-            <ContextLine expense={expense} today={today} hidesProject={hidesProject} />
-            <ExpenseBadge expense={expense} />
-          </View>
-          {warnings.length > 0 && (
-            <Text variant="caption" color="warning">
-              {warnings.join(" · ")}
-            </Text>
-          )}
-        </View>
-      </Touchable>
-      {!selection && width / fontScale >= MINIMUM_WIDTH_FOR_MENU && (
-        <ExpenseMenu expense={expense} />
+    <RowFrame
+      selected={selection?.isSelected}
+      trailing={hasMenu && <ExpenseMenu expense={expense} />}
+      onPress={selection?.onToggle ?? (() => router.push(`/expenses/${expense.id}`))}
+    >
+      {receiptKey ? (
+        <ReceiptThumbnail receiptKey={receiptKey} size={THUMBNAIL_SIZE} />
+      ) : (
+        <IconTile {...getLookupIcon(expense.typeIcon)} />
       )}
-    </View>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.lineStart}>
+            {getExpenseTitle(expense)}
+          </Text>
+          <Text variant="rowTitle" tabular>
+            {formatExpenseAmount(expense, currentUser.organization.baseCurrency)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <ContextLine {...context} reason={expense.reason} />
+          <ExpenseBadge expense={expense} />
+        </View>
+        {context.extraLine !== null && (
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {context.extraLine}
+          </Text>
+        )}
+        {warnings.length > 0 && (
+          <Text variant="caption" color="warning">
+            {warnings.join(" · ")}
+          </Text>
+        )}
+      </View>
+    </RowFrame>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
   lines: { flex: 1, gap: 2 },
   // A very long amount or large text moves the end of a line onto a line of its own.
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
@@ -126,6 +118,4 @@ const styles = StyleSheet.create({
   context: { flexDirection: "row" },
   subject: { flexShrink: 1 },
   details: { flexShrink: 0, maxWidth: "75%" },
-  // The trigger is wider than its icon, and takes the place of the body's padding.
-  menu: { marginLeft: -spacing.lg, minWidth: spacing.lg, paddingRight: spacing.md },
 });

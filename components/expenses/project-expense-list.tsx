@@ -1,57 +1,47 @@
-import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 
-import { Button, EmptyState, QueryBoundary, RowGroup } from "@/components/ui";
+import { ProjectRecordList } from "@/components/projects/project-record-list";
 import { useToday } from "@/hooks/use-clock";
 import { useCan } from "@/hooks/use-current-user";
 import { useExpenseList } from "@/hooks/use-expenses";
 
 import { ExpenseRow } from "./expense-row";
 
-const PREVIEW_ROW_COUNT = 20;
-
-type ProjectExpenseListProps = { projectId: string; isArchived?: boolean };
-
-/** A project's latest expenses, for a screen that scrolls by itself. */
-export function ProjectExpenseList({ projectId, isArchived }: ProjectExpenseListProps): ReactNode {
+export function ProjectExpenseList({
+  projectId,
+}: {
+  projectId: string;
+  isArchived?: boolean;
+}): ReactNode {
+  const can = useCan();
+  const today = useToday();
   const filter = useMemo(() => ({ projectId }), [projectId]);
   const { query, expenses } = useExpenseList(filter);
-  const today = useToday();
-  const canAdd = useCan()("expense", "add") && !isArchived;
-  const addAction = {
-    label: "Add expense",
-    onPress: () => router.push({ pathname: "/expense-form", params: filter }),
-  };
-
-  if (expenses.length === 0) {
-    return (
-      <QueryBoundary query={query}>
-        {() => (
-          <EmptyState
-            icon="credit-card"
-            title="No expenses yet"
-            message="Expenses and mileage logged to this project appear here."
-            action={canAdd ? addAction : undefined}
-          />
-        )}
-      </QueryBoundary>
-    );
-  }
   return (
-    <>
-      <RowGroup>
-        {expenses.slice(0, PREVIEW_ROW_COUNT).map((expense) => (
-          <ExpenseRow key={expense.id} expense={expense} today={today} hidesProject />
-        ))}
-      </RowGroup>
-      {expenses.length > PREVIEW_ROW_COUNT && (
-        <Button
-          variant="plain"
-          label="See all expenses"
-          onPress={() => router.push({ pathname: "/expense-list", params: filter })}
-        />
+    <ProjectRecordList
+      projectId={projectId}
+      query={query}
+      items={expenses}
+      renderItem={(expense) => (
+        <ExpenseRow key={expense.id} expense={expense} today={today} hidesProject />
       )}
-      {canAdd && <Button variant="tinted" icon="plus" {...addAction} />}
-    </>
+      empty={{
+        icon: "credit-card",
+        title: "No expenses yet",
+        message: "Expenses and mileage logged to this project appear here.",
+      }}
+      addLink={
+        can("expense", "add") && {
+          label: "Add expense",
+          href: { pathname: "/expense-form", params: filter },
+        }
+      }
+      listLink={
+        expenses.length > 0 && {
+          label: "See all expenses",
+          href: { pathname: "/expense-list", params: filter },
+        }
+      }
+    />
   );
 }

@@ -13,19 +13,21 @@ type SubmitSelectionButtonProps = {
   onSubmitted: (refusedIds: string[]) => void;
 };
 
+function describeSelection(expenses: readonly Expense[], baseCurrency: string): string {
+  if (expenses.length === 0) return "Select expenses to submit";
+  const label = `Submit ${formatCount(expenses.length, "expense")}`;
+  const hasTotal = expenses.every(({ baseAmount }) => baseAmount !== null);
+  return hasTotal ? `${label} · ${formatMoney(sumBaseAmounts(expenses), baseCurrency)}` : label;
+}
+
 export function SubmitSelectionButton(props: SubmitSelectionButtonProps): ReactNode {
   const { expenses, onSubmitted } = props;
   const { baseCurrency } = useCurrentUser().organization;
   const { submitExpenses, isSubmitting } = useSubmitWithOutcome();
   const { showError } = useOutcome();
-  const total = formatMoney(sumBaseAmounts(expenses), baseCurrency);
   return (
     <Button
-      label={
-        expenses.length === 0
-          ? "Select expenses to submit"
-          : `Submit ${formatCount(expenses.length, "expense")} · ${total}`
-      }
+      label={describeSelection(expenses, baseCurrency)}
       disabled={expenses.length === 0}
       loading={isSubmitting}
       onPress={() => submitExpenses(expenses.map(({ id }) => id)).then(onSubmitted, showError)}

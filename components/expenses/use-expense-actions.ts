@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 
 import type { Expense } from "@/api/generated/types.gen";
+import { useAddFavorite } from "@/components/favorites/use-add-favorite";
 import { useConfirmedAction, useOutcome, type Action, type MenuAction } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useDraftActions } from "@/hooks/use-drafts";
 import { useWithdrawExpense } from "@/hooks/use-expense-submission";
-import { useSaveFavorite } from "@/hooks/use-favorites";
 import { getExpenseAbilities } from "@/libs/expenses/abilities";
 import { buildExpensePreset } from "@/libs/expenses/preset";
 import { formatExpenseAmount, getExpenseTitle } from "@/libs/expenses/text";
@@ -26,13 +26,13 @@ export function useExpenseActions(expense: Expense, onDeleted?: () => void): Exp
   const drafts = useDraftActions("expenses");
   const { submitExpense, isSubmitting } = useSubmitWithOutcome();
   const withdrawal = useWithdrawExpense();
-  const favoriteSave = useSaveFavorite();
+  const addFavorite = useAddFavorite();
   const runConfirmed = useConfirmedAction();
   const { showSuccess, showError } = useOutcome();
   const title = getExpenseTitle(expense);
 
-  function runAction(action: Promise<unknown>, successMessage: string): void {
-    action.then(() => showSuccess(successMessage), showError);
+  function withdrawExpense(): void {
+    withdrawal.mutateAsync(id).then(() => showSuccess("Withdrawn. It's a draft again."), showError);
   }
 
   async function deleteExpense(): Promise<void> {
@@ -47,8 +47,7 @@ export function useExpenseActions(expense: Expense, onDeleted?: () => void): Exp
   }
 
   function saveFavorite(): void {
-    const favorite = { name: title, expense: buildExpensePreset(expense, organization) };
-    runAction(favoriteSave.mutateAsync(favorite), "Added to favorites");
+    addFavorite({ name: title, expense: buildExpensePreset(expense, organization) });
   }
 
   return {
@@ -64,7 +63,7 @@ export function useExpenseActions(expense: Expense, onDeleted?: () => void): Exp
     withdraw: abilities.canWithdraw && {
       label: "Withdraw",
       loading: withdrawal.isPending,
-      onPress: () => runAction(withdrawal.mutateAsync(id), "Withdrawn. It's a draft again."),
+      onPress: withdrawExpense,
     },
     duplicate: abilities.canCopy && {
       label: "Duplicate",

@@ -82,7 +82,7 @@ export function FavoriteListScreen(): ReactNode {
       <ListScreen
         backLabel="Back"
         title="Favorites"
-        subtitle="Each one opens a form that's already filled in."
+        subtitle="Each one opens a filled-in form."
         query={query}
         items={KINDS.flatMap((kind) => favorites.filter((favorite) => favorite.kind === kind))}
         getKey={(favorite) => favorite.id}

@@ -16,7 +16,11 @@ export function FirstSteps(): ReactNode {
       <EmptyState
         icon="briefcase"
         title="No projects yet"
-        message="You can log time and expenses once a manager creates a project in your branch."
+        message={
+          can("time", "add") || can("expense", "add")
+            ? "You can log time and expenses once a manager creates a project in your branch."
+            : "Projects of your branches appear here once a manager creates them."
+        }
       />
     );
   }

@@ -13,6 +13,7 @@ import { formatLongDate } from "@/libs/date-format";
 
 import { FirstSteps } from "./first-steps";
 import { MyTasks } from "./my-tasks";
+import { PendingDevicesBanner } from "./pending-devices-banner";
 import { PendingItems } from "./pending-items";
 import { QuickAdd } from "./quick-add";
 import { ReaderShortcuts } from "./reader-shortcuts";
@@ -54,6 +55,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={query.refetch}
     >
       <SyncBanner />
+      <PendingDevicesBanner />
       <QueryBoundary
         query={query}
         skeleton={

@@ -6,12 +6,14 @@ import { TaskRow } from "@/components/tasks/task-row";
 import { useTimerControls } from "@/components/timer/use-timer-controls";
 import { IconTile, Row, RowGroup, SectionHeader } from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
-import { useCan } from "@/hooks/use-current-user";
+import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 
 export function MyTasks({ tasks }: { tasks: TaskSummary[] }): ReactNode {
   const today = useToday();
   const timerControls = useTimerControls();
   const canAdd = useCan()("task", "add");
+  const assigneeId = useCurrentUser().user.id;
+  const addTask = (): void => router.push({ pathname: "/task-form", params: { assigneeId } });
   return (
     <>
       <SectionHeader
@@ -28,7 +30,7 @@ export function MyTasks({ tasks }: { tasks: TaskSummary[] }): ReactNode {
             subtitle={canAdd ? "Add one to plan your work" : "Tasks assigned to you appear here"}
             leading={<IconTile icon="check" accent="teal" />}
             chevron={canAdd}
-            onPress={canAdd ? () => router.push("/task-form") : undefined}
+            onPress={canAdd ? addTask : undefined}
           />
         )}
       </RowGroup>

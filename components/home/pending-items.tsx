@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import type { ApprovalSummary, Home, UnsubmittedWeek } from "@/api/generated/types.gen";
 import { RowGroup } from "@/components/ui";
-import { useCurrentUser } from "@/hooks/use-current-user";
+import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useUnsubmittedExpenses } from "@/hooks/use-expenses";
 import { useHomeQuery } from "@/hooks/use-home";
 import { getWeekEnd } from "@/libs/calendar";
@@ -41,6 +41,8 @@ export function PendingItems({ home }: { home: Home }): ReactNode {
     home.expenses,
     useHomeQuery().dataUpdatedAt,
   );
+  // A week opens in the Time tab, which is hidden without this permission.
+  const unsubmittedWeeks = useCan()("time", "view") ? home.unsubmittedWeeks : [];
   const approvalCount = home.approvals.expenseCount + home.approvals.timesheetCount;
 
   return (
@@ -54,7 +56,7 @@ export function PendingItems({ home }: { home: Home }): ReactNode {
           href="/approvals"
         />
       )}
-      {home.unsubmittedWeeks.map((week) => (
+      {unsubmittedWeeks.map((week) => (
         <WeekRow key={week.weekStart} week={week} />
       ))}
       {deniedCount > 0 && (

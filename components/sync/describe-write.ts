@@ -7,6 +7,7 @@ import { formatDuration } from "@/libs/duration-format";
 import { getMessageForCode } from "@/libs/error-messages";
 import { getExpenseTitle } from "@/libs/expenses/text";
 import { formatMoney } from "@/libs/number-format";
+import { getWorkTitle } from "@/libs/time-entries";
 import type { QueuedWrite } from "@/state/queue";
 
 interface WriteDescription {
@@ -36,7 +37,7 @@ function describeExpense(expense: Expense): WriteDescription {
 function describeTimeEntry(entry: TimeEntry): WriteDescription {
   return {
     icon: "clock",
-    title: entry.taskTitle ?? "Time entry",
+    title: getWorkTitle(entry),
     subtitle: `${entry.projectName} · ${formatDate(entry.date)}`,
     figure: formatDuration(entry.minutes),
     formRoute: { pathname: "/time-form", params: { id: entry.id } },

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -20,7 +20,6 @@ import { spacing } from "@/theme";
 import { describeRejection, describeWrite } from "./describe-write";
 
 export function RejectedWriteCard({ write }: { write: QueuedWrite }): ReactNode {
-  const router = useRouter();
   const confirm = useConfirm();
   const { showSuccess, showError } = useOutcome();
   const { retryRejected, discardRejected } = useRejectedWriteActions();

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
@@ -32,14 +32,14 @@ function QueueBanner(): ReactNode {
   const completedCount = useAtomValue(completedWriteCountAtom);
   const waitingCount = useAtomValue(waitingWritesAtom).length;
   // An ordinary save is sent before this turns true, so it does not flash a banner.
-  const isLasting = useDebouncedValue(waitingCount > 0);
+  const isBacklogVisible = useDebouncedValue(waitingCount > 0);
   const drafts = formatCount(waitingCount, "draft");
 
   if (!isOnline) {
     const detail = waitingCount > 0 ? `${drafts} will sync later.` : "New drafts will sync later.";
     return <Banner icon="cloud-off" message={`You're offline. ${detail}`} />;
   }
-  if (waitingCount === 0 || !isLasting) return null;
+  if (waitingCount === 0 || !isBacklogVisible) return null;
   if (isDelayed) {
     const action = { label: "Retry", onPress: () => void getDraftQueue().flush() };
     return (
@@ -51,8 +51,9 @@ function QueueBanner(): ReactNode {
     );
   }
   const totalCount = completedCount + waitingCount;
-  if (totalCount === 1)
+  if (totalCount === 1) {
     return <Banner tone="primary" icon="refresh-cw" message="Syncing 1 draft…" />;
+  }
   const message = `Syncing drafts: ${formatInteger(completedCount)} of ${formatInteger(totalCount)} done`;
   return (
     <Stack gap={spacing.sm}>
@@ -66,7 +67,6 @@ function QueueBanner(): ReactNode {
 }
 
 function RejectionBanner(): ReactNode {
-  const router = useRouter();
   const rejectedCount = useAtomValue(rejectedWritesAtom).length;
   if (rejectedCount === 0) return null;
   return (

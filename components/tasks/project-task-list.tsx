@@ -3,16 +3,14 @@ import type { ReactNode } from "react";
 
 import type { Task } from "@/api/generated/types.gen";
 import { PersonAvatar } from "@/components/people/person-avatar";
-import { Button, EmptyState, IconTile, QueryBoundary, Row, RowGroup } from "@/components/ui";
+import { PROJECT_ROW_COUNT, ProjectRecordList } from "@/components/projects/project-record-list";
+import { IconTile, Row } from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
 import { useCan } from "@/hooks/use-current-user";
-import { useProjectOptionsQuery } from "@/hooks/use-projects";
 import { useTasksQuery } from "@/hooks/use-tasks";
 
 import { TaskStatusMenu } from "./task-status-menu";
 import { TaskSubtitle } from "./task-subtitle";
-
-const ROW_COUNT = 20;
 
 function ProjectTaskRow({ task, today }: { task: Task; today: string }): ReactNode {
   const { assigneeId, assigneeName } = task;
@@ -40,46 +38,27 @@ function ProjectTaskRow({ task, today }: { task: Task; today: string }): ReactNo
   );
 }
 
-/** A project's next open tasks, for a screen that scrolls by itself. */
 export function ProjectTaskList({ projectId }: { projectId: string }): ReactNode {
   const can = useCan();
   const today = useToday();
-  const project = useProjectOptionsQuery().data?.find(({ id }) => id === projectId);
-  const query = useTasksQuery({ projectId, closed: false, limit: ROW_COUNT });
-  const addAction =
-    can("task", "add") && project?.status === "active"
-      ? {
-          label: "New task",
-          onPress: () => router.push({ pathname: "/task-form", params: { projectId } }),
-        }
-      : undefined;
-
+  const params = { projectId };
+  const query = useTasksQuery({ projectId, closed: false, limit: PROJECT_ROW_COUNT });
   return (
-    <QueryBoundary query={query}>
-      {(tasks) => (
-        <>
-          <RowGroup>
-            {tasks.map((task) => (
-              <ProjectTaskRow key={task.id} task={task} today={today} />
-            ))}
-          </RowGroup>
-          {tasks.length === 0 ? (
-            <EmptyState
-              icon="check-square"
-              title="No open tasks"
-              message="Tasks show who does what, and start a timer in one tap."
-              action={addAction}
-            />
-          ) : (
-            addAction && <Button variant="tinted" icon="plus" {...addAction} />
-          )}
-          <Button
-            variant="plain"
-            label="See all tasks"
-            onPress={() => router.push({ pathname: "/tasks", params: { projectId } })}
-          />
-        </>
-      )}
-    </QueryBoundary>
+    <ProjectRecordList
+      projectId={projectId}
+      query={query}
+      items={query.data ?? []}
+      renderItem={(task) => <ProjectTaskRow key={task.id} task={task} today={today} />}
+      empty={{
+        icon: "check-square",
+        title: "No open tasks",
+        message: "Tasks show who does what, and start a timer in one tap.",
+      }}
+      addLink={
+        can("task", "add") && { label: "New task", href: { pathname: "/task-form", params } }
+      }
+      // Finished tasks are only in the full list, so it is offered when this one is empty too.
+      listLink={{ label: "See all tasks", href: { pathname: "/tasks", params } }}
+    />
   );
 }

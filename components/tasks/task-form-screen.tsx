@@ -2,19 +2,21 @@ import type { ReactNode } from "react";
 
 import type { Task } from "@/api/generated/types.gen";
 import { FormSource } from "@/components/form";
+import { NoProjectSheet } from "@/components/projects/no-project-sheet";
 import { NoPermissionSheet } from "@/components/ui";
+import { useActiveProjectIds } from "@/hooks/use-active-project-ids";
 import { useCan } from "@/hooks/use-current-user";
 import { useProjectOptionsQuery } from "@/hooks/use-projects";
 import { useTaskQuery } from "@/hooks/use-tasks";
 
-import { TaskForm } from "./task-form";
+import { TaskForm, type TaskDefaults } from "./task-form";
 
-export type TaskFormParameters = { id?: string; projectId?: string };
+export type TaskFormParameters = TaskDefaults & { id?: string };
 
-function FormWithProjects({ task, projectId }: { task?: Task; projectId?: string }): ReactNode {
+function FormWithProjects(props: { task?: Task; defaults?: TaskDefaults }): ReactNode {
   return (
-    <FormSource title={task ? "Edit task" : "New task"} query={useProjectOptionsQuery()}>
-      {(projects) => <TaskForm projects={projects} task={task} initialProjectId={projectId} />}
+    <FormSource title={props.task ? "Edit task" : "New task"} query={useProjectOptionsQuery()}>
+      {(projects) => <TaskForm projects={projects} {...props} />}
     </FormSource>
   );
 }
@@ -27,10 +29,11 @@ function EditedTaskForm({ id }: { id: string }): ReactNode {
   );
 }
 
-export function TaskFormScreen({ id, projectId }: TaskFormParameters): ReactNode {
+export function TaskFormScreen({ id, ...defaults }: TaskFormParameters): ReactNode {
   const can = useCan();
-  if (!can("task", id ? "update" : "add")) {
-    return <NoPermissionSheet title="Task" />;
-  }
-  return id ? <EditedTaskForm id={id} /> : <FormWithProjects projectId={projectId} />;
+  const activeProjectIds = useActiveProjectIds();
+  if (!can("task", id ? "update" : "add")) return <NoPermissionSheet title="Task" />;
+  if (id) return <EditedTaskForm id={id} />;
+  if (activeProjectIds?.length === 0) return <NoProjectSheet title="New task" />;
+  return <FormWithProjects defaults={defaults} />;
 }

@@ -30,19 +30,23 @@ const taskFormSchema = z.object({
   attributes: z.record(z.string(), z.string()),
 });
 
-type TaskFormProps = { projects: ProjectOption[]; task?: Task; initialProjectId?: string };
+/** A new task starts with the filters of the list that it is added to, so that it appears there. */
+export type TaskDefaults = { projectId?: string; assigneeId?: string };
 
-export function TaskForm({ projects, task, initialProjectId }: TaskFormProps): ReactNode {
+type TaskFormProps = { projects: ProjectOption[]; task?: Task; defaults?: TaskDefaults };
+
+export function TaskForm({ projects, task, defaults }: TaskFormProps): ReactNode {
   const findProject = (projectId: string | null | undefined): ProjectOption | undefined =>
     projects.find(({ id }) => id === projectId);
+  const activeProjects = projects.filter(({ status }) => status === "active");
   const initialProject =
-    findProject(initialProjectId) ?? projects.find(({ status }) => status === "active");
+    activeProjects.find(({ id }) => id === defaults?.projectId) ?? activeProjects[0];
   const form = useZodForm(
     taskFormSchema,
     task ?? {
       title: "",
       projectId: initialProject?.id ?? null,
-      assigneeId: null,
+      assigneeId: defaults?.assigneeId ?? null,
       statusId: null,
       billable: initialProject?.type === "customer",
       dueDate: null,

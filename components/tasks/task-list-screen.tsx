@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import type { Task } from "@/api/generated/types.gen";
 import { AttributeFilterChips } from "@/components/attributes/attribute-filter-chips";
+import { SyncBanner } from "@/components/sync/sync-banner";
 import { useTimerControls } from "@/components/timer/use-timer-controls";
 import {
   ChipRow,
@@ -28,7 +29,7 @@ import { TaskRow } from "./task-row";
 
 const ALL_OPEN = "open";
 
-interface TaskChoices {
+interface TaskFilters {
   search: string;
   /** A status id, or `ALL_OPEN`. */
   status: string;
@@ -37,7 +38,7 @@ interface TaskChoices {
   attributes: AttributeValues;
 }
 
-const NO_CHOICES: TaskChoices = {
+const NO_FILTERS: TaskFilters = {
   search: "",
   status: ALL_OPEN,
   assigneeId: null,
@@ -61,34 +62,37 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
   const people = usePersonOptions();
   const projects = useProjectPickerOptions({ includeArchived: true });
   const statuses = useTaskStatusesQuery().data ?? [];
-  const initialChoices = { ...NO_CHOICES, ...(projectId ? { projectId } : { assigneeId: userId }) };
-  const [choices, setChoices] = useState<TaskChoices>(initialChoices);
-  const search = useDebouncedValue(choices.search.trim());
+  const initialFilters = { ...NO_FILTERS, ...(projectId ? { projectId } : { assigneeId: userId }) };
+  const [filters, setFilters] = useState<TaskFilters>(initialFilters);
+  const search = useDebouncedValue(filters.search.trim());
   const query = useTasksQuery({
-    ...(choices.status === ALL_OPEN ? { closed: false } : { statusId: choices.status }),
+    ...(filters.status === ALL_OPEN ? { closed: false } : { statusId: filters.status }),
     search: search || undefined,
-    assigneeId: choices.assigneeId ?? undefined,
-    projectId: choices.projectId ?? undefined,
-    attribute: toAttributeFilters(choices.attributes),
+    assigneeId: filters.assigneeId ?? undefined,
+    projectId: filters.projectId ?? undefined,
+    attribute: toAttributeFilters(filters.attributes),
   });
 
-  const changeChoices = (changes: Partial<TaskChoices>): void =>
-    setChoices({ ...choices, ...changes });
-  const isFiltered = ![initialChoices, NO_CHOICES].some(
-    (baseline) => JSON.stringify(baseline) === JSON.stringify(choices),
+  const changeFilters = (changes: Partial<TaskFilters>): void =>
+    setFilters({ ...filters, ...changes });
+  const isFiltered = ![initialFilters, NO_FILTERS].some(
+    (baseline) => JSON.stringify(baseline) === JSON.stringify(filters),
   );
   const addAction = can("task", "add") && {
     label: "New task",
     onPress: () =>
       router.push({
         pathname: "/task-form",
-        params: { projectId: choices.projectId ?? undefined },
+        params: {
+          projectId: filters.projectId ?? undefined,
+          assigneeId: filters.assigneeId ?? undefined,
+        },
       }),
   };
   const describeTask = ({ statusName, assigneeName, loggedMinutes }: Task): string =>
     [
       statusName,
-      !choices.assigneeId && (assigneeName ?? "Unassigned"),
+      !filters.assigneeId && (assigneeName ?? "Unassigned"),
       loggedMinutes > 0 && `${formatDuration(loggedMinutes)} logged`,
     ]
       .filter(Boolean)
@@ -96,7 +100,7 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
 
   return (
     <ListScreen
-      title={choices.assigneeId === userId ? "My tasks" : "Tasks"}
+      title={filters.assigneeId === userId ? "My tasks" : "Tasks"}
       backLabel="Back"
       actions={addAction && <IconButton variant="tinted" icon="plus" {...addAction} />}
       query={query}
@@ -113,7 +117,7 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
       )}
       empty={
         isFiltered ? (
-          <NoResultsState onClear={() => setChoices(NO_CHOICES)} />
+          <NoResultsState onClear={() => setFilters(NO_FILTERS)} />
         ) : (
           <EmptyState
             icon="check-circle"
@@ -126,36 +130,37 @@ export function TaskListScreen({ projectId }: { projectId?: string }): ReactNode
     >
       <SearchField
         placeholder="Search tasks"
-        value={choices.search}
-        onChangeText={(text) => changeChoices({ search: text })}
+        value={filters.search}
+        onChangeText={(text) => changeFilters({ search: text })}
       />
       <ChoiceChips
         options={[
           { value: ALL_OPEN, label: "All open" },
           ...statuses.map(({ id, name }) => ({ value: id, label: name })),
         ]}
-        value={choices.status}
-        onChange={(status) => changeChoices({ status })}
+        value={filters.status}
+        onChange={(status) => changeFilters({ status })}
       />
       <ChipRow>
         <FilterChip
           label="Assignee"
           options={people}
-          value={choices.assigneeId}
-          onChange={(assigneeId) => changeChoices({ assigneeId })}
+          value={filters.assigneeId}
+          onChange={(assigneeId) => changeFilters({ assigneeId })}
         />
         <FilterChip
           label="Project"
           options={projects}
-          value={choices.projectId}
-          onChange={(selectedId) => changeChoices({ projectId: selectedId })}
+          value={filters.projectId}
+          onChange={(selectedId) => changeFilters({ projectId: selectedId })}
         />
         <AttributeFilterChips
           entity="task"
-          values={choices.attributes}
-          onChange={(attributes) => changeChoices({ attributes })}
+          values={filters.attributes}
+          onChange={(attributes) => changeFilters({ attributes })}
         />
       </ChipRow>
+      <SyncBanner />
     </ListScreen>
   );
 }

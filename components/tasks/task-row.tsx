@@ -39,6 +39,8 @@ export function TaskRow({ task, today, timerControls, detail }: TaskRowProps): R
           {detail ? `\n${detail}` : null}
         </>
       }
+      // The due date follows the project, so a long project name must not cut it off.
+      subtitleLineLimit={0}
       leadingControl={
         <Touchable
           role="checkbox"

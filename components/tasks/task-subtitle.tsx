@@ -14,7 +14,8 @@ export function TaskSubtitle({ task, today, before, after }: TaskSubtitleProps):
     <>
       {before ? `${before} · ` : null}
       <Text variant="caption" color={dueDate < today ? "danger" : "secondaryText"}>
-        {formatDueDate(dueDate, today)}
+        {/* No-break spaces move the whole phrase to the next line. */}
+        {formatDueDate(dueDate, today).replaceAll(" ", "\u00A0")}
       </Text>
       {after ? ` · ${after}` : null}
     </>

@@ -4,7 +4,7 @@ import { parseDuration } from "@/libs/duration-parse";
 import { MAX_MINUTES_PER_DAY } from "@/libs/time-entries";
 
 /** Returns why `text` cannot be added to a day that has `loggedMinutes`, or null if it can. */
-export function findDurationProblem(text: string, loggedMinutes: number): string | null {
+export function findDurationError(text: string, loggedMinutes: number): string | null {
   const minutes = parseDuration(text);
   if (minutes === null) return "Enter a duration like 90, 1:30 or 1.5h.";
   if (!timeEntryUpdateSchema.shape.minutes.safeParse(minutes).success) {

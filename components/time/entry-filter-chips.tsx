@@ -6,6 +6,7 @@ import { useBranchOptions } from "@/hooks/use-branches";
 import { useCanViewTeamEntries } from "@/hooks/use-current-user";
 import { usePersonOptions } from "@/hooks/use-people";
 import { useProjectPickerOptions } from "@/hooks/use-projects";
+import { useTaskQuery } from "@/hooks/use-tasks";
 
 import type { EntryFilter } from "./entry-filter";
 
@@ -34,6 +35,12 @@ function getKindChoice({ kind, billable }: EntryFilter): string | undefined {
   return billable ? "billable" : "nonBillable";
 }
 
+/** Only a link from a task sets this filter, so its chip can only clear it. */
+function TaskChip({ taskId, onClear }: { taskId: string; onClear: () => void }): ReactNode {
+  const title = useTaskQuery(taskId).data?.title ?? "One task";
+  return <Chip selected label={title} trailingIcon="x" onPress={onClear} />;
+}
+
 type EntryFilterChipsProps = { filter: EntryFilter; onChange: (filter: EntryFilter) => void };
 
 export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): ReactNode {
@@ -51,12 +58,7 @@ export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): R
   return (
     <>
       {filter.taskId ? (
-        <Chip
-          selected
-          label="One task"
-          trailingIcon="x"
-          onPress={() => changeFilter({ taskId: undefined })}
-        />
+        <TaskChip taskId={filter.taskId} onClear={() => changeFilter({ taskId: undefined })} />
       ) : null}
       {canViewTeamTime && (
         <FilterChip
@@ -89,7 +91,7 @@ export function EntryFilterChips({ filter, onChange }: EntryFilterChipsProps): R
         onChange={selectKind}
       />
       <FilterChip
-        label="State"
+        label="Status"
         options={STATE_CHOICES}
         value={filter.state && [...filter.state].sort().join(",")}
         onChange={(value) =>

@@ -1,32 +1,18 @@
 import { z } from "zod";
 
 import type { TimeEntry } from "@/api/generated/types.gen";
-import { approvalStateSchema, timeKindSchema } from "@/api/generated/zod.gen";
+import { timeKindSchema } from "@/api/generated/zod.gen";
+import { ignoreInvalid, listParametersSchema } from "@/libs/route-parameters";
 
-const stateListSchema = z
-  .string()
-  .transform((text) => text.split(","))
-  .pipe(z.array(approvalStateSchema));
+const routeParametersSchema = listParametersSchema.extend({
+  taskId: ignoreInvalid(z.uuid()),
+  kind: ignoreInvalid(timeKindSchema),
+});
 
-const entryFilterSchema = z
-  .object({
-    userId: z.uuid(),
-    projectId: z.uuid(),
-    branchId: z.uuid(),
-    taskId: z.uuid(),
-    startDate: z.iso.date(),
-    endDate: z.iso.date(),
-    billable: z.stringbool(),
-    kind: timeKindSchema,
-    state: stateListSchema,
-  })
-  .partial();
+export type EntryFilter = Partial<z.output<typeof routeParametersSchema>>;
 
-export type EntryFilter = z.output<typeof entryFilterSchema>;
-
-/** A malformed link gives the unfiltered list. */
 export function parseEntryFilter(routeParameters: object): EntryFilter {
-  return entryFilterSchema.safeParse(routeParameters).data ?? {};
+  return routeParametersSchema.parse(routeParameters);
 }
 
 const EQUALITY_KEYS = ["userId", "projectId", "taskId", "billable", "kind"] as const;

@@ -21,10 +21,17 @@ type TimeEntryRowProps = {
   onStartTimer?: (work: Work) => void;
 };
 
+/** Without a task, the note is already the title. */
+function describeEntry(entry: TimeEntry): string {
+  return entry.taskTitle && entry.note
+    ? `${describeWork(entry)}\n${entry.note}`
+    : describeWork(entry);
+}
+
 // Memoized, so that a saved entry renders one row and not every mounted one.
 export const TimeEntryRow = memo(function TimeEntryRow({
   entry,
-  subtitle = describeWork(entry),
+  subtitle = describeEntry(entry),
   getProjectAccent,
   showsState = false,
   isRejected = false,
@@ -44,7 +51,7 @@ export const TimeEntryRow = memo(function TimeEntryRow({
       subtitle={subtitle}
       leading={<ColorBar accent={getWorkAccent(entry, getProjectAccent)} />}
       figure={formatDuration(entry.minutes)}
-      badge={isRejected ? <Badge tone="warning" label="Not saved" /> : stateBadge}
+      badge={isRejected ? <Badge tone="danger" label="Needs attention" /> : stateBadge}
       trailing={
         onStartTimer &&
         menuActions.some(Boolean) && (

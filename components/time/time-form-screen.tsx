@@ -2,7 +2,10 @@ import type { ReactNode } from "react";
 import { z } from "zod";
 
 import { FormSource } from "@/components/form";
+import { NoProjectSheet } from "@/components/projects/no-project-sheet";
 import { EmptyState, NoPermissionSheet, Sheet } from "@/components/ui";
+import { useActiveProjectIds } from "@/hooks/use-active-project-ids";
+import { useCopyAttributeValues } from "@/hooks/use-copy-attribute-values";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useFavoritesQuery } from "@/hooks/use-favorites";
 import { useHomeQuery } from "@/hooks/use-home";
@@ -13,7 +16,7 @@ import { useTimeEntryQuery } from "@/hooks/use-time-entries";
 import { isEditable } from "@/libs/entry-rules";
 import { buildTaskWork, toWork } from "@/libs/time-entries";
 
-import { TimeForm } from "./time-form";
+import { TimeForm, type TimeFormDefaults } from "./time-form";
 
 export type TimeFormParameters = Partial<
   Record<"id" | "duplicateId" | "favoriteId" | "taskId" | "projectId" | "date", string>
@@ -44,10 +47,25 @@ function EditedEntryForm({ id }: { id: string }): ReactNode {
   );
 }
 
+/** Starts from a favorite or a duplicate, without the choices that are no longer available. */
+function PresetEntryForm({ preset }: { preset: TimeFormDefaults }): ReactNode {
+  const projectsQuery = useProjectOptionsQuery();
+  const attributes = useCopyAttributeValues()(preset.attributes ?? {});
+  return (
+    <FormSource title={NEW_TITLE} query={projectsQuery}>
+      {(projects) => {
+        const isActive = projects.find(({ id }) => id === preset.projectId)?.status === "active";
+        const target = isActive ? {} : { projectId: undefined, taskId: null };
+        return <TimeForm initialValues={{ ...preset, ...target, attributes }} />;
+      }}
+    </FormSource>
+  );
+}
+
 function DuplicatedEntryForm({ id }: { id: string }): ReactNode {
   return (
     <FormSource title={NEW_TITLE} query={useTimeEntryQuery(id)}>
-      {(entry) => <TimeForm initialValues={{ ...toWork(entry), minutes: entry.minutes }} />}
+      {(entry) => <PresetEntryForm preset={{ ...toWork(entry), minutes: entry.minutes }} />}
     </FormSource>
   );
 }
@@ -55,12 +73,9 @@ function DuplicatedEntryForm({ id }: { id: string }): ReactNode {
 function FavoriteEntryForm({ id }: { id: string }): ReactNode {
   return (
     <FormSource title={NEW_TITLE} query={useFavoritesQuery()}>
-      {(favorites) => {
-        const favorite = favorites.find((candidate) => candidate.id === id);
-        return (
-          <TimeForm initialValues={{ ...favorite?.time, projectName: favorite?.projectName }} />
-        );
-      }}
+      {(favorites) => (
+        <PresetEntryForm preset={favorites.find((favorite) => favorite.id === id)?.time ?? {}} />
+      )}
     </FormSource>
   );
 }
@@ -95,11 +110,11 @@ function NewEntryForm({ projectId, date }: TimeFormParameters): ReactNode {
 
 export function TimeFormScreen(parameters: TimeFormParameters): ReactNode {
   const can = useCan();
+  const activeProjectIds = useActiveProjectIds();
   const { id, duplicateId, favoriteId, taskId } = parameters;
   if (id) return <EditedEntryForm id={id} />;
-  if (!can("time", "add")) {
-    return <NoPermissionSheet title={NEW_TITLE} />;
-  }
+  if (!can("time", "add")) return <NoPermissionSheet title={NEW_TITLE} />;
+  if (activeProjectIds?.length === 0) return <NoProjectSheet title={NEW_TITLE} />;
   if (duplicateId) return <DuplicatedEntryForm id={duplicateId} />;
   if (favoriteId) return <FavoriteEntryForm id={favoriteId} />;
   if (taskId) return <TaskEntryForm id={taskId} />;

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { timeEntryUpdateSchema, timeKindSchema } from "@/api/generated/zod.gen";
 import { requiredChoiceSchema } from "@/components/form";
 
-import { findDurationProblem } from "./duration-rules";
+import { findDurationError } from "./duration-rules";
 
 const entryFields = timeEntryUpdateSchema.shape;
 
@@ -20,7 +20,7 @@ export const timeFormSchema = z
     attributes: z.record(z.string(), entryFields.attributes.unwrap().valueType),
   })
   .superRefine(({ mode, duration }, context) => {
-    const message = mode === "duration" && findDurationProblem(duration, 0);
+    const message = mode === "duration" && findDurationError(duration, 0);
     if (message) context.addIssue({ code: "custom", path: ["duration"], message });
   });
 

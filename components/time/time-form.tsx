@@ -18,7 +18,7 @@ import { getMessageForCode } from "@/libs/error-messages";
 import { sumDayMinutes, type DayMinutes, type Work } from "@/libs/time-entries";
 
 import { DurationField } from "./duration-field";
-import { findDurationProblem } from "./duration-rules";
+import { findDurationError } from "./duration-rules";
 import { timeFormSchema, type TimeFormInput, type TimeFormValues } from "./time-form-values";
 import { useWorkResolver } from "./use-work-resolver";
 import { WorkFields } from "./work-fields";
@@ -28,15 +28,17 @@ const MODE_OPTIONS = [
   { value: "timer", label: "Timer" },
 ];
 
+export type TimeFormDefaults = Partial<Work & DayMinutes>;
+
 type TimeFormProps = {
-  initialValues: Partial<Work & DayMinutes>;
+  initialValues: TimeFormDefaults;
   /** The entry that is being edited. */
   entry?: TimeEntry;
   /** Why the server refused the entry's last write. */
   rejectionCode?: string | null;
 };
 
-function buildDefaultValues(values: TimeFormProps["initialValues"]): TimeFormInput {
+function buildDefaultValues(values: TimeFormDefaults): TimeFormInput {
   return {
     mode: "duration",
     duration: values.minutes ? formatDuration(values.minutes) : "",
@@ -68,11 +70,14 @@ export function TimeForm({ initialValues, entry, rejectionCode }: TimeFormProps)
     const otherEntries = week.entries.filter(
       (other) => other.id !== id && !week.rejectedIds.has(other.id),
     );
-    const problem = findDurationProblem(values.duration, sumDayMinutes(otherEntries, values.date));
+    const durationError = findDurationError(
+      values.duration,
+      sumDayMinutes(otherEntries, values.date),
+    );
     const isDateLocked = isLocked(values.date, lockDate);
-    if (problem) form.setError("duration", { message: problem });
+    if (durationError) form.setError("duration", { message: durationError });
     if (isDateLocked) form.setError("date", { message: getMessageForCode("period_locked") });
-    return !problem && !isDateLocked;
+    return !durationError && !isDateLocked;
   }
 
   async function saveValues(values: TimeFormValues): Promise<TimeFormValues | false> {

@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 
 import type { TimeEntry, TimeEntryDetail } from "@/api/generated/types.gen";
-import { useConfirmedAction, useOutcome, type MenuAction } from "@/components/ui";
+import { useAddFavorite } from "@/components/favorites/use-add-favorite";
+import { useConfirmedAction, type MenuAction } from "@/components/ui";
 import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useDraftActions } from "@/hooks/use-drafts";
-import { useSaveFavorite } from "@/hooks/use-favorites";
 import { formatDuration } from "@/libs/duration-format";
-import { isEditable, isLocked } from "@/libs/entry-rules";
 import { getWorkTitle, toWork, type Work } from "@/libs/time-entries";
 
-const MAX_FAVORITE_NAME_LENGTH = 200;
+import { getEntryAbilities } from "./entry-abilities";
 
 interface EntryActionOptions {
   onStartTimer: (work: Work) => void;
@@ -26,34 +25,23 @@ export function useEntryActions(
   entry: TimeEntry & Partial<TimeEntryDetail>,
   { onStartTimer, onDeleted }: EntryActionOptions,
 ): EntryActions {
-  const { user, organization, isAdministrator } = useCurrentUser();
-  const can = useCan();
   const drafts = useDraftActions("time");
-  const saveFavorite = useSaveFavorite();
+  const addFavorite = useAddFavorite();
   const runConfirmed = useConfirmedAction();
-  const { showSuccess, showError } = useOutcome();
-
-  const isOwner = entry.userId === user.id;
-  const isChangeable = isEditable(entry) && !isLocked(entry.date, organization.lockDate);
-  const canEdit = isOwner && isChangeable && can("time", "update");
-  const canCopy = isOwner && can("time", "add");
-  const actsForOwner = isOwner || (isAdministrator && entry.userActive === false);
-  const canDelete = actsForOwner && isEditable(entry) && can("time", "delete");
+  const { canEdit, canCopy, canDelete } = getEntryAbilities(entry, useCurrentUser(), useCan());
 
   const editEntry = (): void => router.push({ pathname: "/time-form", params: { id: entry.id } });
 
-  function addFavorite(): void {
+  function saveFavorite(): void {
     const { projectId, taskId, minutes, kind, billable, note, attributes } = entry;
-    const name = getWorkTitle(entry).slice(0, MAX_FAVORITE_NAME_LENGTH);
-    saveFavorite
-      .mutateAsync({ name, time: { projectId, taskId, minutes, kind, billable, note, attributes } })
-      .then(() => showSuccess("Saved to favorites"), showError);
+    const time = { projectId, taskId, minutes, kind, billable, note, attributes };
+    addFavorite({ name: getWorkTitle(entry), time });
   }
 
   async function deleteEntry(): Promise<void> {
     const isDeleted = await runConfirmed({
       title: "Delete this entry?",
-      message: `${getWorkTitle(entry)}, ${formatDuration(entry.minutes)}`,
+      message: `${getWorkTitle(entry)}, ${formatDuration(entry.minutes)}. This can't be undone.`,
       confirmLabel: "Delete",
       run: () => drafts.remove(entry),
       successMessage: "Entry deleted",
@@ -70,7 +58,7 @@ export function useEntryActions(
         label: "Duplicate",
         onPress: () => router.push({ pathname: "/time-form", params: { duplicateId: entry.id } }),
       },
-      canCopy && { label: "Save as favorite", onPress: addFavorite },
+      canCopy && { label: "Save as favorite", onPress: saveFavorite },
       canDelete && { label: "Delete", destructive: true, onPress: deleteEntry },
     ],
   };

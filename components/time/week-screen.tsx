@@ -8,7 +8,6 @@ import { RunningTimerRow } from "@/components/timer/running-timer-row";
 import { useTimerControls } from "@/components/timer/use-timer-controls";
 import {
   Card,
-  EmptyState,
   IconButton,
   ListScreen,
   RowGroup,
@@ -26,10 +25,12 @@ import type { Timer } from "@/state/timer";
 
 import { DayBars } from "./day-bars";
 import { formatDayTitle } from "./day-title";
+import { EmptyWeek } from "./empty-week";
 import { TimeEntryRow } from "./time-entry-row";
 import { TimeMenu } from "./time-menu";
 import { useSelectedWeek } from "./use-selected-week";
-import { findWeekAction, WeekActionButton } from "./week-action";
+import { findWeekAction } from "./week-action";
+import { WeekActionButton } from "./week-action-button";
 import { WeekNavigator } from "./week-navigator";
 import { WeekStatus } from "./week-status";
 
@@ -109,13 +110,10 @@ export function WeekScreen(): ReactNode {
         )
       }
       empty={
-        <EmptyState
-          icon="clock"
-          title={isCurrentWeek ? "No time yet this week" : "No time in this week"}
-          message={
-            canAdd ? "Start a timer, or type what you worked." : "Time that you log appears here."
-          }
-          action={canAdd ? { label: "Log time", onPress: addOnDefaultDate } : undefined}
+        <EmptyWeek
+          weekStart={weekStart}
+          isCurrentWeek={isCurrentWeek}
+          onAddTime={addOnDefaultDate}
         />
       }
     >

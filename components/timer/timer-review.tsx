@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { FormSheet, InlineTextField, useZodForm } from "@/components/form";
-import { findDurationProblem } from "@/components/time/duration-rules";
+import { findDurationError } from "@/components/time/duration-rules";
 import { Banner, Button, Row, RowGroup, useOutcome } from "@/components/ui";
 import { useHomeEntries } from "@/hooks/use-time-entries";
 import { useTimerActions } from "@/hooks/use-timer";
@@ -22,7 +22,7 @@ function buildReviewSchema(loggedEntries: DayMinutes[]): z.ZodType<ReviewValues,
     .object({ date: z.string(), duration: z.string() })
     .superRefine(({ date, duration }, context) => {
       if (duration.trim() === "" || parseDuration(duration) === 0) return;
-      const message = findDurationProblem(duration, sumDayMinutes(loggedEntries, date));
+      const message = findDurationError(duration, sumDayMinutes(loggedEntries, date));
       if (message) context.addIssue({ code: "custom", path: ["duration"], message });
     });
   return z.object({ days: z.array(daySchema) });

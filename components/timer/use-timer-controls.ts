@@ -2,6 +2,7 @@ import { router } from "expo-router";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { useOutcome } from "@/components/ui";
+import { useCopyAttributeValues } from "@/hooks/use-copy-attribute-values";
 import { useTimerActions, type TimerOutcome } from "@/hooks/use-timer";
 import { formatDuration } from "@/libs/duration-format";
 import type { Work } from "@/libs/time-entries";
@@ -14,6 +15,7 @@ export interface TimerControls {
 /** The timer's actions, with their feedback and the review of a doubtful duration. */
 export function useTimerControls(): TimerControls {
   const { startTimer, stopTimer } = useTimerActions();
+  const copyAttributeValues = useCopyAttributeValues();
   const { haptics } = useAdapters();
   const { showSuccess, showError } = useOutcome();
 
@@ -24,7 +26,11 @@ export function useTimerControls(): TimerControls {
   }
 
   return {
-    start: (work) => startTimer(work).then(showOutcome, showError),
+    start: (work) =>
+      startTimer({ ...work, attributes: copyAttributeValues(work.attributes) }).then(
+        showOutcome,
+        showError,
+      ),
     stop: () => stopTimer().then(showOutcome, showError),
   };
 }

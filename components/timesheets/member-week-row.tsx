@@ -26,19 +26,19 @@ type MemberProps = { member: MemberWeek; weekStart: string };
 function describeMember(member: MemberWeek): string {
   const { status, totalMinutes, unsubmittedMinutes, remindedAt, userActive } = member;
   const isPartlySubmitted = unsubmittedMinutes > 0 && unsubmittedMinutes < totalMinutes;
-  const isWaiting = status !== "submitted" && status !== "approved";
+  const isUnsubmitted = status !== "submitted" && status !== "approved";
   const parts = [
     totalMinutes > 0 ? formatDuration(totalMinutes) : "No time logged",
     isPartlySubmitted && `${formatDuration(unsubmittedMinutes)} not submitted`,
     member.canRemind && status === "denied" && "Denied",
     !userActive && "Deactivated",
-    isWaiting && remindedAt && `Reminded ${formatTimeAgo(remindedAt)}`,
+    isUnsubmitted && remindedAt && `Reminded ${formatTimeAgo(remindedAt)}`,
   ];
   return parts.filter(Boolean).join(" · ");
 }
 
 /** What an Administrator can do with the drafts that a deactivated person left. */
-function CustodianMenu({ member, weekStart }: MemberProps): ReactNode {
+function DeactivatedOwnerMenu({ member, weekStart }: MemberProps): ReactNode {
   const { submit } = useTimesheetActions();
   const discard = useDiscardWeekDrafts();
   const runConfirmed = useConfirmedAction();
@@ -75,9 +75,9 @@ type MemberWeekRowProps = MemberProps & { onRemind: () => void };
 export function MemberWeekRow({ member, weekStart, onRemind }: MemberWeekRowProps): ReactNode {
   const { isAdministrator } = useCurrentUser();
   const { userId, userName, timesheetIds, totalMinutes, unsubmittedMinutes, canRemind } = member;
-  const isCustodian = isAdministrator && !member.userActive && unsubmittedMinutes > 0;
+  const actsForOwner = isAdministrator && !member.userActive && unsubmittedMinutes > 0;
   const hasVisibleTime =
-    isCustodian || timesheetIds.length > 0 || totalMinutes > unsubmittedMinutes;
+    actsForOwner || timesheetIds.length > 0 || totalMinutes > unsubmittedMinutes;
 
   function openTime(): void {
     const params = { userId, startDate: weekStart, endDate: getWeekEnd(weekStart) };
@@ -106,7 +106,7 @@ export function MemberWeekRow({ member, weekStart, onRemind }: MemberWeekRowProp
       }
       badge={!canRemind && <Badge {...STATUS_BADGES[member.status]} />}
       trailing={
-        isCustodian ? <CustodianMenu member={member} weekStart={weekStart} /> : remindButton
+        actsForOwner ? <DeactivatedOwnerMenu member={member} weekStart={weekStart} /> : remindButton
       }
       onPress={hasVisibleTime ? openTime : undefined}
     />

@@ -32,7 +32,7 @@ export function TeamWeekScreen(): ReactNode {
 
   const members = query.data?.members ?? [];
   const submitted = members.filter(hasSubmitted);
-  const waiting = members.filter((member) => !hasSubmitted(member));
+  const unsubmitted = members.filter((member) => !hasSubmitted(member));
   const remindable = members.filter(({ canRemind }) => canRemind);
   const totalMinutes = members.reduce((total, member) => total + member.totalMinutes, 0);
   const progress = `${submitted.length} of ${members.length} submitted`;
@@ -60,12 +60,12 @@ export function TeamWeekScreen(): ReactNode {
         )
       }
       query={query}
-      items={[...waiting, ...submitted]}
+      items={[...unsubmitted, ...submitted]}
       getKey={(member) => member.userId}
       getSection={(member) =>
         hasSubmitted(member)
           ? { title: "Submitted", detail: String(submitted.length) }
-          : { title: "Not submitted", detail: String(waiting.length) }
+          : { title: "Not submitted", detail: String(unsubmitted.length) }
       }
       renderItem={(member) => (
         <MemberWeekRow

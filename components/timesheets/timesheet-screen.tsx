@@ -1,32 +1,26 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import type { TimeEntry, TimesheetDetail } from "@/api/generated/types.gen";
+import type { TimesheetDetail } from "@/api/generated/types.gen";
 import { ApprovalHistory } from "@/components/approvals/approval-history";
 import { DecisionActions } from "@/components/approvals/decision-actions";
 import { NoApproverBanner } from "@/components/approvals/no-approver-banner";
 import { ReasonBanner } from "@/components/approvals/reason-banner";
 import { ReopenSheet } from "@/components/approvals/reopen-sheet";
 import { TimeEntryRow } from "@/components/time/time-entry-row";
-import { Button, CardSkeleton, goBack, ListScreen, RowMenu } from "@/components/ui";
-import { useCurrentUser } from "@/hooks/use-current-user";
+import { Button, CardSkeleton, goBack, isAccessLost, ListScreen, RowMenu } from "@/components/ui";
+import { useCan, useCurrentUser } from "@/hooks/use-current-user";
 import { useTimesheetQuery } from "@/hooks/use-timesheets";
 import { getWeekEnd } from "@/libs/calendar";
 import { formatDateRange, formatLongDate } from "@/libs/date-format";
 import { formatDuration } from "@/libs/duration-format";
 import { isEditable, isLocked } from "@/libs/entry-rules";
-import { describeWork, sumDayMinutes } from "@/libs/time-entries";
+import { sumDayMinutes } from "@/libs/time-entries";
 import { assignDistinctAccents } from "@/theme";
 
 import { getTimesheetTitle } from "./timesheet-title";
 import { TimesheetSummary } from "./timesheet-summary";
 import { useTimesheetActions } from "./use-timesheet-actions";
-
-function describeEntry(entry: TimeEntry): string {
-  return entry.taskTitle && entry.note
-    ? `${describeWork(entry)}\n${entry.note}`
-    : describeWork(entry);
-}
 
 function describeTimesheet(timesheet: TimesheetDetail): string {
   const dates = formatDateRange(timesheet.weekStart, getWeekEnd(timesheet.weekStart));
@@ -36,9 +30,10 @@ function describeTimesheet(timesheet: TimesheetDetail): string {
 export function TimesheetScreen({ id }: { id: string }): ReactNode {
   const query = useTimesheetQuery(id);
   const { user, organization, isAdministrator } = useCurrentUser();
+  const can = useCan();
   const { withdraw, isPending } = useTimesheetActions();
   const [isReopening, setIsReopening] = useState(false);
-  const timesheet = query.data;
+  const timesheet = isAccessLost(query) ? undefined : query.data;
   const entries = [...(timesheet?.entries ?? [])].reverse();
   const projectIds = timesheet?.projects.map(({ projectId }) => projectId) ?? [];
   const getProjectAccent = assignDistinctAccents(projectIds);
@@ -55,8 +50,9 @@ export function TimesheetScreen({ id }: { id: string }): ReactNode {
     if (userId !== user.id || !isUnlocked || loaded.state === "approved") return null;
     if (isEditable(loaded)) {
       const openWeek = (): void => router.navigate({ pathname: "/time", params: { weekStart } });
-      return <Button label="Edit week" onPress={openWeek} />;
+      return can("time", "view") && <Button label="Edit week" onPress={openWeek} />;
     }
+    if (!can("time", "add") && !can("time", "update")) return null;
     return (
       <Button variant="tinted" label="Withdraw" loading={isPending} onPress={() => withdraw(id)} />
     );
@@ -82,13 +78,7 @@ export function TimesheetScreen({ id }: { id: string }): ReactNode {
         title: formatLongDate(date),
         detail: formatDuration(sumDayMinutes(entries, date)),
       })}
-      renderItem={(entry) => (
-        <TimeEntryRow
-          entry={entry}
-          subtitle={describeEntry(entry)}
-          getProjectAccent={getProjectAccent}
-        />
-      )}
+      renderItem={(entry) => <TimeEntryRow entry={entry} getProjectAccent={getProjectAccent} />}
       skeleton={<CardSkeleton height={300} />}
       empty={null}
       listFooter={timesheet && <ApprovalHistory history={timesheet.history} />}
@@ -97,7 +87,13 @@ export function TimesheetScreen({ id }: { id: string }): ReactNode {
       {timesheet?.lacksApprover && <NoApproverBanner subject="this timesheet" />}
       {timesheet && <TimesheetSummary timesheet={timesheet} getProjectAccent={getProjectAccent} />}
       {isReopening && (
-        <ReopenSheet kind="timesheet" id={id} onClose={() => setIsReopening(false)} />
+        <ReopenSheet
+          kind="timesheet"
+          id={id}
+          // A reopened timesheet is its owner's draft, which nobody else can see.
+          onReopened={timesheet?.userId === user.id ? undefined : goBack}
+          onClose={() => setIsReopening(false)}
+        />
       )}
     </ListScreen>
   );

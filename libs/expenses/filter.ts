@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { ApprovalState, Expense } from "@/api/generated/types.gen";
-import { approvalStateSchema } from "@/api/generated/zod.gen";
+import { ignoreInvalid, listParametersSchema } from "@/libs/route-parameters";
 
 export type ExpenseFilter = {
   search?: string;
@@ -27,25 +27,8 @@ const EQUALITY_KEYS = [
   "reimbursementId",
 ] as const;
 
-/** A link can hold anything, so a malformed parameter is left out. */
-function ignoreInvalid<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
-  return schema.optional().catch(undefined);
-}
-
-const routeParametersSchema = z.object({
-  state: ignoreInvalid(
-    z
-      .string()
-      .transform((text) => text.split(","))
-      .pipe(z.array(approvalStateSchema)),
-  ),
-  userId: ignoreInvalid(z.uuid()),
-  projectId: ignoreInvalid(z.uuid()),
-  branchId: ignoreInvalid(z.uuid()),
+const routeParametersSchema = listParametersSchema.extend({
   typeId: ignoreInvalid(z.uuid()),
-  startDate: ignoreInvalid(z.iso.date()),
-  endDate: ignoreInvalid(z.iso.date()),
-  billable: ignoreInvalid(z.stringbool()),
   owed: ignoreInvalid(z.stringbool()),
   reimbursementId: ignoreInvalid(z.uuid()),
 });

@@ -1,32 +1,45 @@
 import type { CurrentUser, Expense } from "@/api/generated/types.gen";
-import { getWeekStart } from "@/libs/calendar";
-import { formatDate, formatWeekday } from "@/libs/date-format";
+import { countDaysBetween, getWeekStart } from "@/libs/calendar";
+import { formatDate, formatMonthAndDay, formatWeekday } from "@/libs/date-format";
 import { formatMoney } from "@/libs/number-format";
 
 import { FLAG_TEXTS, formatTrip } from "./text";
 
+// A row has little room, and the year of so recent a date is obvious.
+const MAXIMUM_AGE_WITHOUT_YEAR_IN_DAYS = 180;
+
 function formatDay(date: string, today: string, weekStartDay: number): string {
   const isThisWeek = date < today && date >= getWeekStart(today, weekStartDay);
-  return isThisWeek ? formatWeekday(date, "short") : formatDate(date);
+  if (isThisWeek) return formatWeekday(date, "short");
+  const isRecent =
+    date < today && countDaysBetween(date, today) <= MAXIMUM_AGE_WITHOUT_YEAR_IN_DAYS;
+  return isRecent ? formatMonthAndDay(date) : formatDate(date);
 }
 
-/** The second line of a list row: whose and what for, then the original amount and the day. */
+export interface RowContext {
+  /** The owner of someone else's expense, or else its purpose. */
+  subject: string;
+  /** The original amount and the day. */
+  details: string[];
+  /** The details and purpose of someone else's expense, which have no room beside the owner. */
+  extraLine: string | null;
+}
+
 export function describeRowContext(
   expense: Expense,
   { user, organization }: CurrentUser,
   today: string,
   hidesProject: boolean,
-): { subject: string; details: string[] } {
+): RowContext {
   const { amount, currency, baseAmount, date } = expense;
   const purpose = formatTrip(expense) ?? (hidesProject ? expense.typeName : expense.projectName);
   const isConverted = currency !== organization.baseCurrency && baseAmount !== null;
-  return {
-    subject: expense.userId === user.id ? purpose : `${expense.userName} · ${purpose}`,
-    details: [
-      ...(isConverted ? [formatMoney(amount, currency)] : []),
-      ...(date === today ? [] : [formatDay(date, today, organization.weekStartDay)]),
-    ],
-  };
+  const details = [
+    ...(isConverted ? [formatMoney(amount, currency)] : []),
+    ...(date === today ? [] : [formatDay(date, today, organization.weekStartDay)]),
+  ];
+  if (expense.userId === user.id) return { subject: purpose, details, extraLine: null };
+  return { subject: expense.userName, details: [], extraLine: [...details, purpose].join(" · ") };
 }
 
 export function listRowWarnings(expense: Expense): string[] {

@@ -1,9 +1,11 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import type { ExpensePreset } from "@/api/generated/types.gen";
 import { ReasonBanner } from "@/components/approvals/reason-banner";
 import { FormSource } from "@/components/form";
+import { NoProjectSheet } from "@/components/projects/no-project-sheet";
 import { Banner, EmptyState, NoPermissionSheet, QueryBoundary, Sheet } from "@/components/ui";
+import { useCopyAttributeValues } from "@/hooks/use-copy-attribute-values";
 import { useCan } from "@/hooks/use-current-user";
 import { useExpense } from "@/hooks/use-expenses";
 import { useFavoritesQuery } from "@/hooks/use-favorites";
@@ -28,7 +30,7 @@ type ContextProp = { context: ExpenseFormContext };
 
 function ReadOnlySheet(): ReactNode {
   return (
-    <Sheet title="Edit expense">
+    <Sheet title="Edit expense" cancelLabel="Close">
       <EmptyState
         tone="neutral"
         icon="lock"
@@ -43,12 +45,12 @@ function EditForm({ id, context }: ContextProp & { id: string }): ReactNode {
   const { query, expense: currentExpense, draft } = useExpense(id);
   const can = useCan();
   // A refused write can be corrected with the permission to add alone.
-  const mayEdit = draft !== undefined || can("expense", "update");
+  const canEdit = draft !== undefined || can("expense", "update");
 
   return (
     <FormSource title="Edit expense" query={{ ...query, data: currentExpense }}>
       {(expense) =>
-        mayEdit && expense.userId === context.currentUser.user.id && isEditable(expense) ? (
+        canEdit && expense.userId === context.currentUser.user.id && isEditable(expense) ? (
           <ExpenseForm
             context={context}
             expense={expense}
@@ -69,13 +71,19 @@ function EditForm({ id, context }: ContextProp & { id: string }): ReactNode {
   );
 }
 
+function PresetForm({ preset, context }: ContextProp & { preset: ExpensePreset }): ReactNode {
+  const attributes = useCopyAttributeValues()(preset.attributes);
+  const values = buildPresetValues(context, { ...preset, attributes });
+  return <ExpenseForm context={context} initialValues={values} />;
+}
+
 function DuplicateForm({ id, context }: ContextProp & { id: string }): ReactNode {
   const { query, expense: currentExpense } = useExpense(id);
   return (
     <FormSource title="New expense" query={{ ...query, data: currentExpense }}>
       {(expense) => {
         const preset = buildExpensePreset(expense, context.currentUser.organization);
-        return <ExpenseForm context={context} initialValues={buildPresetValues(context, preset)} />;
+        return <PresetForm context={context} preset={preset} />;
       }}
     </FormSource>
   );
@@ -86,28 +94,10 @@ function FavoriteForm({ id, context }: ContextProp & { id: string }): ReactNode 
     <FormSource title="New expense" query={useFavoritesQuery()}>
       {(favorites) => {
         const preset = favorites.find((favorite) => favorite.id === id)?.expense;
-        const values = preset
-          ? buildPresetValues(context, preset)
-          : buildNewValues(context, "expense");
-        return <ExpenseForm context={context} initialValues={values} />;
+        if (preset) return <PresetForm context={context} preset={preset} />;
+        return <ExpenseForm context={context} initialValues={buildNewValues(context, "expense")} />;
       }}
     </FormSource>
-  );
-}
-
-function NoProjectState(): ReactNode {
-  const canAddProject = useCan()("project", "add");
-  return (
-    <EmptyState
-      icon="briefcase"
-      title="No project yet"
-      message={`Every expense belongs to a project. ${canAddProject ? "Create one first." : "Ask a manager to add one to your branch."}`}
-      action={
-        canAddProject
-          ? { label: "New project", onPress: () => router.push("/project-form") }
-          : undefined
-      }
-    />
   );
 }
 
@@ -119,21 +109,16 @@ export function ExpenseFormScreen(parameters: ExpenseFormParameters): ReactNode 
   const kind = mode === "mileage" ? "mileage" : "expense";
   const title = id ? "Edit expense" : `New ${kind}`;
 
-  if (!context)
+  if (!context) {
     return (
       <Sheet title={title}>
         <QueryBoundary query={contextQuery}>{() => null}</QueryBoundary>
       </Sheet>
     );
+  }
   if (id) return <EditForm id={id} context={context} />;
   if (!canAdd) return <NoPermissionSheet title={title} />;
-  if (listOpenProjects(context).length === 0) {
-    return (
-      <Sheet title={title}>
-        <NoProjectState />
-      </Sheet>
-    );
-  }
+  if (listOpenProjects(context).length === 0) return <NoProjectSheet title={title} />;
   if (duplicateId) return <DuplicateForm id={duplicateId} context={context} />;
   if (favoriteId) return <FavoriteForm id={favoriteId} context={context} />;
   return <ExpenseForm context={context} initialValues={buildNewValues(context, kind, projectId)} />;

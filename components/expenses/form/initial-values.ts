@@ -12,7 +12,8 @@ import {
 } from "./form-context";
 import type { ExpenseFormValues, ExpenseKind } from "./form-schema";
 
-const MILEAGE_TYPE_ICON = "navigation";
+// Types can be renamed, so the first entry finds Other or Mileage by its icon.
+const DEFAULT_TYPE_ICONS = { expense: "tag", mileage: "navigation" };
 
 function toFieldText(value: string | null, minimumDecimals = 0): string {
   return value === null ? "" : trimDecimal(value, minimumDecimals);
@@ -25,7 +26,8 @@ export function getDefaultTypeId(context: ExpenseFormContext, kind: ExpenseKind)
   const lastEntry = context.usage.find((entry) => entry.isMileage === isMileage);
   const defaultType =
     findActiveLookup(context, lastEntry?.typeId) ??
-    types.find((type) => (type.icon === MILEAGE_TYPE_ICON) === isMileage) ??
+    types.find((type) => type.icon === DEFAULT_TYPE_ICONS[kind]) ??
+    types.find((type) => type.icon !== DEFAULT_TYPE_ICONS.mileage) ??
     types[0];
   return defaultType?.id ?? null;
 }

@@ -124,3 +124,28 @@ test("a duplicate keeps the work and takes today's date", async () => {
     { date: "2026-03-04", minutes: 45, note: "Site visit" },
   ]);
 });
+
+test("a duplicate of an entry in an archived project asks for another project", async () => {
+  const entry = buildTimeEntry({ projectId: "01900000-0000-7000-8000-000000000999" });
+  const handlers = buildTimeHandlers();
+  handlers[`GET /time-entries/${entry.id}`] = () => ({
+    ...entry,
+    userActive: true,
+    invoicedAt: null,
+  });
+  const { api } = await renderScreen(<TimeFormScreen duplicateId={entry.id} />, { handlers });
+
+  await pressButton("Save");
+
+  expect(screen.getByText("Check the marked fields.")).toBeOnTheScreen();
+  expect(listRequestBodies(api, CREATE_ROUTE)).toEqual([]);
+});
+
+test("without an active project, the form says that one is needed", async () => {
+  const handlers = buildTimeHandlers();
+  handlers["GET /projects/options"] = () => ({ items: [], nextCursor: null });
+
+  await renderScreen(<TimeFormScreen />, { handlers });
+
+  expect(screen.getByRole("heading", { name: "No project yet" })).toBeOnTheScreen();
+});

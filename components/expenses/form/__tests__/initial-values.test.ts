@@ -30,6 +30,12 @@ test("a first expense starts with an open project, a type and the base currency"
   });
 });
 
+test("a first expense prefers the general type to the first one", () => {
+  const lookups = [LOOKUPS.travel, { ...LOOKUPS.meals, id: "other", name: "Other", icon: "tag" }];
+
+  expect(buildNewValues({ ...buildContext(), lookups }, "expense").typeId).toBe("other");
+});
+
 test("a first trip starts with the mileage type and the organization's rate", () => {
   expect(buildNewValues(buildContext({}), "mileage")).toMatchObject({
     typeId: LOOKUPS.mileage.id,
