@@ -17,9 +17,12 @@ function getTemporaryDirectory(): Directory {
   return getDirectory(Paths.cache, "files");
 }
 
-/** `name` can contain user input, such as a project name, so path syntax is replaced. */
+/**
+ * `name` can contain user input, such as the name of an imported file. Path syntax is replaced, and
+ * so is what expo-file-system leaves unescaped although Android's java.net.URI rejects it.
+ */
 export function getTemporaryFile(name: string): File {
-  return new File(getTemporaryDirectory(), name.replace(/[/\\:*?"<>|#%]/g, "-"));
+  return new File(getTemporaryDirectory(), name.replace(/[/\\:*?"<>|#%[\]^]/g, "-"));
 }
 
 export const files: FilesAdapter = {

@@ -64,6 +64,12 @@ test("a slash in a temporary file's name does not become a directory", async () 
   expect(file.uri).toMatch(/\/files\/Q1-Q2\.csv$/);
 });
 
+test("a temporary file's URI has no bracket, which Android rejects", async () => {
+  const file = await files.writeTemporaryFile("time[1].csv", "text/csv", "a");
+
+  expect(file.uri).toMatch(/\/files\/time-1-\.csv$/);
+});
+
 test("an upload part names the file instead of holding its bytes", async () => {
   const formData = { append: jest.fn() };
   const file = { uri: "file:///a.jpg", name: "a.jpg", mimeType: "image/jpeg" };
