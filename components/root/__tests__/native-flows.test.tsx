@@ -2,27 +2,36 @@
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Asset } from "expo-asset";
 import { Camera, CameraView } from "expo-camera";
+import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import * as LocalAuthentication from "expo-local-authentication";
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
 import { Alert, Platform } from "react-native";
 import { ScreenStackItem, Tabs } from "react-native-screens";
 
 import { nativeAdapters } from "@/adapters/native/native-adapters";
 import type { Home } from "@/api/generated/types.gen";
+import { DEFAULT_REPORT_OPTIONS } from "@/libs/report-options";
 import { buildCurrentUser } from "@/testing/account-factories";
 import { HARBOR_PROJECT, LOOKUPS } from "@/testing/expense-factories";
 import type { FakeApi, RouteHandler } from "@/testing/fake-api";
 import { pressButton, submitSignIn } from "@/testing/interactions";
 import { advanceTime, renderApp } from "@/testing/render";
+import { buildReport, buildTimeRow } from "@/testing/report-factory";
 
 const mockKeychain = new Map<string, string>();
 
 jest.unmock("expo-file-system");
 jest.mock("expo-local-authentication");
 jest.mock("expo-network");
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({
   getRandomValues: jest.requireActual("node:crypto").randomFillSync,
 }));
@@ -93,6 +102,13 @@ function listSentBodies(api: FakeApi, expectedRoute: string) {
   return api.requests.filter(({ route }) => route === expectedRoute).map(({ body }) => body);
 }
 
+function createCacheFile(name: string, content: string): File {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  return file;
+}
+
 async function setConnected(isConnected: boolean): Promise<void> {
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected });
   act(() => jest.mocked(addNetworkStateListener).mock.lastCall?.[0]({ isConnected }));
@@ -106,6 +122,12 @@ test("a sign-in opens Home again after a relaunch", async () => {
   await relaunch();
 
   expect(screen.getByRole("heading", { name: "Hi, Maya" })).toBeOnTheScreen();
+});
+
+test("an invite's link opens Join with its code", async () => {
+  await launchApp({ isSignedIn: false, url: "/join?code=7KQ2-M9XD-4HTW" });
+
+  expect(screen.getByLabelText("Invite code")).toHaveDisplayValue("7KQ2-M9XD-4HTW");
 });
 
 test("the tab bar holds only the tabs that the role may view", async () => {
@@ -147,8 +169,7 @@ test("an expense is saved with the date from the system's picker", async () => {
 });
 
 test("a photo taken offline uploads after a relaunch and a reconnection", async () => {
-  const photo = new File(Paths.cache, "shot.jpg");
-  photo.create({ overwrite: true });
+  const photo = createCacheFile("shot.jpg", "photo");
   jest.spyOn(Camera, "requestCameraPermissionsAsync").mockResolvedValue({ granted: true } as never);
   jest
     .spyOn(CameraView.prototype, "takePictureAsync")
@@ -199,4 +220,40 @@ test("typed time is saved from Home", async () => {
   await pressButton("Save");
 
   expect(listSentBodies(api, "POST /time-entries")).toMatchObject([{ minutes: 90 }]);
+});
+
+test("a report reaches the share sheet as a PDF with the report's file name", async () => {
+  const font = { localUri: createCacheFile("font.ttf", "font").uri };
+  jest.spyOn(Asset, "fromModule").mockReturnValue({ downloadAsync: async () => font } as never);
+  const { uri } = createCacheFile("8f14e45f.pdf", "%PDF-");
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri, numberOfPages: 1 });
+  const branding = { font: "inter", headerText: "", footerText: "", primaryColor: "#0F766E" };
+  await launchApp({
+    url: `/reports/preview?options=${encodeURIComponent(JSON.stringify(DEFAULT_REPORT_OPTIONS))}`,
+    handlers: {
+      "GET /reports": () => ({ ...buildReport([buildTimeRow()]), fileName: "Harbor.pdf" }),
+      "GET /branding": () => ({ ...branding, logoKey: null }),
+    },
+  });
+  await screen.findByRole("button", { name: "Share" });
+
+  await pressButton("Share");
+
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/\/Harbor\.pdf$/),
+    expect.objectContaining({ mimeType: "application/pdf" }),
+  );
+});
+
+test("the rows of a CSV file from the system's picker are sent for a preview", async () => {
+  const { uri } = createCacheFile("march.csv", "Date,Merchant\n2026-03-04,Café");
+  const assets = [{ uri, name: "march.csv", lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  const { api } = await launchApp({ url: "/import?entity=expense" });
+
+  await pressButton("Choose file");
+
+  await waitFor(() =>
+    expect(listSentBodies(api, "POST /csv/import")[0]?.rows).toContainEqual(["2026-03-04", "Café"]),
+  );
 });
