@@ -60,6 +60,11 @@ module.exports = defineConfig([
           name: "@expo/vector-icons",
           message: "This bundles every icon font. Import @expo/vector-icons/Feather.",
         },
+        {
+          name: "react-native",
+          importNames: ["Modal"],
+          message: "A bare Modal draws above the lock and the toasts. Use AppModal.",
+        },
       ],
     },
   },
@@ -68,6 +73,10 @@ module.exports = defineConfig([
     rules: {
       "import/no-restricted-paths": ["error", { zones: [{ target: ".", from: "./dev" }] }],
     },
+  },
+  {
+    files: ["components/ui/app-modal.tsx", "dev/**", "**/__tests__/**"],
+    rules: { "no-restricted-imports": "off" },
   },
   { files: ["scripts/**", "e2e/benchmarks/**"], rules: { "no-console": "off" } },
   {

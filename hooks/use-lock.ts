@@ -1,8 +1,8 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { isUserVerifiedAtom } from "@/state/lock";
+import { isCoveredAtom, isUserVerifiedAtom } from "@/state/lock";
 
 import { usePreferences } from "./use-preferences";
 import { useSession } from "./use-session";
@@ -22,15 +22,19 @@ export function useIsLocked(): boolean {
 }
 
 /**
- * Locks the app when it returns after LOCK_DELAY_MS in the background. Call it once, at the root.
- * Returns whether the content must be covered: the system would otherwise show its last frame in
- * the app switcher, and again for an instant before the lock.
+ * Whether the content must be covered: the system would otherwise show its last frame in the app
+ * switcher, and again for an instant before the lock.
  */
-export function useAutoLock(): boolean {
+export function useIsCovered(): boolean {
+  return useAtomValue(isCoveredAtom);
+}
+
+/** Locks the app when it returns after LOCK_DELAY_MS in the background. Call it once, at the root. */
+export function useAutoLock(): void {
   const isLockEnabled = useIsLockEnabled();
   const isSignedOut = useSession().status === "signedOut";
   const setIsUserVerified = useSetAtom(isUserVerifiedAtom);
-  const [isInBackground, setIsInBackground] = useState(false);
+  const setIsCovered = useSetAtom(isCoveredAtom);
 
   // The next session can only begin with a password, which needs no second check.
   useEffect(() => {
@@ -48,13 +52,12 @@ export function useAutoLock(): boolean {
         if (elapsedMs >= LOCK_DELAY_MS || elapsedMs < 0) setIsUserVerified(false);
         backgroundedAt = null;
       }
-      setIsInBackground(backgroundedAt !== null);
+      // iOS shows the app in the app switcher while it is only "inactive".
+      setIsCovered(state !== "active");
     });
     return () => {
       subscription.remove();
-      setIsInBackground(false);
+      setIsCovered(false);
     };
-  }, [isLockEnabled, setIsUserVerified]);
-
-  return isInBackground;
+  }, [isLockEnabled, setIsCovered, setIsUserVerified]);
 }

@@ -30,7 +30,7 @@ interface SessionManagerOptions {
 export interface SessionManager {
   api: ApiClient;
   restoreSession(): Promise<void>;
-  /** Replaces the current session, if any, with one that the server has just issued. */
+  /** Adopts a session that the server has just issued. The current user keeps their cached data. */
   startSession(session: Session): Promise<void>;
   /** Asks an Administrator to authorize this device, for the first time or after a revocation. */
   requestAuthorization(): Promise<void>;
@@ -160,6 +160,10 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       else store.set(sessionAtom, { status: session === null ? "signedOut" : "pending" });
     },
     async startSession({ accessToken, refreshToken, user, device: knownDevice }) {
+      // A password typed on the lock screen must not close the forms behind it.
+      if (session?.currentUser?.user.id === user.id && knownDevice?.state === "authorized") {
+        return updateSession({ accessToken, refreshToken });
+      }
       await endSession();
       const deviceId = knownDevice?.id ?? null;
       session = { userId: user.id, accessToken, refreshToken, deviceId, currentUser: null };

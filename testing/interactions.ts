@@ -4,7 +4,7 @@ import { FAKE_PASSWORD } from "./fake-accounts";
 import { advanceTime } from "./render";
 
 /** Presses a button and waits for the requests that it starts. */
-export async function pressButton(name: string): Promise<void> {
+export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole("button", { name }));
   await advanceTime(0);
 }

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import type { PropsWithChildren, ReactElement } from "react";
+import { toast } from "sonner-native";
 
 import type { Adapters } from "@/adapters/adapters-context";
 import type { CurrentUser, DeviceState } from "@/api/generated/types.gen";
@@ -71,6 +72,8 @@ async function renderRoutes(
     for (let round = 0; round < LAUNCH_ROUND_COUNT; round += 1) await advanceTime(0);
   }
 
+  // The toast store is global, so it still holds the toasts of the previous test.
+  toast.dismiss();
   await launch(options.url);
   return {
     api,

@@ -1,5 +1,11 @@
 import "react-native-gesture-handler/jestSetup";
 
+import Feather from "@expo/vector-icons/Feather";
+import type { PropsWithChildren } from "react";
+
+// The app loads this font before its first screen. An icon would otherwise load it after its render.
+beforeAll(() => Feather.loadFont());
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -15,9 +21,10 @@ jest.mock(
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
-// expo-router's testing library replaces reanimated with this module, which lacks one hook.
+// expo-router's testing library replaces reanimated with this module, which lacks two exports.
 jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
+  LayoutAnimationConfig: ({ children }: PropsWithChildren) => children,
   useReducedMotion: () => true,
 }));
 

@@ -2,13 +2,11 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { AuthScreen } from "@/components/auth/auth-screen";
-import { BiometricUnlockButton } from "@/components/auth/biometric-unlock-button";
 import { BrandMark } from "@/components/auth/brand-mark";
 import { SignInForm } from "@/components/auth/sign-in-form";
 import { Banner, Button } from "@/components/ui";
 import { useSignUpStatusQuery } from "@/hooks/use-account";
-import { useIsLocked } from "@/hooks/use-lock";
-import { useSession, useSignInBranding, useSignOut } from "@/hooks/use-session";
+import { useSession, useSignInBranding } from "@/hooks/use-session";
 import type { SignOutReason } from "@/state/session";
 
 const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
@@ -36,12 +34,9 @@ function NewAccountLinks(): ReactNode {
   );
 }
 
-/** Also the lock screen: a locked session opens with biometrics or with the password. */
 export default function SignInScreen(): ReactNode {
   const session = useSession();
   const branding = useSignInBranding();
-  const isLocked = useIsLocked();
-  const signOut = useSignOut();
   const signOutReason = session.status === "signedOut" ? session.reason : undefined;
 
   return (
@@ -49,17 +44,10 @@ export default function SignInScreen(): ReactNode {
       mark={<BrandMark branding={branding} />}
       title={branding ? "Welcome back" : "Welcome"}
       subtitle={`Sign in to ${branding?.organizationName ?? "Hourlay"}`}
-      footer={
-        isLocked ? (
-          <Button variant="plain" label="Sign out" onPress={signOut} />
-        ) : (
-          <NewAccountLinks />
-        )
-      }
+      footer={<NewAccountLinks />}
     >
       {signOutReason && <Banner tone="warning" message={SIGN_OUT_MESSAGES[signOutReason]} />}
       <SignInForm initialEmail={branding?.email ?? ""} />
-      {isLocked && <BiometricUnlockButton />}
       <Button
         variant="plain"
         label="Forgot password?"

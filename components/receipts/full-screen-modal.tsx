@@ -1,12 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 
-import { IconButton, Text } from "@/components/ui";
+import { AppModal, IconButton, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { spacing, ThemeProvider, TOUCH_TARGET, useTheme } from "@/theme";
+import { spacing, ThemeProvider, TOUCH_TARGET } from "@/theme";
 
 type FullScreenModalProps = {
   title: string;
@@ -20,48 +19,31 @@ type FullScreenModalProps = {
 };
 
 /** The frame of the camera and the viewer. It is dark in both appearances, and covers a form sheet. */
-export function FullScreenModal({
-  isVisible = true,
-  onDismiss,
-  ...props
-}: FullScreenModalProps): ReactNode {
+export function FullScreenModal(props: FullScreenModalProps): ReactNode {
+  const { title, action, isVisible = true, onDismiss, onClose, children } = props;
   const { themeColor } = useCurrentUser().organization;
   return (
-    <Modal
-      aria-label={props.title}
-      visible={isVisible}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onDismiss={onDismiss}
-      onRequestClose={props.onClose}
-    >
-      <StatusBar style="light" />
-      <ThemeProvider appearance="dark" themeColor={themeColor}>
-        {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.fill}>
-          <ModalContent {...props} />
-        </GestureHandlerRootView>
-      </ThemeProvider>
-    </Modal>
-  );
-}
-
-function ModalContent({ title, action, onClose, children }: FullScreenModalProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <SafeAreaProvider style={{ backgroundColor: colors.page }}>
-      <SafeAreaView style={styles.fill}>
-        <View style={styles.header}>
-          <IconButton icon="x" label="Close" color="text" onPress={onClose} />
-          <Text role="heading" variant="rowTitle" align="center" style={styles.fill}>
-            {title}
-          </Text>
-          <View style={styles.action}>{action}</View>
-        </View>
-        {children}
-      </SafeAreaView>
-    </SafeAreaProvider>
+    <ThemeProvider appearance="dark" themeColor={themeColor}>
+      <AppModal
+        aria-label={title}
+        visible={isVisible}
+        animationType="fade"
+        onDismiss={onDismiss}
+        onClose={onClose}
+      >
+        <StatusBar style="light" />
+        <SafeAreaView style={styles.fill}>
+          <View style={styles.header}>
+            <IconButton icon="x" label="Close" color="text" onPress={onClose} />
+            <Text role="heading" variant="rowTitle" align="center" style={styles.fill}>
+              {title}
+            </Text>
+            <View style={styles.action}>{action}</View>
+          </View>
+          {children}
+        </SafeAreaView>
+      </AppModal>
+    </ThemeProvider>
   );
 }
 

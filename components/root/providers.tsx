@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { AdaptersContext, type Adapters } from "@/adapters/adapters-context";
 import { SyncProvider } from "@/components/sync/sync-provider";
+import { useAutoLock } from "@/hooks/use-lock";
 import { usePreferences, useRestorePreferences } from "@/hooks/use-preferences";
 import { useSession, useSignInBranding } from "@/hooks/use-session";
 import { fontAssets, ThemeProvider } from "@/theme";
@@ -32,6 +33,12 @@ function RestoredTheme({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** Runs above the routes, so that the error boundary does not stop it. */
+function AutoLock(): ReactNode {
+  useAutoLock();
+  return null;
+}
+
 type ProvidersProps = PropsWithChildren<
   Omit<ComponentProps<typeof SyncProvider>, "children"> & { adapters: Adapters }
 >;
@@ -42,6 +49,7 @@ export function Providers({ adapters, children, ...syncProps }: ProvidersProps):
       <GestureHandlerRootView style={{ flex: 1 }}>
         <KeyboardProvider>
           <SyncProvider {...syncProps}>
+            <AutoLock />
             <RestoredTheme>{children}</RestoredTheme>
           </SyncProvider>
         </KeyboardProvider>

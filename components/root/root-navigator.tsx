@@ -8,6 +8,9 @@ import { useIsLocked } from "@/hooks/use-lock";
 import { useSession, useSignInBranding } from "@/hooks/use-session";
 import { radius } from "@/theme";
 
+import { RouteFrame } from "./window-frame";
+
+const AUTH_PREFIX = "(auth)/";
 const SHEET_PREFIX = "(sheets)/";
 
 function useSheetOptions(): NativeStackNavigationOptions {
@@ -45,21 +48,23 @@ export function RootNavigator(): ReactNode {
   const sheetOptions = useSheetOptions();
   const isSignedOut = status === "signedOut";
 
-  const signInScreens = (
-    <Stack.Protected guard={isSignedOut || isLocked}>
+  const signInScreen = (
+    <Stack.Protected guard={isSignedOut}>
       <Stack.Screen name="(auth)/sign-in" />
-      <Stack.Screen name="(auth)/forgot-password" />
     </Stack.Protected>
   );
 
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) =>
-        route.name.startsWith(SHEET_PREFIX) ? <SheetFrame>{children}</SheetFrame> : children
-      }
+      screenLayout={({ route, children }) => {
+        const content = (
+          <RouteFrame isLockable={!route.name.startsWith(AUTH_PREFIX)}>{children}</RouteFrame>
+        );
+        return route.name.startsWith(SHEET_PREFIX) ? <SheetFrame>{content}</SheetFrame> : content;
+      }}
     >
-      <Stack.Protected guard={status === "authorized" && !isLocked}>
+      <Stack.Protected guard={status === "authorized"}>
         <Stack.Screen name="(tabs)" />
         {sheetNames.map((name) => (
           <Stack.Screen key={name} name={name} options={sheetOptions} />
@@ -68,12 +73,15 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={status === "pending" || status === "revoked"}>
         <Stack.Screen name="(auth)/device-pending" />
       </Stack.Protected>
-      {!isFirstRun && signInScreens}
+      {!isFirstRun && signInScreen}
       <Stack.Protected guard={isSignedOut}>
         <Stack.Screen name="(auth)/create-organization" />
         <Stack.Screen name="(auth)/join" />
       </Stack.Protected>
-      {isFirstRun && signInScreens}
+      {isFirstRun && signInScreen}
+      <Stack.Protected guard={isSignedOut || isLocked}>
+        <Stack.Screen name="(auth)/forgot-password" />
+      </Stack.Protected>
     </Stack>
   );
 }

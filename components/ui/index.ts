@@ -1,3 +1,4 @@
+export { AppModal, ModalFrameContext, type ModalFrameProps } from "./app-modal";
 export { Avatar } from "./avatar";
 export { Badge } from "./badge";
 export { Banner } from "./banner";

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import { spacing, useTheme } from "@/theme";
 
+import { AppModal } from "./app-modal";
 import { goBack } from "./navigation";
 import { Stack } from "./stack";
 import { NoPermissionState } from "./states";
@@ -93,25 +94,20 @@ export function NoPermissionSheet({ title }: { title: string }): ReactNode {
  * view controller on iOS and is a window of its own on Android, so it also covers a form sheet.
  */
 export function ModalSheet(props: SheetProps & { onClose: () => void }): ReactNode {
-  const { colors } = useTheme();
   const { SheetFrame } = useAdapters();
   return (
-    <Modal
+    <AppModal
       aria-label={props.title}
       animationType="slide"
       presentationStyle="pageSheet"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={props.onClose}
+      onClose={props.onClose}
     >
-      <SafeAreaProvider style={{ backgroundColor: colors.page }}>
-        <SheetFrame>
-          <SafeAreaView edges={["top"]} style={styles.fill}>
-            <Sheet {...props} />
-          </SafeAreaView>
-        </SheetFrame>
-      </SafeAreaProvider>
-    </Modal>
+      <SheetFrame>
+        <SafeAreaView edges={["top"]} style={styles.fill}>
+          <Sheet {...props} />
+        </SafeAreaView>
+      </SheetFrame>
+    </AppModal>
   );
 }
 
