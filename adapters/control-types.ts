@@ -37,7 +37,8 @@ export interface MenuProps {
 
 /**
  * Mount it while the user is choosing: iOS shows an inline calendar and Android opens a dialog.
- * Unmount it on `onChange` and on `onDismiss`. Dates are `YYYY-MM-DD`.
+ * Unmount it on `onDismiss`, which the dialog calls after `onChange` too. The calendar never calls
+ * it, because its month wheel also reports changes. Dates are `YYYY-MM-DD`.
  */
 export interface DatePickerProps {
   label: string;

@@ -41,8 +41,12 @@ function Menu({ label, items, children }: MenuProps) {
   );
 }
 
-function DatePicker({ label, value, onChange }: DatePickerProps) {
-  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+function DatePicker({ label, value, onChange, onDismiss }: DatePickerProps) {
+  function confirmDate(date: string) {
+    onChange(date);
+    onDismiss();
+  }
+  return <TextInput aria-label={label} value={value} onChangeText={confirmDate} />;
 }
 
 function HtmlView({ label, html }: HtmlViewProps) {

@@ -29,9 +29,17 @@ function InlineCalendar(props: DatePickerProps) {
 }
 
 function CalendarDialog(props: DatePickerProps) {
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({ ...buildPickerOptions(props), onDismiss: props.onDismiss }),
-  );
+  const openDialog = useEffectEvent(() => {
+    const { onChange, onDismiss } = props;
+    const confirmDate = (date: string): void => {
+      onChange(date);
+      onDismiss();
+    };
+    DateTimePickerAndroid.open({
+      ...buildPickerOptions({ ...props, onChange: confirmDate }),
+      onDismiss,
+    });
+  });
 
   useEffect(() => {
     openDialog();

@@ -57,7 +57,7 @@ export function DateRow(props: DateRowProps): ReactNode {
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           accentColor={colors.primary}
-          onChange={selectDate}
+          onChange={onChange}
           onDismiss={() => setIsOpen(false)}
         />
       )}

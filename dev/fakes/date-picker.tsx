@@ -1,8 +1,15 @@
 import type { DatePickerProps } from "@/adapters/control-types";
 import { radius, spacing, typography, useTheme } from "@/theme";
 
-export function DatePicker({ label, value, minimumDate, maximumDate, onChange }: DatePickerProps) {
+export function DatePicker(props: DatePickerProps) {
+  const { label, value, minimumDate, maximumDate, onChange, onDismiss } = props;
   const { colors, scheme } = useTheme();
+
+  function confirmDate(date: string) {
+    onChange(date);
+    onDismiss();
+  }
+
   return (
     <input
       type="date"
@@ -10,7 +17,7 @@ export function DatePicker({ label, value, minimumDate, maximumDate, onChange }:
       value={value}
       min={minimumDate}
       max={maximumDate}
-      onChange={({ target }) => target.value && onChange(target.value)}
+      onChange={({ target }) => target.value && confirmDate(target.value)}
       style={{
         margin: spacing.md,
         padding: spacing.md,

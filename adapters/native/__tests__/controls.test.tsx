@@ -32,6 +32,15 @@ describe("DatePicker", () => {
     expect(onChange).toHaveBeenCalledWith("2023-10-25");
   });
 
+  test("a selection closes Android's dialog and leaves iOS's calendar open", () => {
+    const onDismiss = jest.fn();
+    render(<DatePicker {...props} onChange={jest.fn()} onDismiss={onDismiss} />);
+
+    getPickerOptions().onValueChange({}, new Date(2023, 9, 25));
+
+    expect(onDismiss).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+  });
+
   test("opens one dialog on Android, however often it renders, and none on iOS", () => {
     render(<DatePicker {...props} onChange={jest.fn()} />);
 
