@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 import { toast } from "sonner-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
@@ -17,6 +18,8 @@ export function useOutcome(): Outcome {
     const showOutcome = (kind: "success" | "warning" | "error", message: string): void => {
       haptics.playHaptic(kind);
       toast[kind](message);
+      // A toast is a live region, which React Native implements only on Android.
+      if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
     };
     return {
       showSuccess: (message) => showOutcome("success", message),
