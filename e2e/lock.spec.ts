@@ -2,7 +2,6 @@ import type { Page } from "@playwright/test";
 
 import { answerDialog, expect, test } from "./support";
 import { signInAndEnableLock } from "./support/auth-steps";
-import { pressButton } from "./support/controls";
 import { submitSignIn } from "./support/phone";
 
 const LOCK_DELAY_MS = 300_000;
@@ -48,6 +47,6 @@ test("the password returns to the open picker and the typed amount", async ({
   await submitSignIn(page, email, password);
 
   await expect(page.getByRole("searchbox")).toHaveValue("euro");
-  await pressButton(page, "Cancel");
+  await page.getByRole("dialog").getByRole("button", { name: "Cancel" }).click();
   await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("12.50");
 });
