@@ -12,7 +12,7 @@ function buildPickerOptions({ value, minimumDate, maximumDate, onChange }: DateP
     value: parseISO(value),
     minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
-    onValueChange: (_event: unknown, date: Date) => onChange(format(date, "yyyy-MM-dd")),
+    onValueChange: (_event: unknown, date: Date) => void onChange(format(date, "yyyy-MM-dd")),
   };
 }
 
