@@ -7,7 +7,7 @@ import { isUserVerifiedAtom } from "@/state/lock";
 
 import { usePreferences, useUpdatePreferences } from "./use-preferences";
 
-const MAXIMUM_FAILED_UNLOCKS = 3;
+const MAX_FAILED_UNLOCK_COUNT = 3;
 
 /** Is undefined until the device has answered, and null when biometrics cannot be used. */
 export function useBiometricKind(): BiometricKind | null | undefined {
@@ -45,12 +45,12 @@ export function useBiometricUnlock(): BiometricUnlock {
     if (result === "success") await markUserVerified();
     if (result === "failed") await updatePreferences({ failedUnlockCount: failedUnlockCount + 1 });
     if (result === "lockedOut") {
-      await updatePreferences({ failedUnlockCount: MAXIMUM_FAILED_UNLOCKS });
+      await updatePreferences({ failedUnlockCount: MAX_FAILED_UNLOCK_COUNT });
     }
     return result;
   }
 
-  return { remainingAttemptCount: MAXIMUM_FAILED_UNLOCKS - failedUnlockCount, attemptUnlock };
+  return { remainingAttemptCount: MAX_FAILED_UNLOCK_COUNT - failedUnlockCount, attemptUnlock };
 }
 
 /** Turns the lock on after one successful check, which proves that the user can open it again. */

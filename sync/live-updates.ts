@@ -36,7 +36,7 @@ export function startLiveUpdates(options: LiveUpdateOptions): () => void {
     if (!isReady) scheduleRefetch(resourceSchema.options);
   }, POLL_INTERVAL_MS);
 
-  function connect(): void {
+  function connectSocket(): void {
     const newSocket = openSocket(`${apiUrl.replace(/^http/, "ws")}/live`);
     // The token travels in a message, because URLs end up in logs.
     newSocket.onopen = () => newSocket.send(JSON.stringify({ accessToken: getAccessToken() }));
@@ -44,7 +44,7 @@ export function startLiveUpdates(options: LiveUpdateOptions): () => void {
     newSocket.onclose = (event) => {
       // The API call refreshes an expired token, or signs out a revoked device.
       if (event.code === ACCESS_REFUSED_CLOSE_CODE) scheduleRefetch(["account"]);
-      reconnectLater();
+      scheduleReconnect();
     };
     socket = newSocket;
     restartSilenceTimer();
@@ -65,10 +65,10 @@ export function startLiveUpdates(options: LiveUpdateOptions): () => void {
 
   function restartSilenceTimer(): void {
     clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(reconnectLater, SILENCE_TIMEOUT_MS);
+    silenceTimer = setTimeout(scheduleReconnect, SILENCE_TIMEOUT_MS);
   }
 
-  function disconnect(): void {
+  function disconnectSocket(): void {
     clearTimeout(silenceTimer);
     clearTimeout(reconnectTimer);
     isReady = false;
@@ -78,17 +78,17 @@ export function startLiveUpdates(options: LiveUpdateOptions): () => void {
     socket = null;
   }
 
-  function reconnectLater(): void {
-    disconnect();
+  function scheduleReconnect(): void {
+    disconnectSocket();
     // The random part keeps all phones from reconnecting at once after a server restart.
-    reconnectTimer = setTimeout(connect, reconnectDelayMs * (1 + Math.random() / 2));
+    reconnectTimer = setTimeout(connectSocket, reconnectDelayMs * (1 + Math.random() / 2));
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 
-  connect();
+  connectSocket();
 
   return () => {
     clearInterval(pollTimer);
-    disconnect();
+    disconnectSocket();
   };
 }

@@ -66,7 +66,7 @@ async function renderRoutes(
     );
   }
 
-  async function launch(initialUrl = "/"): Promise<void> {
+  async function launchApp(initialUrl = "/"): Promise<void> {
     renderRouter(routes, { initialUrl, wrapper: Wrapper });
     // React renders when an act ends: first the restored session, then each query's result.
     for (let round = 0; round < LAUNCH_ROUND_COUNT; round += 1) await advanceTime(0);
@@ -74,13 +74,13 @@ async function renderRoutes(
 
   // The toast store is global, so it still holds the toasts of the previous test.
   toast.dismiss();
-  await launch(options.url);
+  await launchApp(options.url);
   return {
     api,
     accounts,
     async relaunch(url) {
       screen.unmount();
-      await launch(url);
+      await launchApp(url);
     },
   };
 }
