@@ -11,10 +11,10 @@
   <title>{{ content.subject }}</title>
 </head>
 <body style="margin:0;padding:0;background:#F2F2F7;">
-{{ table("background:#F2F2F7;") }}<tr><td align="center" style="padding:24px 12px;">
+{{ table("background:#F2F2F7;") }}<tr><td align="center" style="padding:24px 8px;">
   {{ table("max-width:560px;table-layout:fixed;text-align:left;overflow-wrap:anywhere;font-size:15px;line-height:23px;color:#111114;" ~ font) }}
     <tr><td style="height:6px;font-size:0;line-height:0;background:{{ brand.color }};border-radius:16px 16px 0 0;">&nbsp;</td></tr>
-    <tr><td style="padding:24px 24px 28px;background:#FFFFFF;border-radius:0 0 16px 16px;">
+    <tr><td style="padding:24px 20px 28px;background:#FFFFFF;border-radius:0 0 16px 16px;">
       <table role="presentation" cellpadding="0" cellspacing="0" border="0"><tr>
         {% if logo_url %}
         <td style="padding-right:12px;"><img src="{{ logo_url }}" alt="" height="36" style="display:block;height:36px;"></td>
@@ -38,9 +38,9 @@
       {% if content.figures %}
       {{ table("margin-top:24px;background:#F2F2F7;border-radius:12px;") }}<tr>
         {% for figure in content.figures %}
-        <td valign="top" style="padding:14px {{ 14 if loop.last else 0 }}px 14px 14px;">
-          <div style="font-size:12px;line-height:16px;font-weight:600;color:#66666D;">{{ figure.label }}</div>
-          <div style="font-size:20px;line-height:28px;font-weight:700;color:#111114;">{{ figure.value }}</div>
+        <td valign="top" style="padding:14px {{ 12 if loop.last else 0 }}px 14px 12px;">
+          <div style="font-size:12px;line-height:16px;font-weight:600;color:#66666D;white-space:nowrap;">{{ figure.label }}</div>
+          <div style="font-size:18px;line-height:26px;font-weight:700;color:#111114;">{{ figure.value }}</div>
         </td>
         {% endfor %}
       </tr></table>
