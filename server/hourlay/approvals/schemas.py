@@ -8,9 +8,7 @@ from hourlay.pagination import Page, PageQuery
 from hourlay.projects.schemas import BudgetUsage
 from hourlay.schemas import ApiModel, DecimalString
 from hourlay.time_tracking.schemas import TimesheetSummary
-from hourlay.workflow.schemas import Approval
-
-MAX_BATCH_SIZE = 200
+from hourlay.workflow.schemas import MAX_BATCH_SIZE, Approval
 
 
 class ApprovalKind(StrEnum):

@@ -8,7 +8,7 @@ async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 
 
-async def wait_for_password_slot(request: Request) -> AsyncIterator[None]:
+async def acquire_password_semaphore(request: Request) -> AsyncIterator[None]:
     async with request.app.state.password_semaphore:
         yield
 
@@ -17,4 +17,4 @@ ClientAddressDep = Annotated[str, Depends(get_client_address)]
 
 # For routes that hash a password. They queue before taking a database connection, so that a
 # burst of sign-ins leaves connections and processor time to other calls.
-PASSWORD_SLOT = Depends(wait_for_password_slot, scope="function")
+PASSWORD_SEMAPHORE = Depends(acquire_password_semaphore, scope="function")

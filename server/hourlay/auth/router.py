@@ -11,7 +11,7 @@ from hourlay.access.dependencies import (
 )
 from hourlay.auth import invites, password_changes, schemas, sign_in, sign_up
 from hourlay.auth.current_user import describe_current_user
-from hourlay.auth.dependencies import PASSWORD_SLOT, ClientAddressDep
+from hourlay.auth.dependencies import PASSWORD_SEMAPHORE, ClientAddressDep
 from hourlay.auth.device_access import renew_recovery_code
 from hourlay.dependencies import SessionDep, SettingsDep
 from hourlay.media.attachments import replace_attached_files
@@ -28,14 +28,14 @@ def get_sign_up_status(session: SessionDep, settings: SettingsDep) -> schemas.Si
     return sign_up.get_sign_up_status(session, settings)
 
 
-@router.post("/orgs", status_code=201, dependencies=[PASSWORD_SLOT])
+@router.post("/orgs", status_code=201, dependencies=[PASSWORD_SEMAPHORE])
 def create_organization(
     session: SessionDep, settings: SettingsDep, address: ClientAddressDep, values: schemas.SignUp
 ) -> schemas.SignUpSession:
     return sign_up.sign_up(session, settings, address, values)
 
 
-@router.post("/auth/login", dependencies=[PASSWORD_SLOT])
+@router.post("/auth/login", dependencies=[PASSWORD_SEMAPHORE])
 def log_in(
     session: SessionDep,
     settings: SettingsDep,
@@ -57,7 +57,7 @@ def log_out(session: SessionDep, auth_session: AuthSessionDep) -> None:
     sign_in.sign_out(session, auth_session)
 
 
-@router.post("/auth/accept-invite", dependencies=[PASSWORD_SLOT])
+@router.post("/auth/accept-invite", dependencies=[PASSWORD_SEMAPHORE])
 def accept_invite(
     session: SessionDep,
     settings: SettingsDep,
@@ -74,7 +74,7 @@ def request_password_reset(
     password_changes.request_password_reset(session, address, request.email)
 
 
-@router.post("/auth/reset-password", status_code=204, dependencies=[PASSWORD_SLOT])
+@router.post("/auth/reset-password", status_code=204, dependencies=[PASSWORD_SEMAPHORE])
 def reset_password(
     session: SessionDep,
     settings: SettingsDep,
@@ -84,7 +84,7 @@ def reset_password(
     password_changes.reset_password(session, settings, address, values)
 
 
-@router.post("/auth/change-password", status_code=204, dependencies=[PASSWORD_SLOT])
+@router.post("/auth/change-password", status_code=204, dependencies=[PASSWORD_SEMAPHORE])
 def change_password(
     session: SessionDep,
     settings: SettingsDep,
@@ -99,7 +99,7 @@ def change_password(
     password_changes.set_password(session, settings, user, change.new_password, auth_session_id)
 
 
-@router.post("/auth/recovery-code", dependencies=[PASSWORD_SLOT])
+@router.post("/auth/recovery-code", dependencies=[PASSWORD_SEMAPHORE])
 def create_recovery_code(
     session: SessionDep,
     settings: SettingsDep,

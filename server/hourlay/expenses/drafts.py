@@ -27,7 +27,7 @@ from hourlay.workflow.service import (
     delete_history,
     require_editable,
     require_owner,
-    require_owner_or_custodian,
+    require_owner_or_delegate,
 )
 
 
@@ -70,7 +70,7 @@ def delete_expense(session: Session, caller: Caller, expense_id: UUID) -> None:
     expense = find_expense_for_update(session, caller, expense_id)
     if expense is None:
         return
-    require_owner_or_custodian(session, caller, expense.user_id)
+    require_owner_or_delegate(session, caller, expense.user_id)
     require_editable(expense.state)
     previous_keys = list_receipt_keys(session, [expense_id])[expense_id]
     replace_receipts(session, caller, expense_id, previous_keys, [])

@@ -23,10 +23,9 @@ from hourlay.schemas import (
     SearchText,
 )
 from hourlay.workflow.models import ApprovalState
-from hourlay.workflow.schemas import HistoryEntry
+from hourlay.workflow.schemas import MAX_BATCH_SIZE, HistoryEntry
 
 MAX_RECEIPT_COUNT = 10
-MAX_BATCH_SIZE = 200
 
 Distance = Annotated[DecimalString, Field(gt=0, max_digits=9, decimal_places=2)]
 

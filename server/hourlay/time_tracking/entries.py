@@ -27,7 +27,7 @@ from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import ApprovalState
-from hourlay.workflow.service import require_editable, require_owner, require_owner_or_custodian
+from hourlay.workflow.service import require_editable, require_owner, require_owner_or_delegate
 
 
 def create_entry(
@@ -75,7 +75,7 @@ def delete_entry(session: Session, caller: Caller, entry_id: UUID) -> None:
     if entry.imported:
         delete_history_entry(session, caller, entry)
         return
-    require_owner_or_custodian(session, caller, entry.user_id)
+    require_owner_or_delegate(session, caller, entry.user_id)
     lock_users(session, [entry.user_id])
     # Read again, because the entry may have been submitted or deleted before the lock was granted.
     entry = session.get(TimeEntry, entry_id, populate_existing=True)

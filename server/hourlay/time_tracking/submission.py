@@ -22,7 +22,7 @@ from hourlay.users.locks import lock_users
 from hourlay.users.models import User
 from hourlay.users.permissions import Action, Entity
 from hourlay.workflow.models import COUNTED_STATES, EDITABLE_STATES, ApprovalState, Transition
-from hourlay.workflow.service import require_owner_or_custodian, submit_item
+from hourlay.workflow.service import require_owner_or_delegate, submit_item
 
 
 @dataclass(frozen=True)
@@ -69,7 +69,7 @@ def discard_week_drafts(session: Session, caller: Caller, selection: schemas.Wee
 
 def lock_week_owner(session: Session, caller: Caller, selection: schemas.WeekSelection) -> UUID:
     owner = get_record(session, User, caller.organization_id, selection.user_id or caller.user_id)
-    require_owner_or_custodian(session, caller, owner.id)
+    require_owner_or_delegate(session, caller, owner.id)
     require_week_start(session, caller, selection.week_start)
     lock_users(session, [owner.id])
     return owner.id

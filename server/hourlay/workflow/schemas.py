@@ -7,6 +7,9 @@ from pydantic import StringConstraints
 from hourlay.schemas import ApiModel
 from hourlay.workflow.models import MAX_REASON_LENGTH, TransitionAction
 
+# The most items that one call submits or approves.
+MAX_BATCH_SIZE = 200
+
 Reason = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=3, max_length=MAX_REASON_LENGTH)
 ]

@@ -41,8 +41,8 @@ def require_owner(caller: Caller, owner_id: UUID) -> None:
         raise ForbiddenError("not_owner", "Only the owner can change this entry.")
 
 
-def require_owner_or_custodian(session: Session, caller: Caller, owner_id: UUID) -> None:
-    """Allow the owner, and an Administrator when the owner is deactivated."""
+def require_owner_or_delegate(session: Session, caller: Caller, owner_id: UUID) -> None:
+    """Allow the owner. An Administrator is the delegate of a deactivated owner."""
     if owner_id == caller.user_id:
         return
     if not caller.is_administrator or session.get_one(User, owner_id).active:
@@ -50,7 +50,7 @@ def require_owner_or_custodian(session: Session, caller: Caller, owner_id: UUID)
 
 
 def submit_item(session: Session, caller: Caller, item: Approvable) -> bool:
-    require_owner_or_custodian(session, caller, item.user_id)
+    require_owner_or_delegate(session, caller, item.user_id)
     if item.state not in EDITABLE_STATES:
         return False
     item.submitted_at = get_current_instant()

@@ -37,7 +37,7 @@ def test_forecast_of_a_young_project_uses_its_own_length():
         pytest.param({20: 1, 6: 1, 0: 1}, id="more than a year away"),
     ],
 )
-def test_no_forecast(amounts_by_age):
+def test_forecast_is_omitted_when_unreliable(amounts_by_age):
     assert forecast_run_out_date(build_daily_amounts(amounts_by_age), Decimal(1000), TODAY) is None
 
 

@@ -33,10 +33,10 @@ def read_all_rows(session, organization):
 
 
 @pytest.fixture
-def find_breach(read_all_rows):
+def find_violation(read_all_rows):
     """Sends a call that must fail, and describes how it did not, or returns None."""
 
-    def _find_breach(call, client, ids, forbidden_ids):
+    def _find_violation(call, client, ids, forbidden_ids):
         rows_before = None if call.method == "GET" else read_all_rows()
         response = call.send_as(client, ids)
         sent_ids = {ids[placeholder] for placeholder in call.placeholders}
@@ -50,33 +50,33 @@ def find_breach(read_all_rows):
         )
         return f"answered {response.status_code}" if must_refuse and not is_refused else None
 
-    return _find_breach
+    return _find_violation
 
 
 @pytest.fixture
-def find_outsider_breaches(sample, find_breach):
+def find_outsider_violations(sample, find_violation):
     """Sends every read, and every write that names one of `placeholders`, as `client`."""
 
-    def _find_outsider_breaches(client, placeholders):
+    def _find_outsider_violations(client, placeholders):
         forbidden_ids = {sample.ids[placeholder] for placeholder in placeholders}
-        breaches = {
-            name: find_breach(call, client, sample.ids, forbidden_ids)
+        violations = {
+            name: find_violation(call, client, sample.ids, forbidden_ids)
             for name, call in DATA_CALLS.items()
             if call.method == "GET" or call.placeholders & placeholders
         }
-        return {name: breach for name, breach in breaches.items() if breach}
+        return {name: violation for name, violation in violations.items() if violation}
 
-    return _find_outsider_breaches
+    return _find_outsider_violations
 
 
 @pytest.fixture
-def find_foreign_id_breaches(sample, find_breach):
+def find_foreign_id_violations(sample, find_violation):
     """Sends each call as its allowed caller, with one id at a time taken from `foreign_sample`."""
 
-    def _find_foreign_id_breaches(calls, foreign_sample, placeholders):
+    def _find_foreign_id_violations(calls, foreign_sample, placeholders):
         forbidden_ids = {foreign_sample.ids[placeholder] for placeholder in placeholders}
-        breaches = {
-            f"{name} <{placeholder}>": find_breach(
+        violations = {
+            f"{name} <{placeholder}>": find_violation(
                 call,
                 get_allowed_client(sample, call),
                 sample.ids | {placeholder: foreign_sample.ids[placeholder]},
@@ -85,9 +85,9 @@ def find_foreign_id_breaches(sample, find_breach):
             for name, call in calls.items()
             for placeholder in call.placeholders & placeholders
         }
-        return {name: breach for name, breach in breaches.items() if breach}
+        return {name: violation for name, violation in violations.items() if violation}
 
-    return _find_foreign_id_breaches
+    return _find_foreign_id_violations
 
 
 def collect_error_codes(calls, client, sample):
@@ -122,30 +122,30 @@ def test_every_write_succeeds_for_its_allowed_caller(sample, discard_writes):
     assert errors == dict.fromkeys(errors)
 
 
-def test_breach_check_notices_a_changed_row(sample, find_breach):
-    assert find_breach(CALLS["update_task"], sample.actor, sample.ids, set()) == "changed data"
+def test_violation_check_notices_a_changed_row(sample, find_violation):
+    assert find_violation(CALLS["update_task"], sample.actor, sample.ids, set()) == "changed data"
 
 
-def test_no_token(sample, client):
+def test_call_without_a_token_is_refused(sample, client):
     codes = collect_error_codes(TOKEN_CALLS, client, sample)
 
     assert codes == dict.fromkeys(TOKEN_CALLS, "invalid_token")
 
 
 @pytest.mark.parametrize("state", ["pending", "revoked"])
-def test_unauthorized_device(sample, sign_in, state):
+def test_unauthorized_device_is_refused(sample, sign_in, state):
     codes = collect_error_codes(DATA_CALLS, sign_in(sample.administrator.user, state), sample)
 
     assert codes == dict.fromkeys(DATA_CALLS, f"device_{state}")
 
 
-def test_deactivated_user(sample, create_client):
+def test_deactivated_user_is_refused(sample, create_client):
     codes = collect_error_codes(TOKEN_CALLS, create_client("administrator", active=False), sample)
 
     assert codes == dict.fromkeys(TOKEN_CALLS, "session_ended")
 
 
-def test_not_an_administrator(sample):
+def test_administrator_calls_refuse_other_roles(sample):
     calls = {name: call for name, call in CALLS.items() if call.rule == ADMINISTRATOR}
 
     assert collect_error_codes(calls, sample.actor, sample) == dict.fromkeys(
@@ -153,10 +153,10 @@ def test_not_an_administrator(sample):
     )
 
 
-def test_missing_permission(sample, session, save, find_breach):
+def test_missing_permission_is_refused(sample, session, save, find_violation):
     role = session.get_one(Role, sample.actor.user.role_id)
     forbidden_ids = {sample.ids[placeholder] for placeholder in BRANCH_RECORDS}
-    breaches = {}
+    violations = {}
     for name, call in CALLS.items():
         if not call.permissions:
             continue
@@ -165,38 +165,38 @@ def test_missing_permission(sample, session, save, find_breach):
             for entity, actions in ALL_GRANTS.items()
         }
         save(role)
-        breaches[name] = find_breach(call, sample.actor, sample.ids, forbidden_ids)
+        violations[name] = find_violation(call, sample.actor, sample.ids, forbidden_ids)
 
-    assert breaches == dict.fromkeys(breaches)
+    assert violations == dict.fromkeys(violations)
 
 
-def test_another_member(sample, create_client, find_outsider_breaches):
+def test_member_reaches_no_record_of_another(sample, create_client, find_outsider_violations):
     member_client = create_client("member", branches=[sample.branch])
 
-    assert find_outsider_breaches(member_client, PERSONAL_RECORDS) == {}
+    assert find_outsider_violations(member_client, PERSONAL_RECORDS) == {}
 
 
-def test_manager_of_another_branch(manager_client, find_outsider_breaches):
-    assert find_outsider_breaches(manager_client, BRANCH_RECORDS) == {}
+def test_manager_reaches_no_record_of_another_branch(manager_client, find_outsider_violations):
+    assert find_outsider_violations(manager_client, BRANCH_RECORDS) == {}
 
 
-def test_administrator_of_another_organization(
-    sample, create_client, create_organization, find_outsider_breaches
+def test_administrator_reaches_no_record_of_another_organization(
+    sample, create_client, create_organization, find_outsider_violations
 ):
     outsider_client = create_client("administrator", organization=create_organization())
 
-    assert find_outsider_breaches(outsider_client, set(sample.ids)) == {}
+    assert find_outsider_violations(outsider_client, set(sample.ids)) == {}
 
 
-def test_one_id_from_another_branch(create_sample, find_foreign_id_breaches):
+def test_one_id_from_another_branch_is_refused(create_sample, find_foreign_id_violations):
     calls = {name: call for name, call in DATA_CALLS.items() if call.rule != ADMINISTRATOR}
 
-    assert find_foreign_id_breaches(calls, create_sample(), BRANCH_RECORDS) == {}
+    assert find_foreign_id_violations(calls, create_sample(), BRANCH_RECORDS) == {}
 
 
-def test_one_id_from_another_organization(
-    sample, create_sample, create_organization, find_foreign_id_breaches
+def test_one_id_from_another_organization_is_refused(
+    sample, create_sample, create_organization, find_foreign_id_violations
 ):
     foreign_sample = create_sample(create_organization())
 
-    assert find_foreign_id_breaches(DATA_CALLS, foreign_sample, set(sample.ids)) == {}
+    assert find_foreign_id_violations(DATA_CALLS, foreign_sample, set(sample.ids)) == {}

@@ -47,28 +47,28 @@ def _log_month(create_client, manager_client, project, create_fx_rate, build_exp
     post_decision("/timesheets/{}/approve", timesheet)
 
 
-def test_insights_totals(manager_client):
+def test_insights_has_the_expected_totals(manager_client):
     insights = manager_client.get("/insights", params=PERIOD).json()
 
     spend, hours = insights["spend"], insights["hours"]
     assert (spend["totalAmount"], hours["totalMinutes"], hours["billableAmount"]) == EXPECTED_TOTALS
 
 
-def test_project_summary_totals(manager_client, project):
+def test_project_summary_has_the_expected_totals(manager_client, project):
     summary = manager_client.get(f"/projects/{project.id}/summary").json()
 
     totals = (summary["expenseAmount"], summary["totalMinutes"], summary["billableAmount"])
     assert totals == EXPECTED_TOTALS
 
 
-def test_report_totals(fetch_report):
+def test_report_has_the_expected_totals(fetch_report):
     report = fetch_report(includeSubmitted=True)
 
     totals = (report["totalAmount"], report["totalMinutes"], report["time"]["totals"]["amount"])
     assert totals == EXPECTED_TOTALS
 
 
-def test_export_totals(manager_client, export_columns):
+def test_export_has_the_expected_totals(manager_client, export_columns):
     filters = {"client": manager_client, "state": ["submitted", "approved"], **PERIOD}
 
     expenses = export_columns("expense", "Base amount", **filters)

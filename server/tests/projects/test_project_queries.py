@@ -44,7 +44,9 @@ def test_list_filters_by_branch(admin_client, create_project, create_branch):
         ({"search": "%"}, []),
     ],
 )
-def test_list_filters(member_client, create_project, create_customer, params, expected_names):
+def test_list_returns_only_matching_projects(
+    member_client, create_project, create_customer, params, expected_names
+):
     create_project("Clinic", customer=create_customer("Alder Health"))
     create_project("Studio")
     create_project("Old site", status="archived")

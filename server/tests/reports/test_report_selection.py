@@ -67,14 +67,14 @@ def test_type_selects_the_rows(
     assert [row["entryType"] for row in fetch_report(type=report_type)["rows"]] == expected_types
 
 
-def test_project_filter(fetch_report, create_approved_time, customer_project):
+def test_project_filter_omits_other_entries(fetch_report, create_approved_time, customer_project):
     create_approved_time(minutes=10)
     create_approved_time(minutes=20, project=customer_project)
 
     assert fetch_report(projectId=str(customer_project.id))["totalMinutes"] == 20
 
 
-def test_person_filter(fetch_report, create_approved_time, create_user):
+def test_person_filter_omits_other_entries(fetch_report, create_approved_time, create_user):
     user = create_user()
     create_approved_time(minutes=10)
     create_approved_time(minutes=20, user=user)
@@ -82,7 +82,7 @@ def test_person_filter(fetch_report, create_approved_time, create_user):
     assert fetch_report(userId=str(user.id))["totalMinutes"] == 20
 
 
-def test_branch_filter(
+def test_branch_filter_omits_other_entries(
     fetch_report, admin_client, create_approved_time, create_branch, create_project
 ):
     other_branch = create_branch()

@@ -48,7 +48,9 @@ def test_entry_cannot_move_to_full_day(member_client, create_time_entry, entry_b
     [({}, True), ({"billable": False}, False), ({"kind": "personal", "billable": True}, False)],
     ids=["defaults-from-task", "can-be-overridden", "never-for-personal-time"],
 )
-def test_billable_flag(member_client, create_task, entry_body, fields, expected):
+def test_billable_flag_follows_task_request_and_kind(
+    member_client, create_task, entry_body, fields, expected
+):
     body = entry_body | {"taskId": str(create_task(billable=True).id)} | fields
 
     assert member_client.post("/time-entries", json=body).json()["billable"] is expected
