@@ -19,7 +19,7 @@ DATA_TABLES = [
 
 
 def select_serialized_rows(table, organization):
-    values = [func.quote(cast(column, BINARY)) for column in table.c]
+    values = [func.coalesce(func.hex(cast(column, BINARY)), "null") for column in table.c]
     return select(func.concat_ws(",", table.name, *values)).where(
         table.c.organization_id == organization.id
     )
