@@ -28,6 +28,8 @@ const BLACK = "#000000";
 const PASTEL_MINIMUM_LIGHTNESS = 76;
 /** In LCH, which is perceptual: at one HSL lightness, green is far brighter than blue. */
 const PASTEL_MAXIMUM_BRIGHTNESS = 74;
+/** Keeps a near-black headline card or switch distinct from the dark surface below it. */
+const SURFACE_CONTRAST = 1.6;
 
 const FIXED_COLORS = {
   light: {
@@ -106,6 +108,7 @@ export function buildColors(scheme: ColorScheme, themeColor: string): Colors {
   const primaryTint = isDark
     ? blendColor(deepColor, "#141418", 0.28)
     : blendColor(deepColor, WHITE, 0.11);
+  const headline = isDark ? ensureContrast(deepColor, [fixed.card], SURFACE_CONTRAST) : deepColor;
   const surfaces = [fixed.page, fixed.card, fixed.fill, primaryTint];
 
   return {
@@ -113,9 +116,9 @@ export function buildColors(scheme: ColorScheme, themeColor: string): Colors {
     primary: ensureContrast(isDark ? toPastel(themeColor) : deepColor, surfaces),
     primaryTint,
     onPrimary: isDark ? blendColor(deepColor, BLACK, 0.2) : WHITE,
-    headline: deepColor,
+    headline,
     headlineShadow: colord(deepColor).alpha(0.24).toHex(),
     onHeadline: WHITE,
-    onHeadlineSecondary: ensureContrast(blendColor(WHITE, deepColor, 0.84), [deepColor]),
+    onHeadlineSecondary: ensureContrast(blendColor(WHITE, headline, 0.84), [headline]),
   };
 }

@@ -3,7 +3,7 @@ import a11yPlugin from "colord/plugins/a11y";
 
 extend([a11yPlugin]);
 
-const MINIMUM_CONTRAST = 4.5;
+const TEXT_CONTRAST = 4.5;
 
 /** Returns the opaque color that `color` at `opacity` shows over `background`. */
 export function blendColor(color: string, background: string, opacity: number): string {
@@ -15,15 +15,19 @@ export function blendColor(color: string, background: string, opacity: number): 
 }
 
 /**
- * Darkens `color` (or lightens it, when the backgrounds are dark) until it has a contrast of 4.5
+ * Darkens `color` (or lightens it, when the backgrounds are dark) until it has `minimumContrast`
  * against every background. The backgrounds must be all light or all dark.
  */
-export function ensureContrast(color: string, backgrounds: string[]): string {
+export function ensureContrast(
+  color: string,
+  backgrounds: string[],
+  minimumContrast = TEXT_CONTRAST,
+): string {
   const original = colord(color);
   const direction = backgrounds.every((background) => colord(background).isDark()) ? 1 : -1;
   for (let percent = 0; percent < 100; percent += 1) {
     const candidate = colord(original.lighten((direction * percent) / 100).toHex());
-    if (backgrounds.every((background) => candidate.contrast(background) >= MINIMUM_CONTRAST)) {
+    if (backgrounds.every((background) => candidate.contrast(background) >= minimumContrast)) {
       return candidate.toHex();
     }
   }

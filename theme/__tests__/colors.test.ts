@@ -53,3 +53,9 @@ test("a theme color with enough contrast is used unchanged", () => {
 test.each(THEME_COLOR_PRESETS)("$name is not glaring in dark mode", ({ color }) => {
   expect(colord(buildColors("dark", color).primary).luminance()).toBeLessThan(0.5);
 });
+
+test("a black theme color leaves the headline card visible in dark mode", () => {
+  const { headline, card } = buildColors("dark", "#000000");
+
+  expect(colord(headline).contrast(card)).toBeGreaterThanOrEqual(1.6);
+});
