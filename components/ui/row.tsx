@@ -10,7 +10,7 @@ import { Touchable } from "./touchable";
 import { useHasLargeText } from "./use-has-large-text";
 
 /** With less room than this for the title, the figure and badge move to a line of their own. */
-const MINIMUM_TEXT_WIDTH = 76;
+const MINIMUM_TEXT_WIDTH = 96;
 
 type RowContentProps = {
   title: string;
