@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   },
   headerStart: { minWidth: 64, alignItems: "flex-start" },
   headerEnd: { minWidth: 64, alignItems: "flex-end" },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   pinned: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
