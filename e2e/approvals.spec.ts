@@ -1,4 +1,4 @@
-import type { Expense } from "@/api/generated/types.gen";
+import type { Expense, Timesheet } from "@/api/generated/types.gen";
 
 import {
   answerDialog,
@@ -148,4 +148,32 @@ test("a reopened expense returns to its owner with the reason", async ({
   await expect(page).toHaveURL(({ pathname }) => pathname === "/");
   await signIn(secondPage, member, `/expenses/${expense.id}`);
   await expect(secondPage.getByText("Reopened: “Wrong amount”")).toBeVisible();
+});
+
+test("reopening someone's timesheet leaves it, since only its owner sees a draft", async ({
+  page,
+  organization,
+  member,
+  projectId,
+}) => {
+  const weekStart = "2024-03-04";
+  await member.api.post("/time-entries", {
+    projectId,
+    date: weekStart,
+    minutes: 60,
+    kind: "business",
+  });
+  const { id, version } = await member.api.post<Timesheet>("/timesheets/submit", { weekStart });
+  await organization.administrator.api.post(`/timesheets/${id}/approve`, { version });
+  await signIn(page, organization.administrator, `/timesheets/${id}`);
+
+  await chooseMenuItem(page, "Timesheet actions", "Reopen");
+  await page.getByRole("textbox", { name: "Reason" }).fill("Friday is missing");
+  await pressButton(page, "Reopen");
+
+  await expect(page).toHaveURL(({ pathname }) => pathname === "/");
+  expect(await member.api.get(`/timesheets/${id}`)).toMatchObject({
+    state: "draft",
+    reason: "Friday is missing",
+  });
 });

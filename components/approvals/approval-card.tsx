@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { ApprovalItem, BudgetUsage } from "@/api/generated/types.gen";
 import { PersonAvatar } from "@/components/people/person-avatar";
-import { Card, CheckMark, Stack, Text, Touchable } from "@/components/ui";
+import { Card, CheckMark, Stack, Text, Touchable, useHasLargeText } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { usePeopleQuery } from "@/hooks/use-people";
 import { listItemBudgetLabels } from "@/libs/approval-flags";
@@ -43,6 +43,7 @@ type ApprovalCardProps = {
 
 export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): ReactNode {
   const { baseCurrency } = useCurrentUser().organization;
+  const isStacked = useHasLargeText();
   const heading = buildHeading(item, baseCurrency);
   const photoKey =
     usePeopleQuery().data?.find(({ id }) => id === heading?.userId)?.photoKey ?? null;
@@ -78,7 +79,7 @@ export function ApprovalCard({ item, budgets, selection }: ApprovalCardProps): R
               {heading.subtitle}
             </Text>
           </View>
-          <Text variant="section" tabular>
+          <Text variant="section" tabular style={isStacked && styles.stackedFigure}>
             {heading.figure}
           </Text>
         </Stack>
@@ -103,6 +104,7 @@ const styles = StyleSheet.create({
   // As wide as the avatar that it replaces.
   checkMark: { width: 38, alignItems: "center" },
   content: { gap: spacing.md },
+  stackedFigure: { width: "100%" },
   // With a minimum width, a very long figure moves below the names and does not squeeze them.
   names: { flex: 1, minWidth: 96, gap: 2 },
 });

@@ -34,7 +34,9 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
       onSave={({ reason }) => onSubmit(reason)}
       onClose={onClose}
     >
-      <Text color="secondaryText">{description}</Text>
+      <Text color="secondaryText" style={styles.description}>
+        {description}
+      </Text>
       <TextField control={form.control} name="reason" label="Reason" multiline autoFocus />
       <View style={styles.suggestions}>
         {suggestions.map((reason) => (
@@ -46,5 +48,6 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  description: { paddingHorizontal: spacing.lg },
   suggestions: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

@@ -1,7 +1,15 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, ProgressBar, RowGroup, Stack, Text, Touchable } from "@/components/ui";
+import {
+  Button,
+  ProgressBar,
+  RowGroup,
+  Stack,
+  Text,
+  Touchable,
+  useHasLargeText,
+} from "@/components/ui";
 import { formatInteger, formatPercent } from "@/libs/number-format";
 import { getAccent, spacing, useTheme } from "@/theme";
 
@@ -11,6 +19,7 @@ const COLLAPSED_COUNT = 6;
 
 function ShareRow({ share, onPress }: { share: Share; onPress: () => void }): ReactNode {
   const { accents } = useTheme();
+  const isStacked = useHasLargeText();
   const percent = formatPercent(share.fraction);
   return (
     <Touchable
@@ -18,16 +27,28 @@ function ShareRow({ share, onPress }: { share: Share; onPress: () => void }): Re
       onPress={onPress}
       style={styles.row}
     >
-      <Stack direction="row" align="baseline" justify="flex-end" gap={spacing.sm} wrap>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+      <Stack direction="row" align="baseline" gap={spacing.sm} wrap>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={2}
+          style={isStacked ? styles.stackedName : styles.name}
+        >
           {share.name}
         </Text>
-        <Text variant="bodyStrong" tabular>
-          {share.valueText}
-        </Text>
-        <Text variant="caption" color="secondaryText" align="right" tabular style={styles.percent}>
-          {percent}
-        </Text>
+        <Stack direction="row" align="baseline" gap={spacing.sm} wrap style={styles.figures}>
+          <Text variant="bodyStrong" tabular>
+            {share.valueText}
+          </Text>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="right"
+            tabular
+            style={styles.percent}
+          >
+            {percent}
+          </Text>
+        </Stack>
       </Stack>
       <ProgressBar
         label={`Share of ${share.name}`}
@@ -62,5 +83,7 @@ const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   // With a minimum width, a very long figure moves below the name and does not squeeze it.
   name: { flex: 1, minWidth: 96 },
+  stackedName: { width: "100%" },
+  figures: { maxWidth: "100%" },
   percent: { minWidth: 40 },
 });
