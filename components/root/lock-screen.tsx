@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useEffect, type ReactNode } from "react";
-import { Keyboard } from "react-native";
+import { BackHandler, Keyboard, Platform } from "react-native";
 
 import { AuthScreen } from "@/components/auth/auth-screen";
 import { BiometricUnlockButton } from "@/components/auth/biometric-unlock-button";
@@ -19,6 +19,16 @@ export function LockScreen({ onCloseModal }: { onCloseModal?: () => void }): Rea
 
   // A hidden field would keep the focus and take the typed password.
   useEffect(() => Keyboard.dismiss(), []);
+
+  // Android's back button would otherwise close the hidden screens one by one.
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
 
   return (
     <AuthScreen

@@ -1,6 +1,13 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { AppState, Modal, type AppStateStatus } from "react-native";
+import {
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  Modal,
+  Platform,
+  type AppStateStatus,
+} from "react-native";
 
 import type { BiometricResult } from "@/adapters/device-types";
 import { createFakeAdapters } from "@/testing/fake-adapters";
@@ -244,6 +251,17 @@ describe("with an edited form open", () => {
 
     expect(screen).toHavePathname("/sign-in");
     expect(screen.queryByDisplayValue("Maya Berg", INCLUDE_HIDDEN)).toBeNull();
+  });
+
+  test("Android's back button leaves the app and keeps the form", async () => {
+    const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation();
+    await lockEditedForm();
+
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    await advanceTime(0);
+
+    expect(exitApp).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+    expect(screen).toHavePathname("/name-form");
   });
 
   test("a link opens its screen only after the unlock", async () => {
