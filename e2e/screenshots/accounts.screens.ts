@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+
 import {
   answerDialog,
   captureScreen,
@@ -10,7 +12,6 @@ import {
 } from "../support";
 import {
   revokePendingDevice,
-  setLogoAndColor,
   signInAndEnableLock,
   signInOnNewDevice,
   signOutWithLogo,
@@ -18,6 +19,29 @@ import {
 } from "../support/auth-steps";
 import { pressButton } from "../support/controls";
 import { submitSignIn } from "../support/phone";
+
+const WIDE_LOGO = `<svg width="360" height="96">
+  <path d="M8 84 48 12l40 72z" fill="#0B6B5D" />
+  <text x="104" y="70" font-family="serif" font-size="64" fill="#17352F">Fernhill</text>
+</svg>`;
+const PORTRAIT = `<svg width="240" height="320">
+  <rect width="240" height="320" fill="#F3D9A4" />
+  <circle cx="120" cy="120" r="62" fill="#3B2A20" />
+  <circle cx="120" cy="142" r="50" fill="#C98F6B" />
+  <ellipse cx="120" cy="310" rx="100" ry="108" fill="#2E5E7E" />
+</svg>`;
+
+/** Presses the button that opens the gallery, and chooses `svg` there as a PNG. */
+async function chooseImage(page: Page, buttonName: string, svg: string): Promise<void> {
+  const drawingPage = await page.context().newPage();
+  await drawingPage.setContent(svg);
+  const buffer = await drawingPage.locator("svg").screenshot({ omitBackground: true });
+  await drawingPage.close();
+
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: buttonName }).click();
+  await (await fileChooser).setFiles({ name: "image.png", mimeType: "image/png", buffer });
+}
 
 test("create an organization", async ({ page }) => {
   await page.goto("/");
@@ -58,10 +82,17 @@ test("sign in and unlock", async ({ page }) => {
 });
 
 test("sign in with a logo and a color", async ({ organization, page }) => {
-  await setLogoAndColor(organization.administrator, "#0B6B5D");
-  await signIn(page, organization.administrator, "/profile");
+  await signIn(page, organization.administrator, "/theme-form");
+  await page.getByRole("textbox", { name: "Hex code" }).fill("#0B6B5D");
+  await chooseImage(page, "Add logo", WIDE_LOGO);
+  await expect(page.getByRole("button", { name: "Remove logo" })).toBeVisible();
+  await captureScreen(page, "settings/theme-form-logo");
+  await pressButton(page, "Save");
+  await expect(page.getByText("Saved for everyone")).toBeVisible();
+
+  await page.goto("/profile");
   await signOutWithLogo(page);
-  await captureScreen(page, "accounts/sign-in-branded");
+  await captureScreen(page, "accounts/sign-in-logo");
 });
 
 test("join and reset the password", async ({ page }) => {
@@ -105,12 +136,17 @@ test("long names and a photo", async ({ page }) => {
     name: "Wolfeschlegelstein & Featherstonehaugh Architectural Partners",
     displayName: "Maximiliana Featherstonehaugh-Cholmondeley",
   });
-  await signIn(page, administrator, "/profile");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Add a photo");
-  await (await fileChooser).setFiles("assets/icon.png");
+  await signIn(page, administrator, "/theme-form");
+  await page.getByRole("tab", { name: "photo" }).click();
+  await pressButton(page, "Save");
+  await expect(page.getByText("Saved for everyone")).toBeVisible();
+
+  await page.goto("/more");
+  await captureScreen(page, "admin/more-long-names");
+  await page.goto("/profile");
+  await chooseImage(page, "Add a photo", PORTRAIT);
   await expect(page.getByText("Photo saved")).toBeVisible();
   await captureScreen(page, "profile/long-names");
-  await pressButton(page, "Sign out");
-  await captureScreen(page, "accounts/sign-in-long-name");
+  await signOutWithLogo(page);
+  await captureScreen(page, "accounts/sign-in-photo");
 });
