@@ -1,5 +1,5 @@
 import { answerDialog, expect, expectHome, openTab, signIn, test, waitForEmail } from "./support";
-import { TEST_PASSWORD } from "./support/accounts";
+import { createUniqueEmail, TEST_PASSWORD } from "./support/accounts";
 import {
   revokePendingDevice,
   setLogoAndColor,
@@ -115,6 +115,18 @@ test("the emailed code sets a new password", async ({ organization, page }) => {
   await submitSignIn(page, email, "a brand new password");
 
   await expectHome(page);
+});
+
+test("a wrong password is cleared on the way to Forgot password", async ({ page }) => {
+  await page.goto("/sign-in");
+  await submitSignIn(page, createUniqueEmail(), "wrong password");
+  await expect(page.getByText("don't match")).toBeVisible();
+
+  await pressButton(page, "Forgot password?");
+  await pressButton(page, "Back");
+
+  await expect(page.getByRole("textbox", { name: "Password" })).toHaveValue("");
+  await expect(page.getByText("don't match")).toHaveCount(0);
 });
 
 test("sign-in shows the logo and the color of the last session", async ({ organization, page }) => {

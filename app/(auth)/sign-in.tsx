@@ -10,7 +10,7 @@ import { useSession, useSignInBranding } from "@/hooks/use-session";
 import type { SignOutReason } from "@/state/session";
 
 const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
-  revoked: "An administrator removed this device's access. Sign in to ask for it again.",
+  revoked: "An administrator removed this device's access. Sign in, then ask again.",
   expired: "You were signed out. Any unsent drafts will sync when you sign in again.",
 };
 

@@ -31,7 +31,7 @@ export function PersonForm({ user, roles, onClose }: PersonFormProps): ReactNode
 
   return (
     <FormModal
-      title={user.displayName}
+      title="Edit person"
       form={form}
       onSave={async (values) => {
         await updateUser.mutateAsync(values);

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { usePathname } from "expo-router";
+import { useEffect, type ReactNode } from "react";
 import { z } from "zod";
 
 import { hasErrorCode } from "@/api/errors";
@@ -17,7 +18,11 @@ export function SignInForm({ initialEmail }: { initialEmail: string }): ReactNod
   const signIn = useSignIn();
   const markUserVerified = useMarkUserVerified();
   const form = useZodForm(formSchema, { email: initialEmail, password: "" });
-  const { control } = form;
+  const { control, resetField } = form;
+  const pathname = usePathname();
+
+  // The form stays mounted behind Forgot password, and its old error would outlive the reset.
+  useEffect(() => resetField("password"), [pathname, resetField]);
 
   const { submit, isSubmitting } = useFormSubmit(form, async (credentials) => {
     try {

@@ -64,7 +64,7 @@ export function SignUpForm({
         name="branchName"
         label="First branch"
         icon="map-pin"
-        hint="A store, location or department. You can add more later."
+        hint="A store, location or department. Add more later."
         {...buildNextKeyProps(() => form.setFocus("displayName"))}
       />
       <RowGroup footer="Budgets and reports add up in this currency.">
