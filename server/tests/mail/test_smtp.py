@@ -2,12 +2,12 @@
 
 import datetime as dt
 import ssl
-import subprocess
 from email import message_from_bytes, policy
 from uuid import uuid4
 
 import pytest
 import time_machine
+import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
@@ -39,17 +39,14 @@ def smtp_port():
 
 
 @pytest.fixture(scope="module")
-def certificate_path(tmp_path_factory):
-    """A self-signed certificate for the loopback address, with its key in `<path>.key`."""
-    path = tmp_path_factory.mktemp("tls") / "certificate.pem"
-    command = [
-        *("openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes", "-subj", "/CN=Test"),
-        *("-addext", f"subjectAltName=IP:{LOOPBACK_ADDRESS}"),
-        *("-addext", "keyUsage=digitalSignature,keyCertSign"),
-        *("-out", path, "-keyout", f"{path}.key"),
-    ]
-    subprocess.run(command, check=True, capture_output=True)
-    return path
+def certificate_authority():
+    return trustme.CA()
+
+
+@pytest.fixture
+def trust_certificate_authority(certificate_authority, tmp_path, monkeypatch):
+    certificate_authority.cert_pem.write_to_path(tmp_path / "ca.pem")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "ca.pem"))
 
 
 @pytest.fixture
@@ -69,12 +66,12 @@ def start_smtp_server(smtp_port):
 
 
 @pytest.fixture
-def start_encrypted_server(start_smtp_server, certificate_path):
+def start_encrypted_server(start_smtp_server, certificate_authority):
     """Starts a server that takes mail only over `security`, which is "tls" or "starttls"."""
 
     def _start_encrypted_server(security):
         context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-        context.load_cert_chain(certificate_path, f"{certificate_path}.key")
+        certificate_authority.issue_cert(LOOPBACK_ADDRESS).configure_cert(context)
         if security == "tls":
             return start_smtp_server(ssl_context=context)
         return start_smtp_server(tls_context=context, require_starttls=True)
@@ -189,17 +186,11 @@ def test_starttls_setting_sends_nothing_unencrypted(
     assert inbox.messages == []
 
 
+@pytest.mark.usefixtures("trust_certificate_authority")
 @pytest.mark.parametrize("security", ["tls", "starttls"])
 def test_email_arrives_over_an_encrypted_connection(
-    send_outbox,
-    start_encrypted_server,
-    create_mailer,
-    create_email,
-    certificate_path,
-    monkeypatch,
-    security,
+    send_outbox, start_encrypted_server, create_mailer, create_email, security
 ):
-    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
     inbox = start_encrypted_server(security)
     create_email()
 
