@@ -34,11 +34,16 @@ def create_entry(
     session: Session, caller: Caller, values: schemas.TimeEntryCreate
 ) -> schemas.TimeEntry:
     require_permission(caller, Entity.TIME, Action.ADD)
-    # Also locks the caller, which the daily limit depends on.
-    if entry := find_own_repeated_create(session, caller, TimeEntry, values.id):
+    lock_users(session, [caller.user_id])
+    target = load_entry_target(
+        session, caller, values.project_id, values.task_id, values.date, values.id
+    )
+    # Only a repeat needs the lookup, which would add a tenth to the cost of every new entry.
+    if target.is_id_used and (
+        entry := find_own_repeated_create(session, caller, TimeEntry, values.id)
+    ):
         target = load_entry_target(session, caller, entry.project_id, entry.task_id, entry.date)
         return describe_own_entry(caller, entry, target)
-    target = load_entry_target(session, caller, values.project_id, values.task_id, values.date)
     require_open_project(caller, target.project)
     entry = TimeEntry(id=values.id, organization_id=caller.organization_id, user_id=caller.user_id)
     apply_values(session, caller, entry, values, target)

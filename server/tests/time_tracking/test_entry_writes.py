@@ -83,6 +83,13 @@ def test_repeated_create_changes_nothing(member_client, entry_body):
     assert response.json() == first_response.json()
 
 
+def test_new_entry_runs_four_statements(member_client, entry_body, record_queries):
+    with record_queries() as statements:
+        member_client.post("/time-entries", json=entry_body | {"id": str(uuid4())})
+
+    assert len(statements) == 4
+
+
 def test_id_of_another_person_conflicts(member_client, create_user, create_time_entry, entry_body):
     body = entry_body | {"id": str(create_time_entry(create_user()).id)}
 
