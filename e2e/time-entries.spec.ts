@@ -113,3 +113,14 @@ test("an attribute chosen in the time form is saved with the entry", async ({
     .poll(() => member.api.get<TimeEntryPage>("/time-entries"))
     .toMatchObject({ items: [{ attributes: { [phase.id]: "Build" } }] });
 });
+
+test("Cancel closes an untouched form after a switch to Timer", async ({ page, organization }) => {
+  await organization.createProject();
+  await signIn(page, organization.administrator);
+  await pressButton(page, "Add time");
+  await page.getByRole("tab", { name: "Timer" }).click();
+
+  await pressButton(page, "Cancel");
+
+  await expect(page.getByRole("heading", { name: "New time entry" })).toHaveCount(0);
+});

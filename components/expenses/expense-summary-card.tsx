@@ -53,4 +53,6 @@ export function ExpenseSummaryCard({ expense }: { expense: ListedExpense }): Rea
   );
 }
 
-const styles = StyleSheet.create({ typeName: { flex: 1, minWidth: 80, paddingLeft: spacing.xs } });
+const styles = StyleSheet.create({
+  typeName: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.xs },
+});

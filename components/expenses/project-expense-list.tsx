@@ -7,12 +7,7 @@ import { useExpenseList } from "@/hooks/use-expenses";
 
 import { ExpenseRow } from "./expense-row";
 
-export function ProjectExpenseList({
-  projectId,
-}: {
-  projectId: string;
-  isArchived?: boolean;
-}): ReactNode {
+export function ProjectExpenseList({ projectId }: { projectId: string }): ReactNode {
   const can = useCan();
   const today = useToday();
   const filter = useMemo(() => ({ projectId }), [projectId]);

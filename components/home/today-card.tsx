@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Stopwatch } from "@/components/timer/stopwatch";
 import { TimerButton } from "@/components/timer/timer-button";
 import { useTimerControls } from "@/components/timer/use-timer-controls";
-import { HeadlineCard, Stack, Text, Touchable } from "@/components/ui";
+import { HeadlineCard, Stack, Text, Touchable, useHasLargeText } from "@/components/ui";
 import { useCurrentWeekStart, useToday } from "@/hooks/use-clock";
 import { useCan } from "@/hooks/use-current-user";
 import { useRecentWork } from "@/hooks/use-recent-work";
@@ -28,6 +28,8 @@ function Totals(): ReactNode {
   const time = filterByWeek([...useHomeEntries().entries, ...useRunningMinutes()], weekStart);
   const todayTotal = formatDuration(sumDayMinutes(time, today));
   const weekTotal = formatDuration(sumMinutes(time));
+  const hasLargeText = useHasLargeText();
+  const weekAlign = hasLargeText ? "left" : "right";
   const figures = (
     <>
       <View>
@@ -38,11 +40,11 @@ function Totals(): ReactNode {
           {todayTotal}
         </Text>
       </View>
-      <View>
-        <Text variant="captionStrong" color="onHeadlineSecondary" align="right">
+      <View style={hasLargeText && styles.fullWidth}>
+        <Text variant="captionStrong" color="onHeadlineSecondary" align={weekAlign}>
           This week
         </Text>
-        <Text variant="section" color="onHeadline" align="right" tabular>
+        <Text variant="section" color="onHeadline" align={weekAlign} tabular>
           {weekTotal}
         </Text>
       </View>
@@ -71,10 +73,14 @@ function TimerLine(): ReactNode {
   const timer = useRunningTimer();
   const [latestWork] = useRecentWork();
   const { start, stop } = useTimerControls();
+  const hasLargeText = useHasLargeText();
   const work = timer?.work ?? latestWork;
   if (!work) return null;
 
   const title = getWorkTitle(work);
+  const stopwatch = timer && (
+    <Stopwatch startedAt={timer.startedAt} variant="section" color="onHeadline" />
+  );
   return (
     <>
       <View style={[styles.divider, { backgroundColor: colors.onHeadline }]} />
@@ -89,8 +95,9 @@ function TimerLine(): ReactNode {
           <Text variant="caption" color="onHeadlineSecondary" numberOfLines={2}>
             {describeProject(work, timer ? "Timer running" : "Pick up where you left off")}
           </Text>
+          {hasLargeText && stopwatch}
         </Touchable>
-        {timer && <Stopwatch startedAt={timer.startedAt} variant="section" color="onHeadline" />}
+        {!hasLargeText && stopwatch}
         <TimerButton
           onHeadline
           isRunning={Boolean(timer)}
@@ -120,6 +127,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.md,
   },
+  fullWidth: { width: "100%" },
   divider: { height: 1, marginBottom: 2, opacity: 0.25 },
   work: { flex: 1, justifyContent: "center", gap: 2, minHeight: TOUCH_TARGET },
 });

@@ -32,7 +32,7 @@ export function ReceiptGallery({
   const [openKey, setOpenKey] = useState<string | null>(null);
   const viewableKeys = receiptKeys.filter((key) => !preparingKeys.includes(key));
   return (
-    <Stack direction="row" wrap gap={spacing.sm}>
+    <Stack direction="row" align="flex-start" wrap gap={spacing.sm}>
       {receiptKeys.map((key, index) =>
         preparingKeys.includes(key) ? (
           <PreparingThumbnail key={key} size={size} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
 import type { TaskSummary } from "@/api/generated/types.gen";
-import { Badge } from "@/components/ui";
+import { Badge, useHasLargeText } from "@/components/ui";
 import { useTaskStatusesQuery } from "@/hooks/use-task-statuses";
 import { TOUCH_TARGET } from "@/theme";
 
@@ -12,13 +12,14 @@ import { useTaskStatus } from "./use-task-status";
 /** The task's status as a badge, which opens a menu of statuses for a user who may change it. */
 export function TaskStatusMenu({ task }: { task: TaskSummary }): ReactNode {
   const { Menu } = useAdapters();
+  const hasLargeText = useHasLargeText();
   const statuses = (useTaskStatusesQuery().data ?? []).filter(({ active }) => active);
   const { canChange, changeStatus } = useTaskStatus(task);
   const isStarted =
     statuses.length > 0 && statuses.find(({ closed }) => !closed)?.id !== task.statusId;
   const openTone = isStarted ? "primary" : "neutral";
   const badge = (
-    <View style={styles.target}>
+    <View style={[styles.target, { maxWidth: hasLargeText ? 160 : 120 }]}>
       <Badge label={task.statusName} tone={task.closed ? "success" : openTone} />
     </View>
   );
@@ -40,7 +41,6 @@ const styles = StyleSheet.create({
   target: {
     justifyContent: "center",
     minHeight: TOUCH_TARGET,
-    maxWidth: 120,
     paddingHorizontal: 5,
   },
 });

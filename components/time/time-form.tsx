@@ -89,6 +89,11 @@ export function TimeForm({ initialValues, entry, rejectionCode }: TimeFormProps)
     return values;
   }
 
+  /** Switching the method is not an edit that Cancel should ask about. */
+  function resetMode(value: string): void {
+    form.resetField("mode", { defaultValue: value === "timer" ? "timer" : "duration" });
+  }
+
   function closeForm(values: TimeFormValues): void {
     goBack();
     // After closing, because stopping an earlier timer may open a sheet of its own.
@@ -105,7 +110,13 @@ export function TimeForm({ initialValues, entry, rejectionCode }: TimeFormProps)
     >
       {rejectionCode ? <Banner tone="warning" message={getMessageForCode(rejectionCode)} /> : null}
       {!entry && (
-        <SegmentedField control={form.control} name="mode" label="Method" options={MODE_OPTIONS} />
+        <SegmentedField
+          control={form.control}
+          name="mode"
+          label="Method"
+          options={MODE_OPTIONS}
+          onValueChange={resetMode}
+        />
       )}
       {mode === "timer" ? (
         <TimerFigure caption="It keeps running when you close the app." />

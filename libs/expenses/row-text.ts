@@ -3,7 +3,7 @@ import { countDaysBetween, getWeekStart } from "@/libs/calendar";
 import { formatDate, formatMonthAndDay, formatWeekday } from "@/libs/date-format";
 import { formatMoney } from "@/libs/number-format";
 
-import { FLAG_TEXTS, formatTrip } from "./text";
+import { FLAG_TEXTS, formatTrip, getExpenseTitle } from "./text";
 
 // A row has little room, and the year of so recent a date is obvious.
 const MAXIMUM_AGE_WITHOUT_YEAR_IN_DAYS = 180;
@@ -32,7 +32,8 @@ export function describeRowContext(
   hidesProject: boolean,
 ): RowContext {
   const { amount, currency, baseAmount, date } = expense;
-  const purpose = formatTrip(expense) ?? (hidesProject ? expense.typeName : expense.projectName);
+  const showsType = hidesProject && getExpenseTitle(expense) !== expense.typeName;
+  const purpose = formatTrip(expense) ?? (showsType ? expense.typeName : expense.projectName);
   const isConverted = currency !== organization.baseCurrency && baseAmount !== null;
   const details = [
     ...(isConverted ? [formatMoney(amount, currency)] : []),
