@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import type { ExpensePage } from "@/api/generated/types.gen";
 
 import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
-import { pickOption, pressButton } from "../support/controls";
+import { chooseMenuItem, pickOption, pressButton } from "../support/controls";
 import { createExpense } from "../support/expenses";
 
 async function openDemoExpense(page: Page, query: string): Promise<string> {
@@ -21,7 +21,7 @@ test("expense list", async ({ page }) => {
   await page.getByRole("checkbox").first().click();
   await captureScreen(page, "expenses/list-selection");
 
-  await pressButton(page, "Done");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Show filters");
   await page.getByRole("searchbox").fill("helicopter");
   await expect(page.getByRole("heading", { name: "No results" })).toBeVisible();
@@ -95,19 +95,30 @@ test("expense with long names and a large amount", async ({ page, organization }
   const project = await organization.createProject({
     name: "Headquarters relocation and interior refurbishment, phase two",
   });
+  const merchantName = "Schwarzwälder Möbelwerkstätten und Innenausbau Gesellschaft";
   const { id } = await createExpense(administrator, {
     projectId: project.id,
     amount: "999999999999.99",
-    merchantName: "Schwarzwälder Möbelwerkstätten und Innenausbau Gesellschaft",
+    merchantName,
     note: "Reception desks, conference tables and acoustic panels for all fourteen floors.",
   });
   await signIn(page, administrator, "/expenses");
   await captureScreen(page, "expenses/list-long");
+  await chooseMenuItem(page, `Actions for ${merchantName}`, "Save as favorite");
+  await expect(page.getByText("Added to favorites")).toBeVisible();
+  await page.goto("/favorites");
+  await captureScreen(page, "expenses/favorites-long");
+  await chooseMenuItem(page, `Actions for ${merchantName}`, "Rename");
+  await captureScreen(page, "expenses/favorite-form");
   await page.goto(`/expense-form?id=${id}`);
   await captureScreen(page, "expenses/form-long");
   await administrator.api.post(`/expenses/${id}/submit`);
   await page.goto(`/expenses/${id}`);
   await captureScreen(page, "expenses/detail-long");
+  await page.goto(`/expense-form?id=${id}`);
+  await captureScreen(page, "expenses/form-read-only");
+  await page.goto("/expense-list?state=denied&title=Denied");
+  await captureScreen(page, "expenses/list-linked-empty");
 });
 
 test("exchange rates and favorites", async ({ page }) => {

@@ -1,6 +1,7 @@
-import type { Task } from "@/api/generated/types.gen";
-
 import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
+import { signInOnNewDevice } from "../support/auth-steps";
+import { createExpense } from "../support/expenses";
+import { createLongNamedWork } from "./long-names";
 
 test("Home", async ({ page }) => {
   await page.clock.install();
@@ -19,6 +20,18 @@ test("Home of a member with a denied week", async ({ page }) => {
   await captureScreen(page, "home/denied");
 });
 
+test("Home of an Administrator with a pending device", async ({
+  page,
+  secondPage,
+  organization,
+}) => {
+  await organization.createProject();
+  await signInOnNewDevice(secondPage, await organization.createMember());
+  await signIn(page, organization.administrator);
+  await expect(page.getByText("1 device asks for access.")).toBeVisible();
+  await captureScreen(page, "home/pending-device");
+});
+
 test("Home of a viewer", async ({ page }) => {
   await signIn(page, await getDemoAccount("Ruth"));
   await captureScreen(page, "home/viewer");
@@ -32,27 +45,27 @@ test("Home of a new organization", async ({ page, secondPage, organization }) =>
 });
 
 test("Home with long names", async ({ page, organization }) => {
-  const { api, userId } = organization.administrator;
-  const name = "International Maritime Conference Center, East Wing Renovation";
-  const { id: projectId } = await organization.createProject({ name });
-  const title = "Coordinate the acoustic ceiling with the sprinkler and lighting contractors";
-  const body = { projectId, title, assigneeId: userId, dueDate: "2026-01-05", billable: true };
-  const task = await api.post<Task>("/tasks", body);
-  const date = new Date().toISOString().slice(0, 10);
-  await api.post("/time-entries", { projectId, taskId: task.id, date, minutes: 1438 });
-
-  await signIn(page, organization.administrator);
+  const { owner, task } = await createLongNamedWork(organization);
+  await createExpense(owner, { projectId: task.projectId, amount: "999999999999.99" });
+  await signIn(page, owner);
   await captureScreen(page, "home/long-names");
-  await page.goto("/time");
-  await captureScreen(page, "time/week-long-names");
+});
+
+test("Home of a role that sees no entries", async ({ page, organization }) => {
+  await organization.createProject();
+  await signIn(page, await organization.createMember([{ entity: "project", actions: ["view"] }]));
+  await captureScreen(page, "home/nothing-to-log");
+  for (const form of ["time", "expense", "task"]) {
+    await page.goto(`/${form}-form`);
+    await captureScreen(page, `home/${form}-form-no-permission`);
+  }
 });
 
 test("Home states", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"));
-  const states = ["loading", "error", "offline"] as const;
   await captureStates(page, "home/home", {
     screenPath: "/",
     apiPath: "/home",
-    states: [...states],
+    states: ["loading", "error", "offline"],
   });
 });

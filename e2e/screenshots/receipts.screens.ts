@@ -54,7 +54,8 @@ test("viewer of a stored receipt", async ({ page }) => {
   await getExpenseRow(page, "Brasserie Nord").click();
   await page.getByRole("button", { name: "Receipt 1" }).click();
   await captureScreen(page, "receipts/viewer");
-  await page.getByRole("button", { name: "Zoom" }).click();
+  await page.getByRole("button", { name: "Zoom in" }).click();
+  await expect(page.getByRole("button", { name: "Zoom out" })).toBeVisible();
   await captureScreen(page, "receipts/viewer-zoomed");
 });
 

@@ -1,6 +1,7 @@
 import type { TaskPage } from "@/api/generated/types.gen";
 
 import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
+import { createLongNamedWork } from "./long-names";
 
 test("tasks", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/tasks");
@@ -26,6 +27,18 @@ test("tasks", async ({ page }) => {
 test("no tasks", async ({ page, organization }) => {
   await signIn(page, organization.administrator, "/tasks");
   await captureScreen(page, "tasks/list-empty");
+  await page.goto("/task-form");
+  await captureScreen(page, "tasks/form-no-project");
+});
+
+test("task with long names", async ({ page, organization }) => {
+  const { owner, task } = await createLongNamedWork(organization);
+  await signIn(page, owner, "/tasks");
+  await captureScreen(page, "tasks/list-long");
+  await page.goto(`/tasks/${task.id}`);
+  await captureScreen(page, "tasks/detail-long");
+  await page.goto(`/task-form?id=${task.id}`);
+  await captureScreen(page, "tasks/form-long");
 });
 
 test("task states", async ({ page }) => {
@@ -36,5 +49,14 @@ test("task states", async ({ page }) => {
   await captureStates(page, "tasks/detail", {
     screenPath: `/tasks/${task!.id}`,
     apiPath: "/tasks",
+  });
+});
+
+test("task form states", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Maya"));
+  await captureStates(page, "tasks/form", {
+    screenPath: "/task-form",
+    apiPath: "/projects/options",
+    states: ["loading", "error", "offline"],
   });
 });

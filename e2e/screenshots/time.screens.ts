@@ -1,8 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import type { TimeEntryPage, TimesheetPage } from "@/api/generated/types.gen";
+import type { TimeEntryPage, Timesheet, TimesheetPage } from "@/api/generated/types.gen";
+import { getWeekStart } from "@/libs/calendar";
 
 import { captureScreen, captureStates, expect, getDemoAccount, signIn, test } from "../support";
+import { pickOption } from "../support/controls";
+import { createLongNamedWork } from "./long-names";
 
 const HOUR_MS = 3_600_000;
 
@@ -81,6 +84,55 @@ test("no time", async ({ page, organization }) => {
   await captureScreen(page, "time/week-empty");
   await page.goto("/time-entries");
   await captureScreen(page, "time/entries-empty");
+  await page.goto("/time-form");
+  await captureScreen(page, "time/form-no-project");
+  await page.goto("/timer-form");
+  await captureScreen(page, "time/timer-form-empty");
+});
+
+test("week of a viewer", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Ruth"), "/time");
+  await captureScreen(page, "time/week-viewer");
+});
+
+test("entry filters", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Maya"), "/time-entries");
+  await page.getByRole("radio", { name: "Custom" }).click();
+  await captureScreen(page, "time/custom-range");
+  await page.goto("/time-entries?startDate=2001-01-01&endDate=2001-01-31");
+  await pickOption(page, "Status", "Denied");
+  await captureScreen(page, "time/entries-no-results");
+});
+
+test("time with long names", async ({ page, secondPage, organization }) => {
+  const { owner, entry } = await createLongNamedWork(organization);
+  const { administrator } = organization;
+  await signIn(page, owner, "/time");
+  await captureScreen(page, "time/week-long");
+  await page.goto(`/time-form?id=${entry.id}`);
+  await captureScreen(page, "time/form-long");
+  await signIn(secondPage, administrator, "/team-week");
+  await captureScreen(secondPage, "time/team-week-long");
+
+  const weekStart = getWeekStart(entry.date, 1);
+  const timesheet = await owner.api.post<Timesheet>("/timesheets/submit", { weekStart });
+  await secondPage.goto("/time-entries");
+  await captureScreen(secondPage, "time/entries-long");
+  await secondPage.goto(`/time-entries/${entry.id}`);
+  await captureScreen(secondPage, "time/entry-long");
+  await secondPage.goto(`/timesheets/${timesheet.id}`);
+  await captureScreen(secondPage, "time/timesheet-long");
+  await secondPage.goto(`/time-form?id=${entry.id}`);
+  await captureScreen(secondPage, "time/form-read-only");
+});
+
+test("time form states", async ({ page }) => {
+  await signIn(page, await getDemoAccount("Maya"));
+  await captureStates(page, "time/form", {
+    screenPath: "/time-form",
+    apiPath: "/projects/options",
+    states: ["loading", "error", "offline"],
+  });
 });
 
 const UNUSED_ID = "01900000-0000-7000-8000-000000000000";
