@@ -1,7 +1,7 @@
 import type { DevicePage, TimeEntryPage } from "@/api/generated/types.gen";
 
-import { answerDialog, expect, expectHome, setOffline, signIn, test } from "./support";
-import { pickOption } from "./support/controls";
+import { answerDialog, expect, expectHome, openTab, setOffline, signIn, test } from "./support";
+import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
 import {
   duplicateQueuedWrite,
   getExpenseRow,
@@ -180,4 +180,36 @@ test("a device that was revoked while offline signs out on reconnecting", async 
   await setOffline(page, false);
 
   await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+});
+
+test("a submitted expense is not among the drafts offline", async ({ page, organization }) => {
+  await openExpensesAsMember(page, organization);
+  await openExpenseForm(page, "12", "Taxi");
+  await pressButton(page, "Save and submit");
+  await expect(getExpenseRow(page, "Taxi")).toContainText("Submitted");
+  await goOffline(page);
+  await openExpenseForm(page, "8.50", "Coffee");
+  await saveForm(page);
+
+  await openTab(page, "Home");
+  await page.getByRole("button", { name: /draft expense/ }).click();
+
+  await expect(page.getByRole("heading", { name: "Drafts" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^(Coffee|Taxi)/ })).toHaveText([/Coffee/]);
+});
+
+test("an entry of a submitted week is not a draft offline", async ({ page, organization }) => {
+  await openExpensesAsMember(page, organization);
+  await openTab(page, "Time");
+  await pressButton(page, "Add time");
+  await page.getByRole("textbox", { name: "Duration" }).fill("45");
+  await saveForm(page);
+  await pressButton(page, "Submit week");
+  await answerDialog(page, "Submit");
+  await page.getByRole("button", { name: "Withdraw" }).waitFor();
+  await goOffline(page);
+
+  await chooseMenuItem(page, "More time options", "All entries");
+
+  await expect(page.getByRole("button", { name: /^Harbor Office.*45m.*Submitted/ })).toBeVisible();
 });
