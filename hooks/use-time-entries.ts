@@ -9,7 +9,7 @@ import { useMemo } from "react";
 import type { Home, TimeEntry, TimeEntryDetail, Week } from "@/api/generated/types.gen";
 import { getTimeEntry, getWeek, listTimeEntries, type TimeEntryFilter } from "@/api/time-entries";
 import { compareNewestFirst } from "@/libs/entry-rules";
-import { findNewestCopy, listCachedRecords } from "@/sync/cached-records";
+import { findNewestCopy, listCachedRecords, type CachedRecord } from "@/sync/cached-records";
 import { applyQueuedDrafts } from "@/sync/queued-drafts";
 
 import { useApiClient } from "./use-api-client";
@@ -76,13 +76,16 @@ export function useHomeEntries(): MergedEntries {
   return useMergedEntries(data?.weekEntries, dataUpdatedAt);
 }
 
-function findCachedEntry(queryClient: QueryClient, id: string): TimeEntry | undefined {
+function findCachedEntry(
+  queryClient: QueryClient,
+  id: string,
+): CachedRecord<TimeEntry> | undefined {
   const cachedEntries = [
     ...listCachedRecords(queryClient, HOME_QUERY_KEY, (home: Home) => home.weekEntries),
     ...listCachedRecords(queryClient, WEEK_QUERY_KEY, (week: Week) => week.entries),
     ...listCachedRecords(queryClient, LIST_QUERY_KEY, selectItems<TimeEntry>),
   ];
-  return findNewestCopy(cachedEntries, id)?.record;
+  return findNewestCopy(cachedEntries, id);
 }
 
 type TimeEntryQuery = Pick<UseQueryResult, "error" | "isPaused" | "refetch"> & {
@@ -95,7 +98,10 @@ export function useTimeEntryQuery(id: string): TimeEntryQuery {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const queryKey = ["time", "entry", id];
-  const dataUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+  const copy = findCachedEntry(queryClient, id);
+  // A copy that was fetched after a write supersedes it: the entry may have been denied since.
+  const dataUpdatedAt =
+    queryClient.getQueryState(queryKey)?.dataUpdatedAt || copy?.dataUpdatedAt || 0;
   const draft = useQueuedDrafts("time", dataUpdatedAt).find((queued) => queued.id === id);
   const isUnsent = useQueuedDrafts("time", Infinity).some((queued) => queued.id === id);
   const { data, error, isPaused, refetch } = useQuery({
@@ -107,7 +113,7 @@ export function useTimeEntryQuery(id: string): TimeEntryQuery {
     meta: { isTransient: true },
   });
   return {
-    data: draft?.record ?? data ?? findCachedEntry(queryClient, id),
+    data: draft?.record ?? data ?? copy?.record,
     error,
     isPaused,
     refetch,

@@ -2,7 +2,7 @@ import type { QueryClient, QueryKey } from "@tanstack/react-query";
 
 import type { DraftRecord } from "@/state/queue";
 
-interface CachedRecord<TRecord> {
+export interface CachedRecord<TRecord> {
   record: TRecord;
   dataUpdatedAt: number;
 }
