@@ -58,7 +58,7 @@ test("offline time that passes the daily limit waits in Needs attention", async 
   await setOffline(page, false);
   await page.getByRole("button", { name: "Review" }).click();
   await expect(getVisibleText(page, /Not saved\..*24 hours/)).toBeVisible();
-  await page.getByRole("button", { name: /^Edit Time entry/ }).click();
+  await page.getByRole("button", { name: /^Edit Harbor Office/ }).click();
   await page.getByRole("textbox", { name: "Duration" }).fill("1h");
   await saveForm(page);
 
