@@ -2,7 +2,8 @@ import { useState, type ReactNode } from "react";
 
 import type { AccessAction, AccessEvent } from "@/api/generated/types.gen";
 import { accessActionSchema } from "@/api/generated/zod.gen";
-import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
+import { DateRangeChips } from "@/components/date-range/date-range-chips";
+import { useRangeSelection } from "@/components/date-range/use-range-selection";
 import {
   ChipRow,
   FilterChip,

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from "react";
 
 import type { ExportFilter } from "@/api/csv";
 import type { ApprovalState, CsvEntity } from "@/api/generated/types.gen";
-import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
+import { DateRangeChips } from "@/components/date-range/date-range-chips";
+import { useRangeSelection } from "@/components/date-range/use-range-selection";
 import { PickerRow } from "@/components/form";
 import {
   Banner,

@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from "react";
 
 import { Chip, ChoiceChips, type Choice } from "@/components/ui";
-import { useCurrentUser } from "@/hooks/use-current-user";
 import { getToday } from "@/libs/calendar";
 import { formatDateRange } from "@/libs/date-format";
-import { getMonthRange, getPresetRange, type DateRange, type RangePreset } from "@/libs/date-range";
+import { getMonthRange, type RangePreset } from "@/libs/date-range";
 
 import { CustomRangeSheet } from "./custom-range-sheet";
-
-type DateRangeSelection = RangePreset | DateRange;
+import type { DateRangeSelection } from "./use-range-selection";
 
 const PRESET_CHOICES: Choice<RangePreset>[] = [
   { value: "thisMonth", label: "This month" },
@@ -20,20 +18,6 @@ const PRESET_CHOICES: Choice<RangePreset>[] = [
   { value: "lastYear", label: "Last year" },
 ];
 const ALL_TIME_PRESET: Choice<RangePreset> = { value: "allTime", label: "All time" };
-
-type DateRangeState = {
-  range: DateRange;
-  selection: DateRangeSelection;
-  setSelection: (selection: DateRangeSelection) => void;
-};
-
-export function useRangeSelection(initialSelection: DateRangeSelection): DateRangeState {
-  const { weekStartDay } = useCurrentUser().organization;
-  const [selection, setSelection] = useState(initialSelection);
-  const range =
-    typeof selection === "string" ? getPresetRange(selection, getToday(), weekStartDay) : selection;
-  return { range, selection, setSelection };
-}
 
 type DateRangeChipsProps = {
   selection: DateRangeSelection;

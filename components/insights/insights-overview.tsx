@@ -2,7 +2,8 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 
 import type { Insights } from "@/api/generated/types.gen";
-import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
+import { DateRangeChips } from "@/components/date-range/date-range-chips";
+import { useRangeSelection } from "@/components/date-range/use-range-selection";
 import {
   CardSkeleton,
   EmptyState,

@@ -3,7 +3,8 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { useAdapters } from "@/adapters/adapters-context";
-import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
+import { DateRangeChips } from "@/components/date-range/date-range-chips";
+import { useRangeSelection } from "@/components/date-range/use-range-selection";
 import { FieldLabel, FormSheet, TextField, useZodForm } from "@/components/form";
 import { CardSkeleton, QueryBoundary, useDebouncedValue, useOutcome } from "@/components/ui";
 import { useProgressUpdatePreviewQuery, useSendProgressUpdate } from "@/hooks/use-deliveries";

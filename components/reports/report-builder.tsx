@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
+import { DateRangeChips } from "@/components/date-range/date-range-chips";
+import { useRangeSelection } from "@/components/date-range/use-range-selection";
 import { Button, CardSkeleton, QueryBoundary, Screen, SegmentedControl } from "@/components/ui";
 import { useReportTotalsQuery } from "@/hooks/use-reports";
 import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from "@/libs/report-options";

@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { AttributeFilterChips } from "@/components/attributes/attribute-filter-chips";
-import { DateRangeChips, useRangeSelection } from "@/components/date-range/date-range-chips";
+import { DateRangeChips } from "@/components/date-range/date-range-chips";
+import { useRangeSelection } from "@/components/date-range/use-range-selection";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { useTimerControls } from "@/components/timer/use-timer-controls";
 import {
