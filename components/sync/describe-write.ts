@@ -35,10 +35,12 @@ function describeExpense(expense: Expense): WriteDescription {
 }
 
 function describeTimeEntry(entry: TimeEntry): WriteDescription {
+  const title = getWorkTitle(entry);
+  const date = formatDate(entry.date);
   return {
     icon: "clock",
-    title: getWorkTitle(entry),
-    subtitle: `${entry.projectName} · ${formatDate(entry.date)}`,
+    title,
+    subtitle: title === entry.projectName ? date : `${entry.projectName} · ${date}`,
     figure: formatDuration(entry.minutes),
     formRoute: { pathname: "/time-form", params: { id: entry.id } },
   };
