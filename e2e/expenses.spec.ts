@@ -1,8 +1,8 @@
 import type { CustomAttribute, LookupPage } from "@/api/generated/types.gen";
 
 import { answerDialog, expect, openTab, setOffline, signIn, test } from "./support";
-import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
-import { getExpenseRow, getVisibleText, listAllExpenses, takePhoto } from "./support/drafts";
+import { chooseMenuItem, getRow, pickOption, pressButton } from "./support/controls";
+import { getVisibleText, listAllExpenses, takePhoto } from "./support/drafts";
 import { buildExpenseBody, createExpense, getUtcToday } from "./support/expenses";
 
 test("acceptance check 3: submitting 50.00 EUR at 1.10 fixes a base amount of 55.00", async ({
@@ -16,7 +16,7 @@ test("acceptance check 3: submitting 50.00 EUR at 1.10 fixes a base amount of 55
   await signIn(page, member);
 
   await openTab(page, "Expenses");
-  await getExpenseRow(page, "Lunch").click();
+  await getRow(page, "Lunch").click();
   await pressButton(page, "Submit");
 
   await expect(getVisibleText(page, /^Submitted$/)).toBeVisible();
@@ -221,7 +221,7 @@ test("deleting an expense from its screen returns to the list without it", async
   const { id: projectId } = await organization.createProject();
   await createExpense(member, { projectId, merchantName: "City Rail" });
   await signIn(page, member, "/expenses");
-  await getExpenseRow(page, "City Rail").click();
+  await getRow(page, "City Rail").click();
 
   await chooseMenuItem(page, "More actions", "Delete");
   await answerDialog(page, "Delete");

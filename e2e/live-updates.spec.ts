@@ -3,7 +3,8 @@ import type { Page } from "@playwright/test";
 import type { DevicePage, Expense, LookupPage } from "@/api/generated/types.gen";
 
 import { expect, setOffline, signIn, test, type Account, type TestOrganization } from "./support";
-import { getExpenseRow, getVisibleText } from "./support/drafts";
+import { getRow } from "./support/controls";
+import { getVisibleText } from "./support/drafts";
 
 const LIVE_UPDATE = { timeout: 2_000 };
 
@@ -48,7 +49,7 @@ test("the owner sees a decision within 2 seconds", async ({ page, organization }
 
   await organization.administrator.api.post(`/expenses/${id}/approve`, { version });
 
-  await expect(getExpenseRow(page, "Taxi")).toContainText("Approved", LIVE_UPDATE);
+  await expect(getRow(page, "Taxi")).toContainText("Approved", LIVE_UPDATE);
 });
 
 test("a revoked device signs out within 2 seconds", async ({ page, organization }) => {
@@ -67,11 +68,11 @@ test("without a socket the app polls", async ({ page, organization }) => {
   const draft = await createDraft(organization, member);
   await page.routeWebSocket("**/live", (socket) => socket.close());
   await signIn(page, member, "/expenses");
-  await expect(getExpenseRow(page, "Taxi")).toContainText("Draft");
+  await expect(getRow(page, "Taxi")).toContainText("Draft");
 
   await member.api.post(`/expenses/${draft.id}/submit`);
 
-  await expect(getExpenseRow(page, "Taxi")).toContainText("Submitted", { timeout: 25_000 });
+  await expect(getRow(page, "Taxi")).toContainText("Submitted", { timeout: 25_000 });
 });
 
 test("approving in airplane mode fails at once", async ({ page, organization }) => {

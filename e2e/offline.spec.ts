@@ -1,10 +1,9 @@
 import type { DevicePage, TimeEntryPage } from "@/api/generated/types.gen";
 
 import { answerDialog, expect, expectHome, openTab, setOffline, signIn, test } from "./support";
-import { chooseMenuItem, pickOption, pressButton } from "./support/controls";
+import { chooseMenuItem, getRow, pickOption, pressButton } from "./support/controls";
 import {
   duplicateQueuedWrite,
-  getExpenseRow,
   getVisibleText,
   goOffline,
   listAllExpenses,
@@ -106,7 +105,7 @@ test("a create whose response is lost stores one expense", async ({ page, organi
   await saveForm(page);
 
   await expect.poll(() => createCount).toBe(2);
-  await expect(getExpenseRow(page, "Taxi")).toHaveCount(1);
+  await expect(getRow(page, "Taxi")).toHaveCount(1);
   expect(await listAllExpenses(member)).toHaveLength(1);
 });
 
@@ -163,7 +162,7 @@ test.describe("a draft for a project that was archived meanwhile", () => {
 
     await expect(getVisibleText(page, "Nothing needs attention")).toBeVisible();
     await page.getByRole("button", { name: "Done" }).click();
-    await expect(getExpenseRow(page, "Taxi")).toHaveCount(0);
+    await expect(getRow(page, "Taxi")).toHaveCount(0);
   });
 });
 
@@ -186,7 +185,7 @@ test("a submitted expense is not among the drafts offline", async ({ page, organ
   await openExpensesAsMember(page, organization);
   await openExpenseForm(page, "12", "Taxi");
   await pressButton(page, "Save and submit");
-  await expect(getExpenseRow(page, "Taxi")).toContainText("Submitted");
+  await expect(getRow(page, "Taxi")).toContainText("Submitted");
   await goOffline(page);
   await openExpenseForm(page, "8.50", "Coffee");
   await saveForm(page);

@@ -1,7 +1,7 @@
 import { expect, setOffline, signIn, test } from "./support";
+import { getRow } from "./support/controls";
 import {
   chooseFile,
-  getExpenseRow,
   goOffline,
   listAllExpenses,
   openExpenseForm,
@@ -22,11 +22,11 @@ for (const isReloaded of [false, true]) {
     await takePhoto(page);
     await saveForm(page);
     if (isReloaded) await page.reload();
-    await expect(getExpenseRow(page, "Team lunch")).toContainText("Pending upload");
+    await expect(getRow(page, "Team lunch")).toContainText("Pending upload");
 
     await setOffline(page, false);
 
-    await expect(getExpenseRow(page, "Team lunch")).toContainText("Draft");
+    await expect(getRow(page, "Team lunch")).toContainText("Draft");
     const expenses = await listAllExpenses(member);
     expect(expenses).toMatchObject([{ amount: "50.00", receiptKeys: [expect.any(String)] }]);
     const receipt = await member.api.sendRequest("GET", `/receipts/${expenses[0]?.receiptKeys[0]}`);
@@ -85,7 +85,7 @@ test("an approver opens and shares a submitted receipt", async ({
   await openExpenseForm(page, "50", "Team lunch");
   await takePhoto(page);
   await page.getByRole("button", { name: "Save and submit" }).click();
-  await expect(getExpenseRow(page, "Team lunch")).toContainText("Submitted");
+  await expect(getRow(page, "Team lunch")).toContainText("Submitted");
   const [expense] = await listAllExpenses(member);
 
   await signIn(secondPage, organization.administrator, `/expenses/${expense?.id}`);

@@ -7,10 +7,10 @@ import {
   signIn,
   test,
 } from "../support";
+import { getRow } from "../support/controls";
 import {
   chooseFile,
   duplicateQueuedWrite,
-  getExpenseRow,
   getVisibleText,
   goOffline,
   openExpenseForm,
@@ -51,7 +51,7 @@ test("camera without permission", async ({ page, organization }) => {
 
 test("viewer of a stored receipt", async ({ page }) => {
   await signIn(page, await getDemoAccount("Maya"), "/expenses");
-  await getExpenseRow(page, "Brasserie Nord").click();
+  await getRow(page, "Brasserie Nord").click();
   await page.getByRole("button", { name: "Receipt 1" }).click();
   await captureScreen(page, "receipts/viewer");
   await page.getByRole("button", { name: "Zoom in" }).click();

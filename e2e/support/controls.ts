@@ -1,4 +1,6 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
+
+import { answerDialog } from "./phone";
 
 export async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole("button", { name, exact: true }).click();
@@ -17,4 +19,13 @@ export async function pickOption(page: Page, label: string, option: string): Pro
   const searchBox = picker.getByRole("searchbox");
   if (await searchBox.isVisible()) await searchBox.fill(option);
   await picker.getByRole("radio", { name: option }).first().click();
+}
+
+export function getRow(page: Page, name: string): Locator {
+  return page.getByRole("button", { name: new RegExp(`^${name}`) });
+}
+
+export async function deleteRecord(page: Page, name: string): Promise<void> {
+  await chooseMenuItem(page, `Actions for ${name}`, "Delete");
+  await answerDialog(page, "Delete");
 }

@@ -51,10 +51,6 @@ export async function chooseFile(page: Page, name: string, buffer: Buffer): Prom
   await (await fileChooser).setFiles({ name, mimeType, buffer });
 }
 
-export function getExpenseRow(page: Page, title: string): Locator {
-  return page.getByRole("button", { name: new RegExp(`^${title}`) });
-}
-
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).first();
 }
