@@ -11,6 +11,9 @@ const MERCHANTS = [
   { value: "depot", label: "Hardware Depot", usageCount: 9 },
 ];
 
+// The list finishes its layout in an animation frame, which must not run outside `act`.
+jest.useFakeTimers();
+
 function renderPicker() {
   const handlers = { onSelect: jest.fn(), onCreate: jest.fn(), onClose: jest.fn() };
   render(
