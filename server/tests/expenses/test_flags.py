@@ -2,9 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from hourlay.expenses.models import ExpenseReceipt
 from hourlay.lookups.references import get_or_create_lookup
-from hourlay.media.models import StoredFile
 
 
 @pytest.fixture
@@ -70,17 +68,11 @@ def test_receipt_is_expected_above_threshold(create_expense, get_flags, amount, 
 
 
 @pytest.mark.usefixtures("threshold_of_75")
-def test_attached_receipt_clears_flag(save, create_expense, get_flags):
+def test_attached_receipt_clears_flag(
+    create_expense, member_client, upload_file, attach_receipts, get_flags
+):
     expense = create_expense(amount="100")
-    upload = save(
-        StoredFile(
-            organization_id=expense.organization_id,
-            uploader_id=expense.user_id,
-            content_type="image/jpeg",
-            byte_count=1,
-        )
-    )
-    save(ExpenseReceipt(expense_id=expense.id, receipt_key=upload.key, position=0))
+    attach_receipts(expense, [upload_file(member_client)])
 
     assert get_flags(expense) == []
 

@@ -1,9 +1,14 @@
 """Images, PDFs and uploads."""
 
 from io import BytesIO
+from uuid import UUID
 
 import pytest
 from PIL import Image
+
+from hourlay.clock import get_current_instant
+from hourlay.expenses.models import ExpenseReceipt
+from hourlay.media.models import StoredFile
 
 PDF_CONTENT = b"%PDF-1.7\n1 0 obj <<>> endobj\n%%EOF\n"
 
@@ -32,3 +37,18 @@ def upload_file():
         return response.json()["key"]
 
     return _upload_file
+
+
+@pytest.fixture
+def attach_receipts(app):
+    """`attach_receipts(expense, keys)` makes uploads the receipts of an expense in any state."""
+
+    def _attach_receipts(expense, keys):
+        with app.state.session_factory.begin() as session:
+            for position, key in enumerate(map(UUID, keys)):
+                session.get_one(StoredFile, key).attached_at = get_current_instant()
+                session.add(
+                    ExpenseReceipt(expense_id=expense.id, receipt_key=key, position=position)
+                )
+
+    return _attach_receipts

@@ -1,10 +1,8 @@
 from decimal import Decimal
-from uuid import UUID
 
 import pytest
 
 from hourlay.custom_attributes.models import AttributeEntity, AttributeType, CustomAttribute
-from hourlay.expenses.models import ExpenseReceipt
 from hourlay.reports import service
 from tests.factories.media import PDF_CONTENT
 
@@ -138,11 +136,12 @@ def test_expense_attribute_is_no_column_of_the_time_section(fetch_report, create
     assert [attribute["name"] for attribute in report["expenses"]["attributes"]] == ["PO"]
 
 
-def test_row_lists_its_receipts(fetch_report, create_expense, member_client, upload_file, save):
+def test_row_lists_its_receipts(
+    fetch_report, create_expense, member_client, upload_file, attach_receipts
+):
     expense = create_expense(state="approved")
     keys = [upload_file(member_client), upload_file(member_client, PDF_CONTENT)]
-    for position, key in enumerate(keys):
-        save(ExpenseReceipt(expense_id=expense.id, receipt_key=UUID(key), position=position))
+    attach_receipts(expense, keys)
 
     assert fetch_report()["rows"][0]["receipts"] == [
         {"key": keys[0], "isImage": True},
