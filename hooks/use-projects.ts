@@ -50,10 +50,14 @@ export function useProjectsQuery(filter: ProjectFilter): PagedQuery<Project> {
   });
 }
 
+function getProjectQueryKey(id: string): string[] {
+  return ["projects", "detail", id];
+}
+
 export function useProjectQuery(id: string): UseQueryResult<Project> {
   const api = useApiClient();
   return useQuery({
-    queryKey: ["projects", "detail", id],
+    queryKey: getProjectQueryKey(id),
     queryFn: () => getProject(api, id),
     meta: { dependsOn: ["customers", "people"] },
   });
@@ -133,7 +137,7 @@ export function useCreateProject(): UseMutationResult<Project, Error, ProjectCre
 /** Shows a saved project before the refetch arrives. */
 function useCacheProject(): (project: Project) => void {
   const queryClient = useQueryClient();
-  return (project) => void queryClient.setQueryData(["projects", "detail", project.id], project);
+  return (project) => void queryClient.setQueryData(getProjectQueryKey(project.id), project);
 }
 
 export function useUpdateProject(id: string): UseMutationResult<Project, Error, ProjectInput> {
