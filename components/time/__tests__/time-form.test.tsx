@@ -108,15 +108,19 @@ test("two taps on Save make one entry", async () => {
   expect(listRequestBodies(api, CREATE_ROUTE)).toHaveLength(1);
 });
 
-test("a duplicate keeps the work and takes today's date", async () => {
-  const entry = buildTimeEntry({ date: "2026-02-10", minutes: 45, state: "approved" });
+function renderDuplicateForm(entry: ReturnType<typeof buildTimeEntry>) {
   const handlers = buildTimeHandlers();
   handlers[`GET /time-entries/${entry.id}`] = () => ({
     ...entry,
     userActive: true,
     invoicedAt: null,
   });
-  const { api } = await renderScreen(<TimeFormScreen duplicateId={entry.id} />, { handlers });
+  return renderScreen(<TimeFormScreen duplicateId={entry.id} />, { handlers });
+}
+
+test("a duplicate keeps the work and takes today's date", async () => {
+  const entry = buildTimeEntry({ date: "2026-02-10", minutes: 45, state: "approved" });
+  const { api } = await renderDuplicateForm(entry);
 
   await pressButton("Save");
 
@@ -127,13 +131,7 @@ test("a duplicate keeps the work and takes today's date", async () => {
 
 test("a duplicate of an entry in an archived project asks for another project", async () => {
   const entry = buildTimeEntry({ projectId: "01900000-0000-7000-8000-000000000999" });
-  const handlers = buildTimeHandlers();
-  handlers[`GET /time-entries/${entry.id}`] = () => ({
-    ...entry,
-    userActive: true,
-    invoicedAt: null,
-  });
-  const { api } = await renderScreen(<TimeFormScreen duplicateId={entry.id} />, { handlers });
+  const { api } = await renderDuplicateForm(entry);
 
   await pressButton("Save");
 
